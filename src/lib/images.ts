@@ -1,0 +1,53 @@
+import Joi from 'joi';
+
+import type { ImagePurpose, ImageValue } from '@/src/types/image';
+
+import { MAX_IMAGE_BYTES, MAX_IMAGE_SIDE_PIXELS } from './limits';
+import { REFUSAL_MESSAGES } from './refusal-messages';
+import { createRule } from './validation';
+
+export interface ImageSize {
+  width: number;
+  height: number;
+}
+
+// Android reports HEIC files as image/heif.
+const ACCEPTED_MIME_TYPES = ['image/jpeg', 'image/png', 'image/heic', 'image/heif'];
+
+export function findImageProblem(mimeType: string, byteCount: number): string | undefined {
+  if (!ACCEPTED_MIME_TYPES.includes(mimeType)) return REFUSAL_MESSAGES['image-type-unsupported'];
+  if (byteCount > MAX_IMAGE_BYTES) return REFUSAL_MESSAGES['image-too-large'];
+  return undefined;
+}
+
+/** Scales the longest side down to the limit, and never enlarges. */
+export function calculateOutputSize({ width, height }: ImageSize): ImageSize {
+  const scale = Math.min(1, MAX_IMAGE_SIDE_PIXELS / Math.max(width, height));
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+}
+
+/** A PNG logo keeps its format, because JPEG has no transparency. */
+export function shouldKeepPng(mimeType: string, purpose: ImagePurpose): boolean {
+  return purpose === 'logo' && mimeType === 'image/png';
+}
+
+export function createImageValue(url: string | null | undefined): ImageValue | null {
+  return url ? { uri: url, isUploaded: true } : null;
+}
+
+export function isImageValue(value: unknown): value is ImageValue {
+  return typeof value === 'object' && value !== null && 'isUploaded' in value;
+}
+
+export function isPendingUpload(value: unknown): boolean {
+  return isImageValue(value) && !value.isUploaded;
+}
+
+export const imageSchema = Joi.any<ImageValue | null>().custom(
+  createRule((image) =>
+    isPendingUpload(image) ? 'Wait for the upload, or remove the photo' : undefined,
+  ),
+);

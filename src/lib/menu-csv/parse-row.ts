@@ -1,0 +1,125 @@
+import { UserError } from '@/src/lib/errors';
+import { MAX_COUNT, MAX_LENGTH } from '@/src/lib/limits';
+import { parseDietaryTags } from '@/src/lib/menu/dietary-tags';
+import { formatExamplePrice } from '@/src/lib/money/format-price';
+import { parsePrice } from '@/src/lib/money/parse-price';
+import { normalizeName, truncateText } from '@/src/lib/text';
+import type { MoneySettings } from '@/src/types/display';
+
+import type { ColumnName } from './columns';
+import { unescapeFormula } from './formula-escape';
+import type { Sheet, SheetRow } from './sheet';
+
+/** A field is undefined if the sheet says nothing about it; an import then leaves it as it is. */
+export interface ImportedItem {
+  rowNumber: number;
+  name: string;
+  priceCents: number;
+  categoryName?: string;
+  description?: string;
+  dietaryTags?: string[];
+  available?: boolean;
+}
+
+const TRUE_WORDS = ['yes', 'y', 'true', '1', 'available', 'in stock'];
+const FALSE_WORDS = ['no', 'n', 'false', '0', 'unavailable', 'sold out', 'out of stock'];
+const MAX_QUOTED_LENGTH = 40;
+
+export function quoteCell(cell: string): string {
+  return `“${truncateText(cell, MAX_QUOTED_LENGTH)}”`;
+}
+
+/** Undefined if the sheet has no such column. */
+export function readCell(
+  { columns }: Sheet,
+  row: SheetRow,
+  columnName: ColumnName,
+): string | undefined {
+  const index = columns[columnName];
+  return index === undefined ? undefined : unescapeFormula(row.cells[index] ?? '');
+}
+
+export function isTrueWord(cell = ''): boolean {
+  return TRUE_WORDS.includes(normalizeName(cell));
+}
+
+/** True for `Tea,3,80`, where an unquoted decimal comma has split the price into two cells. */
+function hasSplitPrice({ delimiter, columns }: Sheet, { cells }: SheetRow): boolean {
+  const { price = 0, category, description } = columns;
+  const isTextColumnNext = [category, description].includes(price + 1);
+  return (
+    delimiter === ',' &&
+    isTextColumnNext &&
+    /^\D*\d+,\d{1,2}$/.test(`${cells[price]},${cells[price + 1]}`)
+  );
+}
+
+function assertWellFormed(sheet: Sheet, row: SheetRow): void {
+  if (row.hasUnbalancedQuote) {
+    const lineCount = row.cells.join('').split('\n').length;
+    const extent = lineCount > 1 ? ` ${lineCount} lines from here could not be read.` : '';
+    throw new UserError(`A quotation mark (") is out of place or not closed.${extent}`);
+  }
+  const hasExtraCells = row.cells.slice(sheet.headerCells?.length ?? Infinity).some(Boolean);
+  if (hasExtraCells || hasSplitPrice(sheet, row)) {
+    throw new UserError(
+      'The cells don’t line up with the header. Put quotation marks around any text or price that contains the separator.',
+    );
+  }
+}
+
+function assertLength(label: string, text: string | undefined, maxLength: number): void {
+  if (text === undefined || text.length <= maxLength) return;
+  throw new UserError(`The ${label} has ${text.length} characters; the limit is ${maxLength}.`);
+}
+
+function parsePriceCell(cell: string | undefined, money: MoneySettings): number {
+  if (!cell) throw new UserError('The price is missing.');
+  const priceCents = parsePrice(cell, money.currency, money.locale);
+  if (priceCents !== null) return priceCents;
+  throw new UserError(
+    `${quoteCell(cell)} is not one clear price in ${money.currency}. Write it like ${formatExamplePrice(money)}.`,
+  );
+}
+
+function parseAvailableCell(cell: string | undefined): boolean | undefined {
+  if (!cell) return undefined;
+  if (isTrueWord(cell)) return true;
+  if (FALSE_WORDS.includes(normalizeName(cell))) return false;
+  throw new UserError(`Availability must be Yes or No, not ${quoteCell(cell)}.`);
+}
+
+function parseTagsCell(cell: string | undefined): string[] | undefined {
+  if (cell === undefined) return undefined;
+  const tags = parseDietaryTags(cell);
+  if (tags.length > MAX_COUNT.tags) {
+    throw new UserError(`An item can have up to ${MAX_COUNT.tags} dietary tags.`);
+  }
+  for (const tag of tags) assertLength('dietary tag', tag, MAX_LENGTH.tag);
+  return tags;
+}
+
+/** Throws a `UserError` that names the row's first problem. */
+export function parseRow(
+  sheet: Sheet,
+  row: SheetRow,
+  name: string,
+  money: MoneySettings,
+): ImportedItem {
+  assertWellFormed(sheet, row);
+  if (name === '') throw new UserError('The name is missing.');
+  const categoryName = readCell(sheet, row, 'category') || undefined;
+  const description = readCell(sheet, row, 'description');
+  assertLength('name', name, MAX_LENGTH.itemName);
+  assertLength('category', categoryName, MAX_LENGTH.categoryName);
+  assertLength('description', description, MAX_LENGTH.itemDescription);
+  return {
+    rowNumber: row.rowNumber,
+    name,
+    priceCents: parsePriceCell(readCell(sheet, row, 'price'), money),
+    categoryName,
+    description,
+    dietaryTags: parseTagsCell(readCell(sheet, row, 'dietaryTags')),
+    available: parseAvailableCell(readCell(sheet, row, 'available')),
+  };
+}

@@ -1,0 +1,26 @@
+import { addLocalDays, getWeekday } from '@/src/lib/time/calendar';
+import { formatTime, getShortWeekdayName } from '@/src/lib/time/format';
+import { convertToInstant, convertToLocal } from '@/src/lib/time/zoned-time';
+import type { DisplaySettings } from '@/src/types/display';
+import type { MenuItem } from '@/src/types/menu';
+import type { Instant } from '@/src/types/time';
+
+/** After the latest closing times and before the earliest opening times. */
+const RESTOCK_TIME = '04:00';
+
+export function getNextRestockInstant(now: Date, timeZone: string): Instant {
+  const { date, time } = convertToLocal(now, timeZone);
+  const restockDate = time < RESTOCK_TIME ? date : addLocalDays(date, 1);
+  return convertToInstant({ date: restockDate, time: RESTOCK_TIME }, timeZone);
+}
+
+export function isAvailableAt({ available, availableAt }: MenuItem, now: Date): boolean {
+  return available || (availableAt !== null && availableAt <= now.getTime());
+}
+
+/** For example "Sold out" and "Back Sat 04:00". */
+export function describeSoldOut(availableAt: Instant | null, display: DisplaySettings): string {
+  if (availableAt === null) return 'Sold out';
+  const { date, time } = convertToLocal(availableAt, display.timeZone);
+  return `Back ${getShortWeekdayName(getWeekday(date))} ${formatTime(time, display)}`;
+}

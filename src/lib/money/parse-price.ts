@@ -1,0 +1,90 @@
+import { memoize } from 'es-toolkit/function';
+
+import { MAX_PRICE_CENTS } from '@/src/lib/limits';
+import { normalizeDigits } from '@/src/lib/text';
+import type { MoneySettings } from '@/src/types/display';
+
+import { getCurrencyExponent } from './currency';
+import { extractSymbol, getCurrencySymbol, getMoneyCacheKey, getSeparators } from './format-price';
+
+/** Marks in everyday use that `Intl` does not produce. */
+const INFORMAL_MARKS: Record<string, string> = {
+  CHF: 'fr',
+  CNY: '元',
+  INR: 'rs',
+  JPY: '円',
+  KRW: '원',
+  THB: 'บาท',
+};
+
+const NUMBER_PATTERN = /(?:\d|(?<!\p{L})[.,](?=\d))(?:[\d.,' ]*\d)?/u;
+/** Groups of three, or Indian groups of two before the last three, with one separator. */
+const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
+
+function normalizeMark(mark: string): string {
+  return mark.normalize('NFKC').replace(/[.\s]/g, '').toLowerCase();
+}
+
+const listCurrencyMarks = memoize(
+  (money: MoneySettings) => {
+    const { currency } = money;
+    const narrowSymbol = extractSymbol(
+      (0).toLocaleString('en', { style: 'currency', currency, currencyDisplay: 'narrowSymbol' }),
+    );
+    const marks = [
+      currency,
+      getCurrencySymbol(money),
+      narrowSymbol,
+      currency.slice(0, 2) + narrowSymbol,
+      narrowSymbol + currency,
+      INFORMAL_MARKS[currency] ?? '',
+    ];
+    return marks.map(normalizeMark);
+  },
+  { getCacheKey: getMoneyCacheKey },
+);
+
+/** Returns the number in `text`, or null if anything but a mark of the currency surrounds it. */
+function extractNumber(text: string, money: MoneySettings): string | null {
+  const normalizedText = normalizeDigits(text)
+    .replaceAll('’', "'")
+    .replace(/(?<=\d)[.,][-–]*(?!\d)/, ''); // "12,-" and "12." are whole amounts.
+  const numberText = NUMBER_PATTERN.exec(normalizedText)?.[0];
+  if (numberText === undefined) return null;
+  const mark = normalizeMark(normalizedText.replace(numberText, ''));
+  return mark === '' || listCurrencyMarks(money).includes(mark) ? numberText : null;
+}
+
+/** Decides the role of the last point or comma in `numberText`. */
+function classifySeparator(
+  numberText: string,
+  { currency, locale }: MoneySettings,
+): 'decimal' | 'group' | 'ambiguous' {
+  if (!GROUPED_INTEGER.test(numberText)) return 'decimal';
+  const separators = numberText.match(/[.,]/g) ?? [];
+  const exponent = getCurrencyExponent(currency);
+  if (separators.length !== 1 || exponent === 0) return 'group';
+
+  // "1.250" is a whole or a fractional amount: the locale and the currency must agree on which.
+  const roleByCurrency = exponent < 3 ? 'group' : 'decimal';
+  return separators[0] === getSeparators(locale)[roleByCurrency] ? roleByCurrency : 'ambiguous';
+}
+
+/** Returns the price in minor units, or null if `text` is invalid or ambiguous. */
+export function parsePrice(text: string, currency: string, locale: string): number | null {
+  const numberText = extractNumber(text, { currency, locale });
+  if (numberText === null) return null;
+  const separatorRole = classifySeparator(numberText, { currency, locale });
+  if (separatorRole === 'ambiguous') return null;
+
+  const decimalMatch = separatorRole === 'decimal' ? /^(.*)([.,])(\d+)$/.exec(numberText) : null;
+  const [, integerText = numberText, decimalSeparator, fraction = ''] = decimalMatch ?? [];
+  if (!/^\d*$/.test(integerText) && !GROUPED_INTEGER.test(integerText)) return null;
+  if (decimalSeparator && integerText.includes(decimalSeparator)) return null;
+
+  const exponent = getCurrencyExponent(currency);
+  if (/[1-9]/.test(fraction.slice(exponent))) return null;
+  const minorDigits = fraction.slice(0, exponent).padEnd(exponent, '0');
+  const priceCents = Number(integerText.replace(/\D/g, '') + minorDigits);
+  return priceCents <= MAX_PRICE_CENTS ? priceCents : null;
+}

@@ -1,0 +1,144 @@
+import Joi from 'joi';
+
+import { MAX_COUNT, MAX_LENGTH, MAX_OFFER_PERCENT } from '@/src/lib/limits';
+import { formatPrice, formatPriceInput } from '@/src/lib/money/format-price';
+import { findPriceProblem, parseValidPrice } from '@/src/lib/money/price-input';
+import { addLocalDays } from '@/src/lib/time/calendar';
+import { convertToLocal } from '@/src/lib/time/zoned-time';
+import {
+  createRule,
+  createTextSchema,
+  findWholeNumberProblem,
+  parseWholeNumber,
+} from '@/src/lib/validation';
+import type { DiscountType, Offer, PromotionFields } from '@/src/types/promotion';
+
+import {
+  assertNotEnded,
+  buildDatedFields,
+  createDatedSchemaKeys,
+  createDatedValues,
+  type DatedFormValues,
+} from './dated-form';
+import type { PromotionFormContext, PromotionFormDefinition } from './form-definition';
+
+/** Each discount type has its own input, so switching types loses nothing. */
+export interface OfferFormValues extends DatedFormValues {
+  discountType: DiscountType;
+  percent: string;
+  amount: string;
+  discountText: string;
+  itemIds: string[];
+  terms: string;
+}
+
+const DEFAULT_DURATION_DAYS = 7;
+
+function createEmptyValues({ display }: PromotionFormContext, now: Date): OfferFormValues {
+  const start = convertToLocal(now, display.timeZone);
+  return {
+    title: '',
+    description: '',
+    image: null,
+    start,
+    end: { date: addLocalDays(start.date, DEFAULT_DURATION_DAYS - 1), time: '23:59' },
+    discountType: 'percent',
+    percent: '',
+    amount: '',
+    discountText: '',
+    itemIds: [],
+    terms: '',
+  };
+}
+
+function createValues(offer: Offer, { display }: PromotionFormContext): OfferFormValues {
+  const { discountType, discountValue, discountText, itemIds, terms } = offer;
+  return {
+    ...createDatedValues(offer, display.timeZone),
+    discountType,
+    percent: discountType === 'percent' ? String(discountValue) : '',
+    amount: discountType === 'amount' ? formatPriceInput(discountValue ?? 0, display) : '',
+    discountText: discountText ?? '',
+    itemIds,
+    terms,
+  };
+}
+
+function createSchema({
+  display,
+  itemsById,
+}: PromotionFormContext): Joi.ObjectSchema<OfferFormValues> {
+  const listPrices = (itemIds: string[]): number[] =>
+    itemIds.flatMap((itemId) => itemsById.get(itemId)?.priceCents ?? []);
+
+  function findAmountProblem(text: string, { itemIds }: OfferFormValues): string | undefined {
+    return findPriceProblem(text, display, (amountCents) => {
+      if (amountCents === 0) return 'Enter an amount above zero';
+      const prices = listPrices(itemIds);
+      const highestPrice = Math.max(...prices);
+      if (prices.length === 0 || amountCents < highestPrice) return undefined;
+      return `Must be less than ${formatPrice(highestPrice, display)}, the highest item price`;
+    });
+  }
+
+  function findItemsProblem(itemIds: string[]): string | undefined {
+    const areAllDeleted = itemIds.length > 0 && listPrices(itemIds).length === 0;
+    return areAllDeleted ? 'Its items are no longer on the menu. Choose others.' : undefined;
+  }
+
+  return Joi.object({
+    ...createDatedSchemaKeys(display.timeZone),
+    discountType: Joi.string(),
+    percent: Joi.when('discountType', {
+      is: 'percent',
+      then: Joi.custom(
+        createRule((text: string) => findWholeNumberProblem(text, MAX_OFFER_PERCENT)),
+      ),
+    }),
+    amount: Joi.when('discountType', {
+      is: 'amount',
+      then: Joi.custom(createRule(findAmountProblem)),
+    }),
+    discountText: Joi.when('discountType', {
+      is: 'text',
+      then: createTextSchema(MAX_LENGTH.discountText, 'Say what diners get'),
+    }),
+    itemIds: Joi.array()
+      .items(Joi.string())
+      .max(MAX_COUNT.promotionItems)
+      .custom(createRule(findItemsProblem))
+      .messages({ 'array.max': 'Choose up to {#limit} items' }),
+    terms: createTextSchema(MAX_LENGTH.terms),
+  });
+}
+
+function parseDiscountValue(
+  values: OfferFormValues,
+  { display }: PromotionFormContext,
+): number | null {
+  if (values.discountType === 'percent') return parseWholeNumber(values.percent);
+  return values.discountType === 'amount' ? parseValidPrice(values.amount, display) : null;
+}
+
+function buildFields(
+  values: OfferFormValues,
+  context: PromotionFormContext,
+): PromotionFields<'offer'> {
+  return {
+    ...buildDatedFields(values, context.display.timeZone),
+    discountType: values.discountType,
+    discountValue: parseDiscountValue(values, context),
+    discountText: values.discountType === 'text' ? values.discountText : null,
+    itemIds: values.itemIds,
+    terms: values.terms,
+  };
+}
+
+export const offerForm: PromotionFormDefinition<'offer', OfferFormValues> = {
+  kind: 'offer',
+  createEmptyValues,
+  createValues,
+  createSchema,
+  buildFields,
+  assertPublishable: assertNotEnded,
+};

@@ -1,0 +1,46 @@
+import type {
+  HappyHour,
+  Offer,
+  Promotion,
+  PromotionKind,
+  PromotionStatus,
+} from '@/src/types/promotion';
+
+export const PROMOTION_KINDS: PromotionKind[] = ['offer', 'event', 'happyHour'];
+
+export const PROMOTION_COLLECTIONS = {
+  offer: 'offers',
+  event: 'events',
+  happyHour: 'happyHours',
+} as const;
+
+/** Records stored with one of these statuses are always loaded. In display order. */
+export const UNFINISHED_STATUSES: Record<PromotionKind, PromotionStatus[]> = {
+  offer: ['active', 'scheduled', 'draft'],
+  event: ['live', 'upcoming', 'draft'],
+  happyHour: ['active', 'paused', 'draft'],
+};
+
+/** Records stored with one of these statuses are loaded a page at a time. In display order. */
+export const FINISHED_STATUSES: Record<PromotionKind, PromotionStatus[]> = {
+  offer: ['expired', 'archived'],
+  event: ['ended', 'cancelled'],
+  happyHour: ['ended'],
+};
+
+export function isOffer(promotion: Promotion): promotion is Offer {
+  return 'discountType' in promotion;
+}
+
+export function isHappyHour(promotion: Promotion): promotion is HappyHour {
+  return 'weekdays' in promotion;
+}
+
+export function getPromotionKind(promotion: Promotion): PromotionKind {
+  if (isOffer(promotion)) return 'offer';
+  return isHappyHour(promotion) ? 'happyHour' : 'event';
+}
+
+export function parsePromotionKind(text: string | undefined): PromotionKind | undefined {
+  return PROMOTION_KINDS.find((kind) => kind === text);
+}

@@ -1,0 +1,125 @@
+import { minutesInDay } from 'date-fns/constants';
+import { minBy, sortBy } from 'es-toolkit/array';
+
+import { MAX_COUNT } from '@/src/lib/limits';
+import { getMinuteOfDay, WEEKDAYS } from '@/src/lib/time/calendar';
+import { formatTime, formatWeekdays, getWeekdayName } from '@/src/lib/time/format';
+import {
+  areWindowsOverlapping,
+  containsMinute,
+  countMinutesForward,
+  createWeeklyWindow,
+  getMinuteOfWeek,
+  type WeeklyWindow,
+} from '@/src/lib/time/weekly-window';
+import { convertToLocal } from '@/src/lib/time/zoned-time';
+import type { DisplaySettings } from '@/src/types/display';
+import type { OpeningPeriod } from '@/src/types/restaurant';
+
+const DEFAULT_PERIOD = { open: '11:00', close: '22:00', closed: false };
+const EVENING_PERIOD = { open: '18:00', close: '22:00', closed: false };
+
+function getWindow({ weekday, open, close }: OpeningPeriod): WeeklyWindow {
+  return createWeeklyWindow(weekday, open, close);
+}
+
+export function listOpenPeriods(hours: OpeningPeriod[]): OpeningPeriod[] {
+  return hours.filter((period) => !period.closed);
+}
+
+export function listDayPeriods(hours: OpeningPeriod[], weekday: number): OpeningPeriod[] {
+  return hours.filter((period) => period.weekday === weekday);
+}
+
+export function createDefaultHours(): OpeningPeriod[] {
+  return copyToWeekdays([], [{ ...DEFAULT_PERIOD, weekday: 0 }], WEEKDAYS);
+}
+
+/** Replaces the periods of each of `weekdays` with `periods`. */
+export function copyToWeekdays(
+  hours: OpeningPeriod[],
+  periods: OpeningPeriod[],
+  weekdays: number[],
+): OpeningPeriod[] {
+  const otherPeriods = hours.filter((period) => !weekdays.includes(period.weekday));
+  const copies = weekdays.flatMap((weekday) => periods.map((period) => ({ ...period, weekday })));
+  return sortBy([...otherPeriods, ...copies], ['weekday']);
+}
+
+/** Gives every open day the periods of `sourceWeekday`. Closed days stay closed. */
+export function copyToOpenDays(hours: OpeningPeriod[], sourceWeekday: number): OpeningPeriod[] {
+  const openWeekdays = new Set(listOpenPeriods(hours).map(({ weekday }) => weekday));
+  return copyToWeekdays(hours, listDayPeriods(hours, sourceWeekday), [...openWeekdays]);
+}
+
+/** True if the restaurant is open when `window` starts and at each closing time inside it. */
+export function isOpenThroughout(hours: OpeningPeriod[], window: WeeklyWindow): boolean {
+  const openWindows = listOpenPeriods(hours).map(getWindow);
+  const closingMinutes = openWindows
+    .map(({ startMinute, durationMinutes }) => startMinute + durationMinutes)
+    .filter((minute) => containsMinute(window, minute));
+  return [window.startMinute, ...closingMinutes].every((minute) =>
+    openWindows.some((openWindow) => containsMinute(openWindow, minute)),
+  );
+}
+
+export function createNextPeriod({ weekday, close }: OpeningPeriod): OpeningPeriod {
+  if (close <= EVENING_PERIOD.open) return { ...EVENING_PERIOD, weekday };
+  return { weekday, open: close, close: '00:00', closed: false };
+}
+
+export function findHoursProblem(hours: OpeningPeriod[]): string | undefined {
+  const openPeriods = listOpenPeriods(hours);
+  for (const period of openPeriods) {
+    const dayName = getWeekdayName(period.weekday);
+    if (period.open === period.close) return `${dayName} opens and closes at the same time`;
+    if (listDayPeriods(hours, period.weekday).length > MAX_COUNT.periodsPerWeekday) {
+      return `${dayName} can have up to ${MAX_COUNT.periodsPerWeekday} periods`;
+    }
+    const overlapping = openPeriods.find(
+      (other) => other !== period && areWindowsOverlapping(getWindow(period), getWindow(other)),
+    );
+    if (overlapping?.weekday === period.weekday) return `Two periods on ${dayName} overlap`;
+    if (overlapping) return `${dayName}’s hours overlap ${getWeekdayName(overlapping.weekday)}’s`;
+  }
+  return undefined;
+}
+
+export function findCurrentPeriod(
+  hours: OpeningPeriod[],
+  now: Date,
+  timeZone: string,
+): OpeningPeriod | undefined {
+  const minuteOfWeek = getMinuteOfWeek(convertToLocal(now, timeZone));
+  return listOpenPeriods(hours).find((period) => containsMinute(getWindow(period), minuteOfWeek));
+}
+
+/** For example "Open until 22:00" and "Closed · opens tomorrow at 11:00". */
+export function describeOpeningState(
+  hours: OpeningPeriod[],
+  now: Date,
+  display: DisplaySettings,
+): { isOpen: boolean; text: string } {
+  const currentPeriod = findCurrentPeriod(hours, now, display.timeZone);
+  if (currentPeriod) {
+    return { isOpen: true, text: `Open until ${formatTime(currentPeriod.close, display)}` };
+  }
+
+  const localNow = convertToLocal(now, display.timeZone);
+  const countMinutesUntil = (period: OpeningPeriod): number =>
+    countMinutesForward(getMinuteOfWeek(localNow), getWindow(period).startMinute);
+  const nextPeriod = minBy(listOpenPeriods(hours), countMinutesUntil);
+  if (!nextPeriod) return { isOpen: false, text: 'Closed' };
+
+  const minutesFromMidnight = getMinuteOfDay(localNow.time) + countMinutesUntil(nextPeriod);
+  const dayOffset = Math.floor(minutesFromMidnight / minutesInDay);
+  const dayName = ['today', 'tomorrow'][dayOffset] ?? getWeekdayName(nextPeriod.weekday);
+  const openingTime = formatTime(nextPeriod.open, display);
+  return { isOpen: false, text: `Closed · opens ${dayName} at ${openingTime}` };
+}
+
+/** For example "Open Tue–Sun". */
+export function describeOpenDays(hours: OpeningPeriod[]): string {
+  const openDays = formatWeekdays(listOpenPeriods(hours).map(({ weekday }) => weekday));
+  return openDays === '' ? 'Closed every day' : `Open ${openDays.replace('Every', 'every')}`;
+}

@@ -1,0 +1,120 @@
+import Joi from 'joi';
+
+import { createImageValue, imageSchema } from '@/src/lib/images';
+import { MAX_COUNT, MAX_LENGTH, MIN_RESTAURANT_NAME_LENGTH } from '@/src/lib/limits';
+import { CURRENCY_OPTIONS } from '@/src/lib/money/currency';
+import { normalizeDigits } from '@/src/lib/text';
+import { createRule, createTextSchema } from '@/src/lib/validation';
+import type { ImageValue } from '@/src/types/image';
+import type { OpeningPeriod, ProfileFields, Restaurant } from '@/src/types/restaurant';
+
+import { formatCoordinates, parseCoordinates } from './coordinates';
+import { createDefaultHours, findHoursProblem } from './opening-hours';
+
+export interface ProfileFormValues {
+  name: string;
+  cuisineTags: string[];
+  phone: string;
+  currency: string;
+  address: string;
+  coordinates: string;
+  placeId: string | null;
+  logo: ImageValue | null;
+  cover: ImageValue | null;
+  openingHours: OpeningPeriod[];
+}
+
+const FALLBACK_CURRENCY = 'USD';
+
+export function createEmptyProfileValues(localeCurrency: string | null): ProfileFormValues {
+  const currencyOption = CURRENCY_OPTIONS.find(({ value }) => value === localeCurrency);
+  return {
+    name: '',
+    cuisineTags: [],
+    phone: '',
+    currency: currencyOption?.value ?? FALLBACK_CURRENCY,
+    address: '',
+    coordinates: '',
+    placeId: null,
+    logo: null,
+    cover: null,
+    openingHours: createDefaultHours(),
+  };
+}
+
+export function createProfileValues(restaurant: Restaurant): ProfileFormValues {
+  const { name, cuisineTags, phone, currency, address, lat, lng, placeId } = restaurant;
+  return {
+    name,
+    cuisineTags,
+    phone,
+    currency,
+    address,
+    coordinates: lat === null || lng === null ? '' : formatCoordinates({ lat, lng }),
+    placeId,
+    logo: createImageValue(restaurant.logoUrl),
+    cover: createImageValue(restaurant.coverUrl),
+    openingHours: restaurant.openingHours,
+  };
+}
+
+export function buildProfileFields(values: ProfileFormValues): ProfileFields {
+  const { coordinates, logo, cover, ...textFields } = values;
+  return {
+    ...textFields,
+    ...(parseCoordinates(coordinates) ?? { lat: null, lng: null }),
+    logoUrl: logo?.uri ?? null,
+    coverUrl: cover?.uri ?? null,
+  };
+}
+
+function findNameProblem(name: string): string | undefined {
+  if ([...name].length >= MIN_RESTAURANT_NAME_LENGTH) return undefined;
+  return `Use at least ${MIN_RESTAURANT_NAME_LENGTH} characters`;
+}
+
+function findPhoneProblem(phone: string): string | undefined {
+  const compactPhone = normalizeDigits(phone).replace(/[\s()./\p{Pd}]/gu, '');
+  return /^\+?\d{5,15}$/.test(compactPhone) ? undefined : 'Enter a phone number diners can call';
+}
+
+/** A published restaurant (`isPublished`) must keep its coordinates and an image. */
+export function createProfileSchema(isPublished: boolean): Joi.ObjectSchema<ProfileFormValues> {
+  function findCoordinatesProblem(text: string): string | undefined {
+    if (text.trim() !== '') {
+      return parseCoordinates(text) ? undefined : 'Enter coordinates like 51.5136, -0.1365';
+    }
+    return isPublished
+      ? 'Pick a suggested address or paste coordinates to stay published'
+      : undefined;
+  }
+
+  function findCoverProblem(
+    cover: ImageValue | null,
+    { logo }: ProfileFormValues,
+  ): string | undefined {
+    return isPublished && !cover && !logo
+      ? 'Keep a logo or a cover photo to stay published'
+      : undefined;
+  }
+
+  return Joi.object({
+    name: createTextSchema(MAX_LENGTH.restaurantName, 'Enter your restaurant’s name').custom(
+      createRule(findNameProblem),
+    ),
+    cuisineTags: Joi.array()
+      .items(createTextSchema(MAX_LENGTH.tag))
+      .max(MAX_COUNT.tags)
+      .messages({ 'array.max': 'Choose up to {#limit} cuisines' }),
+    phone: createTextSchema(MAX_LENGTH.phone, 'Enter a phone number').custom(
+      createRule(findPhoneProblem),
+    ),
+    currency: Joi.string(),
+    address: createTextSchema(MAX_LENGTH.address, 'Enter your address'),
+    coordinates: Joi.any().custom(createRule(findCoordinatesProblem)),
+    placeId: Joi.string().allow(null),
+    logo: imageSchema,
+    cover: imageSchema.custom(createRule(findCoverProblem)),
+    openingHours: Joi.array().custom(createRule(findHoursProblem)),
+  });
+}

@@ -1,0 +1,41 @@
+import { addDays } from 'date-fns/addDays';
+import { minutesInHour } from 'date-fns/constants';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+import type { LocalDate, LocalDateTime, LocalTime } from '@/src/types/time';
+
+import { convertToInstant, convertToLocal } from './zoned-time';
+
+/** Weekday numbers in display order. 0 is Sunday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
+
+export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
+  return formatISO(addDays(parseISO(date), dayCount), { representation: 'date' });
+}
+
+export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+export function getWeekday(date: LocalDate): number {
+  return parseISO(date).getDay();
+}
+
+export function getMinuteOfDay(time: LocalTime): number {
+  return Number(time.slice(0, 2)) * minutesInHour + Number(time.slice(3));
+}
+
+/** Returns `end` unchanged unless `newStart` reaches it; then the range keeps its duration. */
+export function keepEndAfterStart(
+  { start, end }: { start: LocalDateTime; end: LocalDateTime },
+  newStart: LocalDateTime,
+): LocalDateTime {
+  // UTC has no DST, so this is wall-clock arithmetic.
+  const endMs = convertToInstant(end, 'UTC');
+  const newStartMs = convertToInstant(newStart, 'UTC');
+  const durationMs = endMs - convertToInstant(start, 'UTC');
+  if (newStartMs < endMs || durationMs <= 0) return end;
+  return convertToLocal(newStartMs + durationMs, 'UTC');
+}

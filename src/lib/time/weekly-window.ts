@@ -1,0 +1,47 @@
+import { daysInWeek, minutesInDay } from 'date-fns/constants';
+
+import type { LocalDateTime, LocalTime } from '@/src/types/time';
+
+import { getMinuteOfDay, getWeekday } from './calendar';
+
+const MINUTES_IN_WEEK = daysInWeek * minutesInDay;
+
+/** A half-open interval that repeats each week. It may wrap from Saturday into Sunday. */
+export interface WeeklyWindow {
+  /** Minutes since Sunday 00:00. */
+  startMinute: number;
+  durationMinutes: number;
+}
+
+export function isOvernight(startTime: LocalTime, endTime: LocalTime): boolean {
+  return endTime < startTime;
+}
+
+export function createWeeklyWindow(
+  weekday: number,
+  startTime: LocalTime,
+  endTime: LocalTime,
+): WeeklyWindow {
+  const difference = getMinuteOfDay(endTime) - getMinuteOfDay(startTime);
+  return {
+    startMinute: weekday * minutesInDay + getMinuteOfDay(startTime),
+    durationMinutes: (difference + minutesInDay) % minutesInDay,
+  };
+}
+
+export function getMinuteOfWeek({ date, time }: LocalDateTime): number {
+  return getWeekday(date) * minutesInDay + getMinuteOfDay(time);
+}
+
+/** Counts forward from one minute of the week to the next occurrence of another. */
+export function countMinutesForward(fromMinute: number, toMinute: number): number {
+  return (toMinute - fromMinute + MINUTES_IN_WEEK) % MINUTES_IN_WEEK;
+}
+
+export function containsMinute(window: WeeklyWindow, minuteOfWeek: number): boolean {
+  return countMinutesForward(window.startMinute, minuteOfWeek) < window.durationMinutes;
+}
+
+export function areWindowsOverlapping(first: WeeklyWindow, second: WeeklyWindow): boolean {
+  return containsMinute(first, second.startMinute) || containsMinute(second, first.startMinute);
+}

@@ -1,0 +1,15 @@
+/** Currency and time zone come from the restaurant; locale and clock style from the phone. */
+export interface DisplaySettings {
+  currency: string;
+  timeZone: string;
+  locale: string;
+  uses24HourClock: boolean;
+}
+
+export type MoneySettings = Pick<DisplaySettings, 'currency' | 'locale'>;
+export type ClockSettings = Pick<DisplaySettings, 'uses24HourClock'>;
+
+export interface Option<TValue = string> {
+  value: TValue;
+  label: string;
+}

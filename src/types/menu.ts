@@ -1,0 +1,55 @@
+import type { Instant } from './time';
+
+export interface MenuCategory {
+  id: string;
+  restaurantId: string;
+  name: string;
+  sortOrder: number;
+}
+
+export interface MenuItem {
+  id: string;
+  restaurantId: string;
+  categoryId: string;
+  name: string;
+  description: string;
+  /** In the minor unit of `currency`. */
+  priceCents: number;
+  currency: string;
+  imageUrl: string | null;
+  dietaryTags: string[];
+  available: boolean;
+  /** When the status job makes a sold-out item available again. */
+  availableAt: Instant | null;
+  sortOrder: number;
+  updatedAt: Instant;
+}
+
+/** The fields that the item editor sets. */
+export type MenuItemFields = Pick<
+  MenuItem,
+  'categoryId' | 'name' | 'description' | 'priceCents' | 'imageUrl' | 'dietaryTags' | 'available'
+>;
+
+/** The server sets `updatedAt`. */
+export type NewMenuItem = Omit<MenuItem, 'updatedAt'>;
+
+export interface MenuItemUpdate {
+  id: string;
+  changes: Partial<MenuItemFields & Pick<MenuItem, 'sortOrder' | 'availableAt'>>;
+}
+
+export interface OrderUpdate {
+  id: string;
+  changes: { sortOrder: number };
+}
+
+export interface Menu {
+  categories: MenuCategory[];
+  items: MenuItem[];
+}
+
+/** What the item editor writes: a new item or an update, with the category that it creates. */
+export type ItemSave = { newCategory: MenuCategory | undefined } & (
+  { newItem: NewMenuItem } | { update: MenuItemUpdate }
+);

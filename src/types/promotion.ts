@@ -1,0 +1,83 @@
+import type { Instant, LocalDate, LocalTime } from './time';
+
+export type DiscountType = 'percent' | 'amount' | 'text';
+export type OfferStatus = 'draft' | 'scheduled' | 'active' | 'expired' | 'archived';
+
+export interface Offer {
+  id: string;
+  restaurantId: string;
+  title: string;
+  description: string;
+  imageUrl: string | null;
+  discountType: DiscountType;
+  /** A whole percent, an amount in minor units, or null for a `text` discount. */
+  discountValue: number | null;
+  /** Null unless `discountType` is `text`. */
+  discountText: string | null;
+  /** Empty when the offer applies to the whole menu. */
+  itemIds: string[];
+  startsAt: Instant;
+  endsAt: Instant;
+  terms: string;
+  status: OfferStatus;
+  pushedAt: Instant | null;
+}
+
+export type EventCategory = 'sale' | 'opening' | 'workshop' | 'gathering' | 'other';
+export type EventStatus = 'draft' | 'upcoming' | 'live' | 'ended' | 'cancelled';
+
+export interface RestaurantEvent {
+  id: string;
+  restaurantId: string;
+  title: string;
+  category: EventCategory;
+  description: string;
+  imageUrl: string | null;
+  startsAt: Instant;
+  endsAt: Instant;
+  venue: string;
+  capacity: number | null;
+  status: EventStatus;
+  pushedAt: Instant | null;
+}
+
+export type HappyHourStatus = 'draft' | 'active' | 'paused' | 'ended';
+
+/** Exactly one of `discountPercent` and `specialPriceCents` is set. */
+export interface HappyHourItem {
+  itemId: string;
+  discountPercent: number | null;
+  specialPriceCents: number | null;
+}
+
+export interface HappyHour {
+  id: string;
+  restaurantId: string;
+  title: string;
+  /** 0 is Sunday. */
+  weekdays: number[];
+  startTime: LocalTime;
+  endTime: LocalTime;
+  validFrom: LocalDate;
+  validUntil: LocalDate | null;
+  items: HappyHourItem[];
+  status: HappyHourStatus;
+  /** The end of the last window, or null without `validUntil`. The status job queries it. */
+  endsAt: Instant | null;
+  pushedAt: Instant | null;
+}
+
+export interface PromotionByKind {
+  offer: Offer;
+  event: RestaurantEvent;
+  happyHour: HappyHour;
+}
+
+export type PromotionKind = keyof PromotionByKind;
+export type Promotion = PromotionByKind[PromotionKind];
+export type PromotionStatus = Promotion['status'];
+
+/** The fields that an editor sets. */
+export type PromotionFields<TKind extends PromotionKind = PromotionKind> = {
+  [Kind in TKind]: Omit<PromotionByKind[Kind], 'id' | 'restaurantId' | 'status' | 'pushedAt'>;
+}[TKind];

@@ -1,0 +1,18 @@
+import type { MenuCategory, MenuItem } from './menu';
+import type { HappyHour, Offer, RestaurantEvent } from './promotion';
+import type { PushLog } from './push';
+import type { Owner, Restaurant } from './restaurant';
+
+/** Every document also stores its own id in the `id` field. */
+export interface RecordByCollection {
+  owners: Owner;
+  restaurants: Restaurant;
+  menuCategories: MenuCategory;
+  menuItems: MenuItem;
+  offers: Offer;
+  events: RestaurantEvent;
+  happyHours: HappyHour;
+  pushLogs: PushLog;
+}
+
+export type CollectionName = keyof RecordByCollection;
