@@ -1,0 +1,16 @@
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+
+import { createRefusal } from '@/functions/src/refusal';
+
+/** Guards each write, because a deleted user's ID token stays valid for up to an hour. */
+export async function assertActiveOwner(
+  db: Firestore,
+  transaction: Transaction,
+  uid: string,
+): Promise<void> {
+  const [owner, deletion] = await transaction.getAll(
+    db.collection('owners').doc(uid),
+    db.collection('accountDeletions').doc(uid),
+  );
+  if (!owner?.exists || deletion?.exists) throw createRefusal('account-deleted');
+}

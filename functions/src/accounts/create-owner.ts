@@ -1,0 +1,35 @@
+import { isUserNotFoundError, type AdminServices } from '@/functions/src/admin';
+import { createRefusal } from '@/functions/src/refusal';
+import { encodeInstants } from '@/src/lib/instant-fields';
+import type { Owner } from '@/src/types/restaurant';
+
+/** Does nothing if the owner exists. */
+export async function createOwner(
+  { db, auth }: AdminServices,
+  uid: string,
+  now: Date,
+): Promise<void> {
+  const ownerReference = db.collection('owners').doc(uid);
+
+  await db.runTransaction(async (transaction) => {
+    const [storedOwner, deletion] = await transaction.getAll(
+      ownerReference,
+      db.collection('accountDeletions').doc(uid),
+    );
+    if (deletion?.exists) throw createRefusal('account-deleted');
+    if (storedOwner?.exists) return;
+
+    // Checked after the marker: a deletion removes the Auth user before it removes the marker.
+    const { email = '' } = await auth.getUser(uid).catch((error) => {
+      throw isUserNotFoundError(error) ? createRefusal('account-deleted') : error;
+    });
+    const owner: Owner = {
+      id: uid,
+      authUid: uid,
+      email,
+      createdAt: now.getTime(),
+      restaurantId: null,
+    };
+    transaction.create(ownerReference, encodeInstants(owner));
+  });
+}

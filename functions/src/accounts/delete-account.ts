@@ -1,0 +1,99 @@
+import { subMinutes } from 'date-fns/subMinutes';
+import type { Firestore } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/https';
+import * as logger from 'firebase-functions/logger';
+
+import {
+  deleteDocuments,
+  isUserNotFoundError,
+  queryByRestaurant,
+  type AdminServices,
+} from '@/functions/src/admin';
+import type { Caller } from '@/functions/src/callable';
+import { deleteAllImages } from '@/functions/src/images/delete-images';
+import { createRefusal } from '@/functions/src/refusal';
+import { isSignInRecent } from '@/src/lib/credentials';
+
+const RESTAURANT_COLLECTIONS = [
+  'menuCategories',
+  'menuItems',
+  'offers',
+  'events',
+  'happyHours',
+  'followers',
+  'pushLogs',
+];
+
+/** A younger marker probably belongs to a call that is still running. */
+const INTERRUPTED_AFTER_MINUTES = 2;
+
+/** After this, no owner or follower can write, and the status job completes the deletion. */
+async function markForDeletion(
+  db: Firestore,
+  { uid, signedInAt }: Caller,
+  now: Date,
+): Promise<void> {
+  if (!isSignInRecent(signedInAt, now)) throw createRefusal('recent-sign-in-required');
+  await db.runTransaction(async (transaction) => {
+    const restaurant = await transaction.get(db.collection('restaurants').doc(uid));
+    if (restaurant.exists) transaction.update(restaurant.ref, { status: 'draft' });
+    transaction.set(db.collection('accountDeletions').doc(uid), { createdAt: now });
+  });
+}
+
+/** Each step is idempotent, so a deletion that was interrupted anywhere can run again. */
+async function completeDeletion({ db, auth }: AdminServices, uid: string): Promise<void> {
+  await deleteAllImages(db, uid);
+  await Promise.all(
+    RESTAURANT_COLLECTIONS.map((name) => deleteDocuments(queryByRestaurant(db, name, uid))),
+  );
+  // Atomic, so that another device never sees an owner without a restaurant and opens the setup.
+  await db
+    .batch()
+    .delete(db.collection('restaurants').doc(uid))
+    .delete(db.collection('owners').doc(uid))
+    .commit();
+  await auth.deleteUser(uid).catch((error) => {
+    if (!isUserNotFoundError(error)) throw error;
+  });
+  await db.collection('accountDeletions').doc(uid).delete();
+}
+
+/** The first stage of account deletion, which `MediaStore.deleteAll` calls. */
+export async function deleteAccountImages(
+  db: Firestore,
+  caller: Caller,
+  restaurantId: string,
+  now: Date,
+): Promise<void> {
+  if (restaurantId !== caller.uid) {
+    throw new HttpsError(
+      'permission-denied',
+      `restaurantId "${restaurantId}" is not the caller's.`,
+    );
+  }
+  await markForDeletion(db, caller, now);
+  await deleteAllImages(db, restaurantId);
+}
+
+export async function deleteAccount(
+  admin: AdminServices,
+  caller: Caller,
+  now: Date,
+): Promise<void> {
+  await markForDeletion(admin.db, caller, now);
+  await completeDeletion(admin, caller.uid);
+}
+
+export async function finishInterruptedDeletions(admin: AdminServices, now: Date): Promise<void> {
+  const cutoff = subMinutes(now, INTERRUPTED_AFTER_MINUTES);
+  const markers = await admin.db
+    .collection('accountDeletions')
+    .where('createdAt', '<=', cutoff)
+    .get();
+  for (const { id: uid } of markers.docs) {
+    await completeDeletion(admin, uid).catch((error) =>
+      logger.error(`Deleting account ${uid} failed.`, error),
+    );
+  }
+}

@@ -1,0 +1,67 @@
+import { subDays } from 'date-fns/subDays';
+import { chunk } from 'es-toolkit/array';
+import type { Firestore } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+
+import { deleteDocuments, queryByRestaurant } from '@/functions/src/admin';
+import { UNUSED_IMAGE_RETENTION_DAYS } from '@/src/lib/limits';
+
+import { extractImageId } from './get-image';
+import { queryChunks } from './image-storage';
+
+const COLLECTIONS_WITH_IMAGE_URL = ['menuItems', 'offers', 'events'];
+const CONCURRENT_RESTAURANT_COUNT = 50;
+
+export async function deleteAllImages(db: Firestore, restaurantId: string): Promise<void> {
+  await Promise.all(
+    ['imageChunks', 'images'].map((name) =>
+      deleteDocuments(queryByRestaurant(db, name, restaurantId)),
+    ),
+  );
+}
+
+async function listUsedImageIds(db: Firestore, restaurantId: string): Promise<Set<string>> {
+  const restaurant = await db.collection('restaurants').doc(restaurantId).get();
+  const snapshots = await Promise.all(
+    COLLECTIONS_WITH_IMAGE_URL.map((name) =>
+      queryByRestaurant(db, name, restaurantId).select('imageUrl').get(),
+    ),
+  );
+  const urls: unknown[] = [
+    restaurant.get('logoUrl'),
+    restaurant.get('coverUrl'),
+    ...snapshots.flatMap(({ docs }) => docs.map((record) => record.get('imageUrl'))),
+  ];
+  return new Set(urls.filter((url) => typeof url === 'string').map(extractImageId));
+}
+
+async function deleteUnusedRestaurantImages(
+  db: Firestore,
+  restaurantId: string,
+  cutoff: Date,
+): Promise<void> {
+  const oldImages = await queryByRestaurant(db, 'images', restaurantId)
+    .where('createdAt', '<', cutoff)
+    .get();
+  if (oldImages.empty) return;
+  const usedImageIds = await listUsedImageIds(db, restaurantId);
+  for (const image of oldImages.docs.filter(({ id }) => !usedImageIds.has(id))) {
+    // Chunks first: the next run finds them only through the image document.
+    await deleteDocuments(queryChunks(db, image.id));
+    await image.ref.delete();
+  }
+}
+
+export async function deleteUnusedImages(db: Firestore, now: Date): Promise<void> {
+  const cutoff = subDays(now, UNUSED_IMAGE_RETENTION_DAYS);
+  // Owners, not restaurants: an abandoned setup has images and no restaurant.
+  const owners = await db.collection('owners').select().get();
+  for (const ownerBatch of chunk(owners.docs, CONCURRENT_RESTAURANT_COUNT)) {
+    const deletions = ownerBatch.map(({ id }) =>
+      deleteUnusedRestaurantImages(db, id, cutoff).catch((error) =>
+        logger.error(`Deleting unused images of restaurant ${id} failed.`, error),
+      ),
+    );
+    await Promise.all(deletions);
+  }
+}

@@ -1,0 +1,67 @@
+import { GrpcStatus, type BulkWriter, type Firestore, type Query } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+
+import { decodeInstants } from '@/src/lib/instant-fields';
+import { getPromotionStatus } from '@/src/lib/promotions/status';
+import type { Promotion } from '@/src/types/promotion';
+
+import { finishInterruptedDeletions } from './accounts/delete-account';
+import { streamDocuments, type AdminServices } from './admin';
+
+/** A record with `status` is due once the instant in `dueField` has passed. */
+const STATUS_TRANSITIONS = [
+  { collectionName: 'offers', status: 'scheduled', dueField: 'startsAt' },
+  { collectionName: 'offers', status: 'active', dueField: 'endsAt' },
+  { collectionName: 'events', status: 'upcoming', dueField: 'startsAt' },
+  { collectionName: 'events', status: 'live', dueField: 'endsAt' },
+  { collectionName: 'happyHours', status: 'active', dueField: 'endsAt' },
+  { collectionName: 'happyHours', status: 'paused', dueField: 'endsAt' },
+];
+
+function logUpdateFailure(error: FirebaseFirestore.BulkWriterError): void {
+  // The owner edited the record after it was read. If it is still due, the next run updates it.
+  if (error.code === GrpcStatus.FAILED_PRECONDITION) return;
+  logger.error(`Updating ${error.documentRef.path} failed.`, error);
+}
+
+async function queueUpdates(
+  writer: BulkWriter,
+  query: Query,
+  getChanges: (fields: Record<string, unknown>) => object,
+): Promise<void> {
+  for await (const snapshot of streamDocuments(query)) {
+    const precondition = { lastUpdateTime: snapshot.updateTime };
+    writer.update(snapshot.ref, getChanges(snapshot.data()), precondition).catch(logUpdateFailure);
+  }
+}
+
+/** Stores the status that the clock gives each due promotion, and restocks due items. */
+export async function updateDueRecords(db: Firestore, now: Date): Promise<void> {
+  const writer = db.bulkWriter();
+  const statusScans = STATUS_TRANSITIONS.map(({ collectionName, status, dueField }) =>
+    queueUpdates(
+      writer,
+      db.collection(collectionName).where('status', '==', status).where(dueField, '<=', now),
+      (fields) => ({ status: getPromotionStatus(decodeInstants<Promotion>(fields), now) }),
+    ),
+  );
+  const restockScan = queueUpdates(
+    writer,
+    db.collection('menuItems').where('availableAt', '<=', now),
+    () => ({
+      available: true,
+      availableAt: null,
+      updatedAt: now,
+    }),
+  );
+
+  for (const result of await Promise.allSettled([...statusScans, restockScan])) {
+    if (result.status === 'rejected') logger.error('Querying due records failed.', result.reason);
+  }
+  await writer.close();
+}
+
+export async function runStatusJob(admin: AdminServices, now: Date): Promise<void> {
+  await updateDueRecords(admin.db, now);
+  await finishInterruptedDeletions(admin, now);
+}
