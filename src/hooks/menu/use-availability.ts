@@ -1,0 +1,41 @@
+import * as Haptics from 'expo-haptics';
+
+import { menuItemList } from '@/src/api/lists';
+import { updateMenuItems } from '@/src/api/menu-items';
+import { useOptimisticUpdates } from '@/src/hooks/sync/use-optimistic-updates';
+import { describeSoldOut, getNextRestockInstant } from '@/src/lib/menu/restock';
+import { formatInstant } from '@/src/lib/time/format';
+import { useDisplaySettings } from '@/src/providers/restaurant-provider';
+import { useFeedback } from '@/src/providers/state-provider';
+import type { MenuItem } from '@/src/types/menu';
+
+interface Availability {
+  available: boolean;
+  soldOutLabel: string;
+  setAvailable(available: boolean): void;
+}
+
+/** The state lives in the item's row, so a toggle re-renders no other row. */
+export function useAvailability(item: MenuItem): Availability {
+  const { id, name } = item;
+  const display = useDisplaySettings();
+  const { showToast } = useFeedback();
+  const { pendingUpdates, saveUpdates } = useOptimisticUpdates(menuItemList, updateMenuItems, id);
+
+  async function scheduleRestock(): Promise<void> {
+    const now = new Date();
+    const availableAt = getNextRestockInstant(now, display.timeZone);
+    const isSaved = await saveUpdates([{ id, changes: { available: false, availableAt } }]);
+    if (isSaved) showToast(`${name} is back ${formatInstant(availableAt, now, display)}`);
+  }
+
+  function setAvailable(available: boolean): void {
+    void Haptics.selectionAsync();
+    void saveUpdates([{ id, changes: { available, availableAt: null } }]);
+    if (available) showToast(`${name} is available`);
+    else showToast(`${name} is sold out`, { label: 'Back tomorrow', onPress: scheduleRestock });
+  }
+
+  const { available, availableAt } = { ...item, ...pendingUpdates.at(-1)?.changes };
+  return { available, soldOutLabel: describeSoldOut(availableAt, display), setAvailable };
+}

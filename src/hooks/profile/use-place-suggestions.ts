@@ -1,0 +1,62 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { useDelayedValue } from '@/src/hooks/use-delayed-value';
+import { useServices } from '@/src/providers/services-provider';
+import type { Place } from '@/src/services/place-search';
+
+/** Long, because the phone's geocoder limits the rate of requests. */
+const SEARCH_DEBOUNCE_MS = 700;
+const MIN_QUERY_LENGTH = 3;
+
+const MANUAL_ENTRY_HINT = 'Type your address below instead.';
+
+interface PlaceSuggestions {
+  places: Place[];
+  isSearching: boolean;
+  isLocating: boolean;
+  /** Why there is nothing to choose from, in the owner's words. */
+  problem: string | undefined;
+  locateDevice(): void;
+}
+
+export function usePlaceSuggestions(
+  searchText: string,
+  onLocated: (place: Place) => void,
+): PlaceSuggestions {
+  const { placeSearch } = useServices();
+  const location = useMutation({
+    meta: { showsErrorInline: true },
+    mutationFn: () => placeSearch.locateDevice(),
+    onSuccess: (place) => place && onLocated(place),
+  });
+  const origin = location.data ?? null;
+
+  const query = searchText.trim();
+  const hasQuery = query.length >= MIN_QUERY_LENGTH;
+  const search = useQuery({
+    queryKey: ['places', query, origin],
+    queryFn: () => placeSearch.searchPlaces(query, origin),
+    enabled: useDelayedValue(query, SEARCH_DEBOUNCE_MS) === query && hasQuery,
+    gcTime: 0,
+  });
+
+  function findProblem(): string | undefined {
+    if (search.isError) {
+      return `Address search needs a connection and, on Android, location access. ${MANUAL_ENTRY_HINT}`;
+    }
+    if (search.data?.length === 0) {
+      return `Nothing found. Add the town or postcode, or type your address below.`;
+    }
+    if (hasQuery) return undefined;
+    if (location.data === null) return `Location access is off. ${MANUAL_ENTRY_HINT}`;
+    return location.isError ? `Your location could not be found. ${MANUAL_ENTRY_HINT}` : undefined;
+  }
+
+  return {
+    places: search.data ?? [],
+    isSearching: hasQuery && search.isPending,
+    isLocating: location.isPending,
+    problem: findProblem(),
+    locateDevice: () => location.mutate(),
+  };
+}

@@ -1,0 +1,18 @@
+import { useMemo } from 'react';
+
+import { menuItemList } from '@/src/api/lists';
+import { useList } from '@/src/hooks/sync/use-list';
+import { useNow } from '@/src/hooks/use-now';
+import { listTransitionInstants } from '@/src/lib/promotions/status';
+import type { SummaryContext } from '@/src/lib/promotions/summaries';
+import { useDisplaySettings } from '@/src/providers/restaurant-provider';
+import type { Promotion } from '@/src/types/promotion';
+
+/** Its `now` updates the moment that any of `promotions` starts or ends. */
+export function useSummaryContext(promotions: Promotion[]): SummaryContext {
+  const display = useDisplaySettings();
+  const now = useNow(listTransitionInstants(promotions));
+  const items = useList(menuItemList);
+  const itemNames = useMemo(() => new Map(items?.map(({ id, name }) => [id, name])), [items]);
+  return { display, now, itemNames };
+}

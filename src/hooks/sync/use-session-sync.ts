@@ -1,0 +1,33 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { subscribeToAccount } from '@/src/api/auth';
+import { useFirebase } from '@/src/providers/services-provider';
+import { useSessionAccount, useStores } from '@/src/providers/state-provider';
+import { removeOtherAccounts } from '@/src/storage/account-storage';
+
+/** Follows Firebase Auth and erases the data of a signed-out account. Returns true once known. */
+export function useSessionSync(): boolean {
+  const { auth } = useFirebase();
+  const { sessionStore, feedbackStore } = useStores();
+  const queryClient = useQueryClient();
+  const account = useSessionAccount();
+  const isSessionKnown = account !== undefined;
+  const uid = account?.uid;
+
+  useEffect(
+    () => subscribeToAccount(auth, (newAccount) => sessionStore.setState({ account: newAccount })),
+    [auth, sessionStore],
+  );
+
+  // Runs after the account's listeners have stopped, and at start-up, in case the app was killed.
+  useEffect(() => {
+    if (!isSessionKnown) return;
+    void removeOtherAccounts(uid);
+    if (uid) return;
+    queryClient.removeQueries();
+    feedbackStore.getState().answerConfirmation?.(false);
+  }, [isSessionKnown, uid, queryClient, feedbackStore]);
+
+  return isSessionKnown;
+}

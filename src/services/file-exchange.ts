@@ -1,0 +1,26 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+export type PickedFile = Pick<Blob, 'size' | 'arrayBuffer'>;
+
+export interface FileExchange {
+  /** Resolves to null if the owner cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  shareCsv(fileName: string, text: string): Promise<void>;
+}
+
+export const deviceFileExchange: FileExchange = {
+  async pickFile() {
+    // No type filter: document providers label CSV files with many different MIME types.
+    const { assets } = await getDocumentAsync();
+    return assets?.[0] ? new File(assets[0].uri) : null;
+  },
+
+  async shareCsv(fileName, text) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  },
+};

@@ -1,0 +1,52 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+import { UserError } from '@/src/lib/errors';
+import { calculateOutputSize, findImageProblem, shouldKeepPng } from '@/src/lib/images';
+import type { ImagePurpose } from '@/src/types/image';
+
+export type PhotoSource = 'library' | 'camera';
+
+const JPEG_QUALITY = 0.8;
+
+export async function requestPhotoPermission(source: PhotoSource): Promise<boolean> {
+  const { granted } = await (source === 'camera'
+    ? ImagePicker.requestCameraPermissionsAsync()
+    : ImagePicker.requestMediaLibraryPermissionsAsync());
+  return granted;
+}
+
+/** Re-encodes even a small photo: that applies its EXIF rotation and drops its location. */
+async function convertPhoto(uri: string, format: SaveFormat): Promise<string> {
+  // The picker's own width and height can describe the photo before its rotation.
+  const decodedImage = await ImageManipulator.manipulate(uri).renderAsync();
+  const resizedImage = await ImageManipulator.manipulate(decodedImage)
+    .resize(calculateOutputSize(decodedImage))
+    .renderAsync();
+  const savedImage = await resizedImage.saveAsync({ format, compress: JPEG_QUALITY });
+  return savedImage.uri;
+}
+
+/** Resolves to a local file that is ready to upload, or to null if the owner cancels. */
+export async function pickPhoto(
+  source: PhotoSource,
+  purpose: ImagePurpose,
+): Promise<string | null> {
+  const { assets } = await (source === 'camera'
+    ? // At full quality, a high-resolution camera can exceed the size limit.
+      ImagePicker.launchCameraAsync({ mediaTypes: 'images', quality: JPEG_QUALITY })
+    : ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images' }));
+  if (!assets?.[0]) return null;
+
+  const { uri, mimeType = '', fileSize = 0 } = assets[0];
+  const problem = findImageProblem(mimeType, fileSize);
+  if (problem) throw new UserError(problem);
+  try {
+    return await convertPhoto(
+      uri,
+      shouldKeepPng(mimeType, purpose) ? SaveFormat.PNG : SaveFormat.JPEG,
+    );
+  } catch (error) {
+    throw new UserError('This photo can’t be opened. Choose another one.', { cause: error });
+  }
+}

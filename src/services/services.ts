@@ -1,0 +1,30 @@
+import type { ComponentType } from 'react';
+
+import type { CrashReporter } from './crash-reporter';
+import type { FileExchange } from './file-exchange';
+import type { FirebaseServices } from './firebase';
+import type { MediaStore } from './media-store';
+import type { NetworkMonitor } from './network-monitor';
+import type { PlaceSearch } from './place-search';
+
+/** The picker is open while it is mounted. */
+export interface DateTimePickerProps {
+  title: string;
+  mode: 'date' | 'time';
+  /** A `LocalDate` or a `LocalTime`, according to `mode`. */
+  value: string;
+  uses24HourClock: boolean;
+  onSelect(value: string): void;
+  onDismiss(): void;
+}
+
+/** What an entry point hands to the app. */
+export interface Services {
+  firebase: FirebaseServices;
+  mediaStore: MediaStore;
+  placeSearch: PlaceSearch;
+  networkMonitor: NetworkMonitor;
+  fileExchange: FileExchange;
+  crashReporter: CrashReporter;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}

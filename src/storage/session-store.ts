@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createStore, type StoreApi } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export interface Account {
+  uid: string;
+  email: string;
+}
+
+export interface SessionState {
+  /** Null when signed out, and undefined until that is known. */
+  account: Account | null | undefined;
+}
+
+/**
+ * Firebase Auth contacts its server before it reports a stored user, which takes up to a minute on
+ * a stalled connection. This copy opens the Dashboard at once.
+ */
+export function createSessionStore(): StoreApi<SessionState> {
+  return createStore<SessionState>()(
+    persist((): SessionState => ({ account: undefined }), {
+      name: 'session',
+      storage: createJSONStorage(() => AsyncStorage),
+      // If Firebase Auth has already answered, its answer wins.
+      merge: (stored, current) =>
+        current.account === undefined && stored ? (stored as SessionState) : current,
+    }),
+  );
+}
