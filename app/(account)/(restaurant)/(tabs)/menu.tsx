@@ -1,0 +1,48 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { LoadingState } from '@/src/components/layout/loading-state';
+import { Screen } from '@/src/components/layout/screen';
+import { EmptyMenu } from '@/src/components/menu/empty-menu';
+import { MenuFilterBar } from '@/src/components/menu/menu-filter-bar';
+import { MenuList } from '@/src/components/menu/menu-list';
+import { IconButton } from '@/src/components/ui/icon-button';
+import { useMenuFilter } from '@/src/hooks/menu/use-menu-filter';
+import { useMenu } from '@/src/hooks/use-catalog';
+
+export default function MenuRoute(): ReactNode {
+  const router = useRouter();
+  const menu = useMenu();
+  const { filter, changeFilter } = useMenuFilter(menu?.categories);
+
+  const actions = (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="Menu tools"
+        variant="raised"
+        onPress={() => router.navigate('/menu/tools')}
+      />
+      <IconButton
+        icon="add"
+        label="Add item"
+        variant="primary"
+        onPress={() =>
+          router.navigate({ pathname: '/menu/item', params: { categoryId: filter.categoryId } })
+        }
+      />
+    </>
+  );
+  return (
+    <Screen title="Menu" isTopLevel actions={actions}>
+      {!menu && <LoadingState />}
+      {menu?.items.length === 0 && <EmptyMenu />}
+      {menu && menu.items.length > 0 && (
+        <>
+          <MenuFilterBar {...filter} categories={menu.categories} onChange={changeFilter} />
+          <MenuList menu={menu} filter={filter} />
+        </>
+      )}
+    </Screen>
+  );
+}

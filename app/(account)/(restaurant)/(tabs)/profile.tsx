@@ -1,0 +1,67 @@
+import Constants from 'expo-constants';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/src/components/layout/screen';
+import { ScrollContent } from '@/src/components/layout/scroll-content';
+import { AccountRows } from '@/src/components/profile/account-rows';
+import { DraftRestaurantNotice } from '@/src/components/profile/draft-restaurant-notice';
+import { RestaurantIdentity } from '@/src/components/profile/restaurant-identity';
+import { AppText } from '@/src/components/ui/app-text';
+import { ListRow } from '@/src/components/ui/list-row';
+import { RowGroup } from '@/src/components/ui/row-group';
+import { SectionHeading } from '@/src/components/ui/section-heading';
+import { useNow } from '@/src/hooks/use-now';
+import { describeOpenDays } from '@/src/lib/restaurant/opening-hours';
+import { formatTimeZone } from '@/src/lib/time/format';
+import { useRestaurant } from '@/src/providers/restaurant-provider';
+import { commonStyles } from '@/src/theme';
+
+export default function ProfileRoute(): ReactNode {
+  const router = useRouter();
+  const now = useNow();
+  const { phone, currency, cuisineTags, address, timeZone, openingHours } = useRestaurant();
+  const editSection = (section: string): void =>
+    router.navigate({ pathname: '/profile/edit', params: { section } });
+
+  return (
+    <Screen title="Profile" isTopLevel>
+      <ScrollContent>
+        <RestaurantIdentity now={now} />
+        <DraftRestaurantNotice />
+        <SectionHeading title="Restaurant" />
+        <RowGroup>
+          <ListRow
+            icon="storefront-outline"
+            title="Details"
+            detail={[phone, currency, ...cuisineTags].join(' · ')}
+            onPress={() => editSection('details')}
+          />
+          <ListRow
+            icon="location-outline"
+            title="Location"
+            detail={`${address} · ${formatTimeZone(timeZone)}`}
+            onPress={() => editSection('location')}
+          />
+          <ListRow
+            icon="time-outline"
+            title="Photos & hours"
+            detail={describeOpenDays(openingHours)}
+            onPress={() => editSection('photos')}
+          />
+          <ListRow
+            icon="eye-outline"
+            title="Preview as a diner"
+            detail="Now, or at any date and time"
+            onPress={() => router.navigate('/preview')}
+          />
+        </RowGroup>
+        <SectionHeading title="Account" />
+        <AccountRows />
+        <AppText variant="detail" style={commonStyles.centeredText}>
+          Platebell {Constants.expoConfig?.version}
+        </AppText>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { restaurantList } from '@/src/api/lists';
+import { STACK_OPTIONS } from '@/src/components/layout/stack-options';
+import { useList } from '@/src/hooks/sync/use-list';
+import { useLastDefined } from '@/src/hooks/use-last-defined';
+import { RestaurantProvider } from '@/src/providers/restaurant-provider';
+
+// Puts the tabs beneath a screen that a deep link opens, so that Back has somewhere to go.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RestaurantLayout(): ReactNode {
+  const restaurant = useLastDefined(useList(restaurantList)?.[0]);
+  if (!restaurant) return null;
+  return (
+    <RestaurantProvider restaurant={restaurant}>
+      <Stack screenOptions={STACK_OPTIONS} />
+    </RestaurantProvider>
+  );
+}

@@ -1,0 +1,51 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { restaurantList } from '@/src/api/lists';
+import { LoadingScreen } from '@/src/components/layout/loading-state';
+import { STACK_OPTIONS } from '@/src/components/layout/stack-options';
+import { IconButton } from '@/src/components/ui/icon-button';
+import { useSignOut } from '@/src/hooks/profile/use-sign-out';
+import { useAccountSync } from '@/src/hooks/sync/use-account-sync';
+import { useList } from '@/src/hooks/sync/use-list';
+import { useLastDefined } from '@/src/hooks/use-last-defined';
+import { AccountProvider } from '@/src/providers/account-provider';
+import { useSessionAccount } from '@/src/providers/state-provider';
+
+function AccountStack(): ReactNode {
+  useAccountSync();
+  const signOut = useSignOut();
+  const restaurants = useList(restaurantList);
+  // A restaurant disappears only with its account, which leads to Welcome and not to the setup.
+  const hasRestaurant = useLastDefined(restaurants?.[0]) !== undefined;
+
+  if (!restaurants) {
+    return (
+      <LoadingScreen
+        title="Platebell"
+        isTopLevel
+        actions={<IconButton icon="log-out-outline" label="Sign out" onPress={signOut} />}
+      />
+    );
+  }
+  return (
+    <Stack screenOptions={STACK_OPTIONS}>
+      <Stack.Protected guard={hasRestaurant}>
+        <Stack.Screen name="(restaurant)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!hasRestaurant}>
+        <Stack.Screen name="setup" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+export default function AccountLayout(): ReactNode {
+  const account = useSessionAccount();
+  if (!account) return null;
+  return (
+    <AccountProvider key={account.uid} account={account}>
+      <AccountStack />
+    </AccountProvider>
+  );
+}

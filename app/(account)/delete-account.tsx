@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+
+import { PasswordField } from '@/src/components/form/credential-fields';
+import { TextField } from '@/src/components/form/text-field';
+import { Screen } from '@/src/components/layout/screen';
+import { ScrollContent } from '@/src/components/layout/scroll-content';
+import { Button } from '@/src/components/ui/button';
+import { Notice } from '@/src/components/ui/notice';
+import { useAccountDeletion } from '@/src/hooks/profile/use-account-deletion';
+import { useIsOffline } from '@/src/providers/state-provider';
+
+export default function DeleteAccountRoute(): ReactNode {
+  const isOffline = useIsOffline();
+  const { form, isPasswordRequired, isDeleting, submitDeletion } = useAccountDeletion();
+  return (
+    <Screen title="Delete account">
+      <FormProvider {...form}>
+        <ScrollContent
+          footer={
+            <Button
+              label="Delete everything"
+              variant="destructive"
+              isLoading={isDeleting}
+              isDisabled={isOffline}
+              onPress={submitDeletion}
+            />
+          }
+        >
+          <Notice
+            tone="error"
+            message="This permanently deletes your restaurant, menu, photos, promotions, followers and sign-in. It can’t be undone."
+          />
+          <TextField
+            name="confirmation"
+            label="Type DELETE to confirm"
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          {isPasswordRequired && (
+            <PasswordField hint="Needed because you signed in a while ago" returnKeyType="done" />
+          )}
+        </ScrollContent>
+      </FormProvider>
+    </Screen>
+  );
+}

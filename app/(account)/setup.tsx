@@ -1,0 +1,59 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EditorScreen, SubmitButton } from '@/src/components/form/editor-screen';
+import { ProfileFields } from '@/src/components/profile/profile-fields';
+import { Button } from '@/src/components/ui/button';
+import { IconButton } from '@/src/components/ui/icon-button';
+import { ProgressBar } from '@/src/components/ui/progress-bar';
+import { useProfileSetup } from '@/src/hooks/profile/use-profile-setup';
+import { useAndroidBack } from '@/src/hooks/use-android-back';
+import { PROFILE_SECTIONS } from '@/src/lib/restaurant/profile-sections';
+import { commonStyles, spacing } from '@/src/theme';
+
+export default function SetupRoute(): ReactNode {
+  const router = useRouter();
+  const { editor, stepIndex, isLastStep, showPreviousStep, completeStep } = useProfileSetup();
+  const stepNumber = stepIndex + 1;
+  useAndroidBack(stepIndex > 0 ? showPreviousStep : undefined);
+
+  return (
+    <EditorScreen
+      title="Profile setup"
+      editor={editor}
+      pageIndex={stepIndex}
+      isTopLevel={stepIndex === 0}
+      onBack={showPreviousStep}
+      actions={
+        <IconButton
+          icon="person-outline"
+          label="Account"
+          variant="raised"
+          onPress={() => router.navigate('/account')}
+        />
+      }
+      toolbar={
+        <View style={styles.progress}>
+          <ProgressBar
+            label={`Step ${stepNumber} of ${PROFILE_SECTIONS.length} · ${PROFILE_SECTIONS[stepIndex]?.title}`}
+            fraction={stepNumber / PROFILE_SECTIONS.length}
+          />
+        </View>
+      }
+      footer={
+        isLastStep ? (
+          <SubmitButton label="Save" actionName="save" onPress={completeStep} />
+        ) : (
+          <Button label="Next" onPress={completeStep} />
+        )
+      }
+    >
+      <ProfileFields sectionIndex={stepIndex} isCurrencyLocked={false} />
+    </EditorScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { ...commonStyles.gutter, paddingBottom: spacing.md },
+});

@@ -1,0 +1,28 @@
+import { registerRootComponent } from 'expo';
+import { initializeApp } from 'firebase/app';
+
+import { AppRoot } from '@/src/components/app-root';
+import { NativeDateTimePicker } from '@/src/components/form/native-date-time-picker';
+import { startCrashReporter } from '@/src/services/crash-reporter';
+import { deviceFileExchange } from '@/src/services/file-exchange';
+import { createFirebaseServices } from '@/src/services/firebase';
+import { getFunctionsUrl, readFirebaseOptions } from '@/src/services/firebase-settings';
+import { createFunctionMediaStore } from '@/src/services/media-store';
+import { deviceNetworkMonitor } from '@/src/services/network-monitor';
+import { geocoderPlaceSearch } from '@/src/services/place-search';
+import type { Services } from '@/src/services/services';
+
+const crashReporter = startCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN);
+const firebase = createFirebaseServices(initializeApp(readFirebaseOptions()));
+
+const services: Services = {
+  firebase,
+  crashReporter,
+  mediaStore: createFunctionMediaStore(firebase, getFunctionsUrl(firebase.functions)),
+  placeSearch: geocoderPlaceSearch,
+  networkMonitor: deviceNetworkMonitor,
+  fileExchange: deviceFileExchange,
+  DateTimePicker: NativeDateTimePicker,
+};
+
+registerRootComponent(() => <AppRoot services={services} routes={require.context('./app')} />);

@@ -1,0 +1,67 @@
+import SystemDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import { BottomSheet } from '@/src/components/ui/bottom-sheet';
+import { Button } from '@/src/components/ui/button';
+import { convertToInstant, convertToLocal } from '@/src/lib/time/zoned-time';
+import type { DateTimePickerProps } from '@/src/services/services';
+import { colors } from '@/src/theme';
+
+// The pickers run in UTC, so the phone's zone and its DST gaps cannot alter a wall-clock value.
+const PICKER_TIME_ZONE = 'UTC';
+/** Supplies the half of a Date that the picker does not edit. */
+const REFERENCE_DATE_TIME = { date: '2020-01-01', time: '12:00' };
+
+function createPickerDate({ mode, value }: DateTimePickerProps): Date {
+  return new Date(convertToInstant({ ...REFERENCE_DATE_TIME, [mode]: value }, PICKER_TIME_ZONE));
+}
+
+function reportSelection({ mode, onSelect }: DateTimePickerProps, date: Date): void {
+  onSelect(convertToLocal(date, PICKER_TIME_ZONE)[mode]);
+}
+
+function IosPicker(props: DateTimePickerProps): ReactNode {
+  const [date, setDate] = useState(() => createPickerDate(props));
+  return (
+    <BottomSheet title={props.title} isVisible onDismiss={props.onDismiss}>
+      <SystemDateTimePicker
+        mode={props.mode}
+        display={props.mode === 'date' ? 'inline' : 'spinner'}
+        timeZoneName={PICKER_TIME_ZONE}
+        value={date}
+        onValueChange={(_event, newDate) => setDate(newDate)}
+        accentColor={colors.primary}
+        themeVariant="light"
+        style={styles.picker}
+      />
+      <Button label="Done" onPress={() => reportSelection(props, date)} />
+    </BottomSheet>
+  );
+}
+
+/** Uses the imperative API: the component would reset the open dialog on each re-render. */
+function AndroidPicker(props: DateTimePickerProps): ReactNode {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: props.mode,
+      is24Hour: props.uses24HourClock,
+      timeZoneName: PICKER_TIME_ZONE,
+      value: createPickerDate(props),
+      onValueChange: (_event, date) => reportSelection(props, date),
+      onDismiss: props.onDismiss,
+    }),
+  );
+  useEffect(() => {
+    openDialog();
+  }, []);
+  return null;
+}
+
+export const NativeDateTimePicker = Platform.OS === 'ios' ? IosPicker : AndroidPicker;
+
+const styles = StyleSheet.create({
+  picker: { alignSelf: 'center' },
+});

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { TextInput } from 'react-native-paper';
+
+import { formatPriceInput, getCurrencySymbol } from '@/src/lib/money/format-price';
+import { useDisplaySettings } from '@/src/providers/restaurant-provider';
+
+import { TextField, type TextFieldProps } from './text-field';
+
+export function PriceField(fieldProps: TextFieldProps): ReactNode {
+  const money = useDisplaySettings();
+  return (
+    <TextField
+      keyboardType="decimal-pad"
+      selectTextOnFocus
+      placeholder={formatPriceInput(0, money)}
+      right={<TextInput.Affix text={getCurrencySymbol(money)} />}
+      {...fieldProps}
+    />
+  );
+}
+
+export function PercentField(fieldProps: TextFieldProps): ReactNode {
+  return (
+    <TextField
+      keyboardType="number-pad"
+      selectTextOnFocus
+      right={<TextInput.Affix text="%" />}
+      {...fieldProps}
+    />
+  );
+}

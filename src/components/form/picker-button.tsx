@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { AppText } from '@/src/components/ui/app-text';
+import { Icon, type IconName } from '@/src/components/ui/icon';
+import { Touchable } from '@/src/components/ui/touchable';
+import { colors, commonStyles, radius, sizes, spacing } from '@/src/theme';
+
+interface PickerButtonProps {
+  label: string;
+  valueText: string;
+  icon?: IconName;
+  isInvalid?: boolean;
+  isDisabled?: boolean;
+  onPress(): void;
+}
+
+/** Looks like a text input, and opens a picker. */
+export function PickerButton({
+  label,
+  valueText,
+  icon,
+  isInvalid,
+  isDisabled,
+  onPress,
+}: PickerButtonProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={label}
+      aria-valuetext={valueText}
+      disabled={isDisabled}
+      onPress={() => {
+        Keyboard.dismiss();
+        onPress();
+      }}
+      style={[pickerStyles.outline, pickerStyles.button, isInvalid && pickerStyles.invalid]}
+    >
+      <AppText variant="input" style={commonStyles.shrink}>
+        {valueText}
+      </AppText>
+      {icon && <Icon name={icon} size={18} />}
+    </Touchable>
+  );
+}
+
+export const pickerStyles = StyleSheet.create({
+  outline: {
+    ...commonStyles.outlined,
+    minHeight: sizes.touchTarget,
+    overflow: 'hidden',
+    borderColor: colors.track,
+    borderRadius: radius.control,
+  },
+  button: {
+    ...commonStyles.row,
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+  },
+  invalid: { borderColor: colors.error },
+});

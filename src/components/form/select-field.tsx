@@ -1,0 +1,104 @@
+import { Picker } from '@react-native-picker/picker';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { BottomSheet } from '@/src/components/ui/bottom-sheet';
+import { Button } from '@/src/components/ui/button';
+import { colors, commonStyles, sizes, spacing, typography } from '@/src/theme';
+import type { Option } from '@/src/types/display';
+
+import { FieldFrame } from './field-frame';
+import { PickerButton, pickerStyles } from './picker-button';
+
+interface SelectFieldProps {
+  name: string;
+  label: string;
+  options: Option[];
+  hint?: string;
+  isDisabled?: boolean;
+}
+
+/** Android's picker is a dropdown. That of iOS is a tall wheel, so it opens in a sheet. */
+export function SelectField({
+  name,
+  label,
+  options,
+  hint,
+  isDisabled,
+}: SelectFieldProps): ReactNode {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController<Record<string, string>>({ name });
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isWheel = Platform.OS === 'ios';
+  const selectedOption = options.find((option) => option.value === value) ?? {
+    value,
+    label: 'Choose…',
+  };
+
+  const picker = (
+    <Picker
+      accessibilityLabel={label}
+      prompt={label}
+      enabled={!isDisabled}
+      selectedValue={value}
+      onValueChange={(newValue) => onChange(newValue)}
+      dropdownIconColor={colors.onSurfaceVariant}
+      itemStyle={styles.wheelItem}
+      style={!isWheel && styles.dropdown}
+    >
+      {/* A picker whose value is not among its items would show the first one as selected. */}
+      {[...new Set([...options, selectedOption])].map((option) => (
+        <Picker.Item key={option.value} {...option} />
+      ))}
+    </Picker>
+  );
+
+  return (
+    <FieldFrame label={label} hint={hint} error={fieldState.error?.message} focusRef={ref}>
+      {isWheel ? (
+        <>
+          <PickerButton
+            label={label}
+            valueText={selectedOption.label}
+            icon="chevron-down"
+            isInvalid={fieldState.invalid}
+            isDisabled={isDisabled}
+            onPress={() => setIsSheetOpen(true)}
+          />
+          <BottomSheet
+            title={label}
+            isVisible={isSheetOpen}
+            onDismiss={() => setIsSheetOpen(false)}
+          >
+            {picker}
+            <Button label="Done" onPress={() => setIsSheetOpen(false)} />
+          </BottomSheet>
+        </>
+      ) : (
+        <View
+          style={[
+            pickerStyles.outline,
+            fieldState.invalid && pickerStyles.invalid,
+            isDisabled && commonStyles.disabled,
+          ]}
+        >
+          {picker}
+        </View>
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  dropdown: {
+    ...typography.input,
+    minHeight: sizes.touchTarget,
+    marginHorizontal: spacing.sm,
+    borderWidth: 0,
+    backgroundColor: colors.surface,
+  },
+  wheelItem: { color: colors.onSurface },
+});

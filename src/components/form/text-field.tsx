@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+
+import { AppText } from '@/src/components/ui/app-text';
+import { colors, radius, sizes, typography } from '@/src/theme';
+
+import { FieldFrame } from './field-frame';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' | 'ref'> {
+  name: string;
+  label: string;
+  isLabelHidden?: boolean;
+  hint?: string;
+  /** Shows a character counter. Unlike `maxLength`, it never cuts pasted text short. */
+  counterLimit?: number;
+}
+
+export function TextField({
+  name,
+  label,
+  isLabelHidden,
+  hint,
+  counterLimit,
+  style,
+  onChangeText,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController<Record<string, string>>({ name });
+  const counter = counterLimit !== undefined && (
+    <AppText variant="detail" color={value.length > counterLimit ? colors.error : undefined}>
+      {`${value.length}/${counterLimit}`}
+    </AppText>
+  );
+
+  return (
+    <FieldFrame
+      label={isLabelHidden ? undefined : label}
+      counter={counter}
+      hint={hint}
+      error={fieldState.error?.message}
+    >
+      <TextInput
+        ref={ref}
+        mode="outlined"
+        dense
+        aria-label={label}
+        value={value}
+        onChangeText={(text) => {
+          onChange(text);
+          onChangeText?.(text);
+        }}
+        onBlur={onBlur}
+        error={fieldState.invalid}
+        outlineColor={colors.track}
+        placeholderTextColor={colors.placeholder}
+        outlineStyle={styles.outline}
+        contentStyle={inputProps.multiline ? styles.multilineContent : styles.content}
+        style={[typography.input, style]}
+        {...inputProps}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: radius.control },
+  content: { minHeight: sizes.touchTarget },
+  multilineContent: { minHeight: 84, maxHeight: 200, paddingTop: 10, paddingBottom: 10 },
+});

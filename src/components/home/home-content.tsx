@@ -1,0 +1,91 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { lastPushList } from '@/src/api/lists';
+import { DraftRestaurantNotice } from '@/src/components/profile/draft-restaurant-notice';
+import { KIND_ICONS } from '@/src/components/promotions/appearance';
+import { PushLogRow } from '@/src/components/pushes/push-log-row';
+import { CountTile, CountTileRow } from '@/src/components/ui/count-tile';
+import { ListRow } from '@/src/components/ui/list-row';
+import { RowGroup } from '@/src/components/ui/row-group';
+import { SectionHeading } from '@/src/components/ui/section-heading';
+import { useSummaryContext } from '@/src/hooks/promotions/use-summary-context';
+import { useList } from '@/src/hooks/sync/use-list';
+import type { Catalog } from '@/src/hooks/use-catalog';
+import { countCurrentPromotions } from '@/src/lib/promotions/agenda';
+import { PROMOTION_KINDS } from '@/src/lib/promotions/kinds';
+import { commonStyles, spacing } from '@/src/theme';
+
+import { Agenda } from './agenda';
+import { HEADER_OVERLAP } from './home-header';
+import { Prompts } from './prompts';
+import { Shortcuts } from './shortcuts';
+
+const COUNT_LABELS = {
+  offer: 'Active offers',
+  event: 'Upcoming events',
+  happyHour: 'Happy hours today',
+};
+const MAX_UPCOMING_COUNT = 2;
+
+export function HomeContent({ catalog }: { catalog: Catalog }): ReactNode {
+  const router = useRouter();
+  const context = useSummaryContext(catalog.promotions);
+  const counts = countCurrentPromotions(catalog.promotions, context.now, context.display.timeZone);
+  const [lastPush] = useList(lastPushList) ?? [];
+
+  return (
+    <View style={styles.content}>
+      <CountTileRow>
+        {PROMOTION_KINDS.map((kind) => (
+          <CountTile
+            key={kind}
+            icon={KIND_ICONS[kind]}
+            label={COUNT_LABELS[kind]}
+            count={counts[kind]}
+            onPress={() => router.navigate({ pathname: '/promotions', params: { kind } })}
+          />
+        ))}
+      </CountTileRow>
+      <DraftRestaurantNotice />
+      <Prompts catalog={catalog} />
+      <SectionHeading title="Create" />
+      <Shortcuts />
+      <Agenda
+        promotions={catalog.promotions}
+        context={context}
+        maxUpcomingCount={MAX_UPCOMING_COUNT}
+      />
+
+      <SectionHeading title="Last push" />
+      <RowGroup>
+        {lastPush ? (
+          <PushLogRow log={lastPush} now={context.now} />
+        ) : (
+          <ListRow
+            icon="notifications-outline"
+            title="No pushes sent yet"
+            detail="Publish a promotion, then push it to your followers."
+          />
+        )}
+        {lastPush && (
+          <ListRow
+            icon="time-outline"
+            title="Push history"
+            onPress={() => router.navigate('/pushes')}
+          />
+        )}
+      </RowGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    ...commonStyles.gutter,
+    gap: spacing.md,
+    marginTop: -HEADER_OVERLAP,
+    paddingBottom: spacing.xxl,
+  },
+});

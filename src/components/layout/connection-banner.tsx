@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/src/components/ui/app-text';
+import { Button } from '@/src/components/ui/button';
+import { Icon } from '@/src/components/ui/icon';
+import { useIsOffline, useStores } from '@/src/providers/state-provider';
+import { commonStyles, spacing, tones } from '@/src/theme';
+
+export function ConnectionBanner(): ReactNode {
+  const isOffline = useIsOffline();
+  const { hasListenerFailed, restartListeners } = useStore(useStores().connectionStore);
+  if (!isOffline && !hasListenerFailed) return null;
+
+  return (
+    <View aria-live="polite" style={styles.banner}>
+      <Icon name="cloud-offline-outline" size={18} color={tones.warning.color} />
+      <AppText variant="label" color={tones.warning.color}>
+        {isOffline ? 'Offline' : 'Not up to date'}
+      </AppText>
+      {isOffline ? (
+        <AppText variant="detail">Changes can’t be saved right now</AppText>
+      ) : (
+        <Button label="Refresh" variant="link" onPress={restartListeners} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    ...commonStyles.wrappingRow,
+    marginBottom: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: tones.warning.backgroundColor,
+  },
+});

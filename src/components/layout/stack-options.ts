@@ -1,0 +1,7 @@
+import { colors } from '@/src/theme';
+
+/** Screens draw their own header. */
+export const STACK_OPTIONS = {
+  headerShown: false,
+  contentStyle: { backgroundColor: colors.background },
+};

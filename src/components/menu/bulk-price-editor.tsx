@@ -1,0 +1,95 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { FlatList } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { BottomActionBar } from '@/src/components/layout/bottom-action-bar';
+import { Button, ButtonRow } from '@/src/components/ui/button';
+import { LIST_PROPS } from '@/src/components/ui/list-props';
+import { Notice } from '@/src/components/ui/notice';
+import { PriceText } from '@/src/components/ui/price-text';
+import { useBulkPrices } from '@/src/hooks/menu/use-bulk-prices';
+import type { Catalog } from '@/src/hooks/use-catalog';
+import type { PriceAdjustment, PriceChange } from '@/src/lib/menu/bulk-prices';
+import { formatCount } from '@/src/lib/text';
+import { useIsOffline } from '@/src/providers/state-provider';
+
+import { PreviewRow } from './preview-row';
+import { PriceAdjustmentFields } from './price-adjustment-fields';
+
+const DEFAULT_ADJUSTMENT: PriceAdjustment = {
+  categoryId: '',
+  direction: 'raise',
+  unit: 'percent',
+  value: '',
+  roundingStep: '1',
+};
+/** The height of the action bar and the rest of the focused field. */
+const KEYBOARD_CLEARANCE = 132;
+
+function PriceChangeRow({ item, newPriceCents, problem }: PriceChange): ReactNode {
+  return (
+    <PreviewRow title={item.name} problem={problem && `Not changed. ${problem}.`}>
+      <PriceText
+        priceCents={problem ? item.priceCents : newPriceCents}
+        previousPriceCents={item.priceCents}
+      />
+    </PreviewRow>
+  );
+}
+
+export function BulkPriceEditor({ catalog }: { catalog: Catalog }): ReactNode {
+  const router = useRouter();
+  const isOffline = useIsOffline();
+  const form = useForm({ defaultValues: DEFAULT_ADJUSTMENT });
+  const adjustment = useWatch({ control: form.control }) as PriceAdjustment;
+  const { changes, validCount, isApplied, isSaving, applyChanges, undoChanges } = useBulkPrices(
+    catalog,
+    adjustment,
+  );
+  const priceCount = formatCount(validCount, 'price');
+
+  return (
+    <FormProvider {...form}>
+      <FlatList
+        {...LIST_PROPS}
+        data={changes}
+        keyExtractor={({ item }) => item.id}
+        renderItem={({ item: change }) => <PriceChangeRow {...change} />}
+        renderScrollComponent={(scrollProps) => (
+          <KeyboardAwareScrollView {...scrollProps} bottomOffset={KEYBOARD_CLEARANCE} />
+        )}
+        ListHeaderComponent={
+          isApplied ? (
+            <Notice tone="success" message={`${priceCount} changed`} />
+          ) : (
+            <PriceAdjustmentFields categories={catalog.menu.categories} adjustment={adjustment} />
+          )
+        }
+      />
+      <BottomActionBar>
+        {isApplied ? (
+          <ButtonRow>
+            <Button
+              label="Undo"
+              variant="secondary"
+              isStretched
+              isLoading={isSaving}
+              isDisabled={isOffline}
+              onPress={undoChanges}
+            />
+            <Button label="Done" isStretched onPress={() => router.dismissTo('/menu')} />
+          </ButtonRow>
+        ) : (
+          <Button
+            label={validCount > 0 ? `Change ${priceCount}` : 'Change prices'}
+            isLoading={isSaving}
+            isDisabled={isOffline || validCount === 0}
+            onPress={applyChanges}
+          />
+        )}
+      </BottomActionBar>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,81 @@
+import { Image } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { DateTimeInput } from '@/src/components/form/date-time-input';
+import { FieldFrame } from '@/src/components/form/field-frame';
+import { Agenda } from '@/src/components/home/agenda';
+import { DraftRestaurantNotice } from '@/src/components/profile/draft-restaurant-notice';
+import { RestaurantIdentity } from '@/src/components/profile/restaurant-identity';
+import { AppText } from '@/src/components/ui/app-text';
+import { Button } from '@/src/components/ui/button';
+import { EmptyState } from '@/src/components/ui/empty-state';
+import { LIST_PROPS } from '@/src/components/ui/list-props';
+import { SectionHeading } from '@/src/components/ui/section-heading';
+import { useSummaryContext } from '@/src/hooks/promotions/use-summary-context';
+import type { Catalog } from '@/src/hooks/use-catalog';
+import { isAvailableAt } from '@/src/lib/menu/restock';
+import {
+  buildMenuRows,
+  buildMenuSections,
+  getMenuRowKey,
+  isSectionRow,
+} from '@/src/lib/menu/sections';
+import { isRunning } from '@/src/lib/promotions/agenda';
+import { convertToInstant, convertToLocal } from '@/src/lib/time/zoned-time';
+import { useRestaurant } from '@/src/providers/restaurant-provider';
+import { radius, commonStyles } from '@/src/theme';
+import type { LocalDateTime } from '@/src/types/time';
+
+import { DinerItemRow } from './diner-item-row';
+
+export function DinerPreview({ catalog: { menu, promotions } }: { catalog: Catalog }): ReactNode {
+  const { timeZone, coverUrl, cuisineTags, address, phone } = useRestaurant();
+  const liveContext = useSummaryContext(promotions);
+  const [chosenTime, setChosenTime] = useState<LocalDateTime>();
+  const now = chosenTime ? new Date(convertToInstant(chosenTime, timeZone)) : liveContext.now;
+  const runningPromotions = promotions.filter((promotion) => isRunning(promotion, now, timeZone));
+  const availableItems = menu.items.filter((item) => isAvailableAt(item, now));
+
+  const header = (
+    <View style={commonStyles.stack}>
+      <FieldFrame label={chosenTime ? 'What diners see on' : 'What diners see now'}>
+        <DateTimeInput
+          label="Preview"
+          value={convertToLocal(now, timeZone)}
+          onChange={setChosenTime}
+        />
+        {chosenTime && (
+          <Button label="Back to now" variant="link" onPress={() => setChosenTime(undefined)} />
+        )}
+      </FieldFrame>
+      <DraftRestaurantNotice />
+      {coverUrl !== null && <Image source={{ uri: coverUrl }} style={styles.cover} />}
+      <RestaurantIdentity now={now} />
+      <AppText variant="detail">
+        {[cuisineTags.join(', '), address, phone].filter(Boolean).join('\n')}
+      </AppText>
+      <Agenda promotions={promotions} context={{ ...liveContext, now }} isReadOnly />
+    </View>
+  );
+  return (
+    <FlatList
+      {...LIST_PROPS}
+      data={buildMenuRows(buildMenuSections({ ...menu, items: availableItems }))}
+      keyExtractor={getMenuRowKey}
+      renderItem={({ item: row }) =>
+        isSectionRow(row) ? (
+          <SectionHeading title={row.category.name} isInList />
+        ) : (
+          <DinerItemRow item={row} runningPromotions={runningPromotions} />
+        )
+      }
+      ListHeaderComponent={header}
+      ListEmptyComponent={<EmptyState icon="restaurant-outline" title="No dishes to show" />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { aspectRatio: 3, borderRadius: radius.group },
+});

@@ -1,0 +1,78 @@
+import { useState, type ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { TextField } from '@/src/components/form/text-field';
+import { Button } from '@/src/components/ui/button';
+import { Card } from '@/src/components/ui/card';
+import { ListRow } from '@/src/components/ui/list-row';
+import { Notice } from '@/src/components/ui/notice';
+import { RowGroup } from '@/src/components/ui/row-group';
+import { SearchField } from '@/src/components/ui/search-field';
+import { usePlaceSuggestions } from '@/src/hooks/profile/use-place-suggestions';
+import { formatCoordinates } from '@/src/lib/restaurant/coordinates';
+import type { ProfileFormValues } from '@/src/lib/restaurant/profile-form';
+import type { Place } from '@/src/services/place-search';
+
+export function LocationFields(): ReactNode {
+  const { control, setValue } = useFormContext<ProfileFormValues>();
+  const hasCoordinates = useWatch({ control, name: 'coordinates' }) !== '';
+  const [searchText, setSearchText] = useState('');
+
+  function selectPlace(place: Place): void {
+    if (place.address !== '') setValue('address', place.address);
+    setValue('coordinates', formatCoordinates(place));
+    setValue('placeId', place.placeId);
+    setSearchText('');
+    Keyboard.dismiss();
+  }
+  const { places, isSearching, isLocating, problem, locateDevice } = usePlaceSuggestions(
+    searchText,
+    selectPlace,
+  );
+
+  return (
+    <Card icon="location-outline" title="Where diners find you">
+      <SearchField
+        label="Search for your address"
+        value={searchText}
+        onChange={setSearchText}
+        isLoading={isSearching}
+      />
+      {places.length > 0 && (
+        <RowGroup>
+          {places.map((place) => (
+            <ListRow
+              key={place.address}
+              icon="location-outline"
+              title={place.address}
+              onPress={() => selectPlace(place)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {problem !== undefined && <Notice message={problem} />}
+      <Button
+        label="Use my current location"
+        icon="navigate-outline"
+        variant="link"
+        isLoading={isLocating}
+        onPress={locateDevice}
+      />
+      <TextField name="address" label="Address" multiline autoComplete="street-address" />
+      <TextField
+        name="coordinates"
+        label="Map location"
+        placeholder="Latitude, longitude"
+        autoCorrect={false}
+        keyboardType="numbers-and-punctuation"
+        onChangeText={() => setValue('placeId', null)}
+        hint={
+          hasCoordinates
+            ? 'Editing the address does not move this. If you have moved, search for the new address.'
+            : 'Filled in by the search, or paste it from a maps app. Without it, your restaurant stays a draft.'
+        }
+      />
+    </Card>
+  );
+}

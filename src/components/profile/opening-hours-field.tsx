@@ -1,0 +1,39 @@
+import { isEqual } from 'es-toolkit/predicate';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { FieldFrame } from '@/src/components/form/field-frame';
+import { Card } from '@/src/components/ui/card';
+import { copyToOpenDays, copyToWeekdays, listDayPeriods } from '@/src/lib/restaurant/opening-hours';
+import type { ProfileFormValues } from '@/src/lib/restaurant/profile-form';
+import { WEEKDAYS } from '@/src/lib/time/calendar';
+
+import { DayHours } from './day-hours';
+
+export function OpeningHoursField(): ReactNode {
+  const {
+    field: { ref, value: hours, onChange },
+    fieldState,
+  } = useController<ProfileFormValues, 'openingHours'>({ name: 'openingHours' });
+
+  return (
+    <Card icon="time-outline" title="Opening hours">
+      <View>
+        <FieldFrame error={fieldState.error?.message} focusRef={ref} />
+        {WEEKDAYS.map((weekday) => {
+          const copiedHours = copyToOpenDays(hours, weekday);
+          return (
+            <DayHours
+              key={weekday}
+              weekday={weekday}
+              periods={listDayPeriods(hours, weekday)}
+              onChange={(periods) => onChange(copyToWeekdays(hours, periods, [weekday]))}
+              onCopy={isEqual(copiedHours, hours) ? undefined : () => onChange(copiedHours)}
+            />
+          );
+        })}
+      </View>
+    </Card>
+  );
+}

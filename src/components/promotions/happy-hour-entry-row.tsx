@@ -1,0 +1,88 @@
+import { memo, type ReactNode } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { PercentField, PriceField } from '@/src/components/form/number-fields';
+import { AppText } from '@/src/components/ui/app-text';
+import { IconButton } from '@/src/components/ui/icon-button';
+import { PriceText } from '@/src/components/ui/price-text';
+import { SegmentedControl } from '@/src/components/ui/segmented-control';
+import { formatPriceInput } from '@/src/lib/money/format-price';
+import {
+  previewHappyPrice,
+  type HappyHourEntry,
+} from '@/src/lib/promotions/forms/happy-hour-entry';
+import type { HappyHourFormValues } from '@/src/lib/promotions/forms/happy-hour-form';
+import { useDisplaySettings } from '@/src/providers/restaurant-provider';
+import { commonStyles, spacing } from '@/src/theme';
+import type { Option } from '@/src/types/display';
+import type { MenuItem } from '@/src/types/menu';
+
+const OVERRIDE_OPTIONS: Option<HappyHourEntry['mode']>[] = [
+  { value: 'percent', label: 'Own percent' },
+  { value: 'price', label: 'Special price' },
+];
+
+interface HappyHourEntryRowProps extends HappyHourEntry {
+  item: MenuItem;
+  /** The entry's index in the form's `entries`. */
+  index: number;
+}
+
+export const HappyHourEntryRow = memo(function HappyHourEntryRow({
+  item,
+  index,
+  ...entry
+}: HappyHourEntryRowProps): ReactNode {
+  const money = useDisplaySettings();
+  const { control, setValue } = useFormContext<HappyHourFormValues>();
+  const sharedPercent = useWatch({ control, name: 'sharedPercent' });
+  const happyPrice = previewHappyPrice(entry, sharedPercent, item, money) ?? item.priceCents;
+  const valueName = `entries.${index}.value` as const;
+
+  function changeMode(mode: HappyHourEntry['mode']): void {
+    const initialValues = {
+      shared: '',
+      percent: sharedPercent,
+      price: formatPriceInput(happyPrice, money),
+    };
+    setValue(`entries.${index}`, { itemId: item.id, mode, value: initialValues[mode] });
+  }
+
+  return (
+    <View style={styles.entry}>
+      <View style={commonStyles.row}>
+        <View style={commonStyles.fill}>
+          <AppText variant="rowTitle">{item.name}</AppText>
+          <PriceText priceCents={happyPrice} previousPriceCents={item.priceCents} />
+        </View>
+        {entry.mode === 'shared' ? (
+          <IconButton
+            icon="create-outline"
+            label={`Set a different discount for ${item.name}`}
+            onPress={() => changeMode('price')}
+          />
+        ) : (
+          <IconButton
+            icon="arrow-undo-outline"
+            label={`Use the shared discount for ${item.name}`}
+            onPress={() => changeMode('shared')}
+          />
+        )}
+      </View>
+      {entry.mode !== 'shared' && (
+        <SegmentedControl options={OVERRIDE_OPTIONS} value={entry.mode} onChange={changeMode} />
+      )}
+      {entry.mode === 'percent' && (
+        <PercentField name={valueName} label={`${item.name} percent`} isLabelHidden />
+      )}
+      {entry.mode === 'price' && (
+        <PriceField name={valueName} label={`${item.name} special price`} isLabelHidden />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  entry: { ...commonStyles.divided, gap: spacing.sm, paddingBottom: spacing.md },
+});

@@ -1,0 +1,112 @@
+import type { ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+
+import { WallClockInput } from '@/src/components/form/date-time-input';
+import { FieldFrame } from '@/src/components/form/field-frame';
+import { FieldRow } from '@/src/components/form/field-row';
+import { Card } from '@/src/components/ui/card';
+import { Notice } from '@/src/components/ui/notice';
+import { Toggle } from '@/src/components/ui/toggle';
+import type { HappyHourFormValues } from '@/src/lib/promotions/forms/happy-hour-form';
+import { isOpenThroughout } from '@/src/lib/restaurant/opening-hours';
+import { addLocalDays } from '@/src/lib/time/calendar';
+import { formatWeekdays } from '@/src/lib/time/format';
+import { createWeeklyWindow, isOvernight } from '@/src/lib/time/weekly-window';
+import { convertToLocal } from '@/src/lib/time/zoned-time';
+import { useRestaurant } from '@/src/providers/restaurant-provider';
+
+const DEFAULT_VALIDITY_DAYS = 28;
+
+export function TimeWindowField(): ReactNode {
+  const { openingHours } = useRestaurant();
+  const weekdays = useWatch<HappyHourFormValues, 'weekdays'>({ name: 'weekdays' });
+  const { value: startTime, onChange: setStartTime } = useController<
+    HappyHourFormValues,
+    'startTime'
+  >({ name: 'startTime' }).field;
+  const {
+    field: { ref, value: endTime, onChange: setEndTime },
+    fieldState,
+  } = useController<HappyHourFormValues, 'endTime'>({ name: 'endTime' });
+  const closedWeekdays = weekdays.filter(
+    (weekday) => !isOpenThroughout(openingHours, createWeeklyWindow(weekday, startTime, endTime)),
+  );
+
+  return (
+    <>
+      <FieldFrame
+        hint={isOvernight(startTime, endTime) ? 'Ends next day' : undefined}
+        error={fieldState.error?.message}
+        focusRef={ref}
+      >
+        <FieldRow>
+          <FieldFrame label="From">
+            <WallClockInput
+              mode="time"
+              label="Start time"
+              value={startTime}
+              onChange={setStartTime}
+              isInvalid={fieldState.invalid}
+            />
+          </FieldFrame>
+          <FieldFrame label="Until">
+            <WallClockInput
+              mode="time"
+              label="End time"
+              value={endTime}
+              onChange={setEndTime}
+              isInvalid={fieldState.invalid}
+            />
+          </FieldFrame>
+        </FieldRow>
+      </FieldFrame>
+      {closedWeekdays.length > 0 && (
+        <Notice
+          tone="warning"
+          message={`This runs outside your opening hours (${formatWeekdays(closedWeekdays)}).`}
+        />
+      )}
+    </>
+  );
+}
+
+export function ValidityCard(): ReactNode {
+  const { timeZone } = useRestaurant();
+  const { value: validFrom, onChange: setValidFrom } = useController<
+    HappyHourFormValues,
+    'validFrom'
+  >({ name: 'validFrom' }).field;
+  const {
+    field: { ref, value: validUntil, onChange: setValidUntil },
+    fieldState,
+  } = useController<HappyHourFormValues, 'validUntil'>({ name: 'validUntil' });
+
+  function setHasLastDay(hasLastDay: boolean): void {
+    const today = convertToLocal(new Date(), timeZone).date;
+    setValidUntil(
+      hasLastDay
+        ? addLocalDays(validFrom > today ? validFrom : today, DEFAULT_VALIDITY_DAYS)
+        : null,
+    );
+  }
+
+  return (
+    <Card icon="calendar-outline" title="Dates">
+      <FieldFrame label="First day">
+        <WallClockInput mode="date" label="First day" value={validFrom} onChange={setValidFrom} />
+      </FieldFrame>
+      <FieldFrame error={fieldState.error?.message} focusRef={ref}>
+        <Toggle label="Set a last day" value={validUntil !== null} onChange={setHasLastDay} />
+        {validUntil !== null && (
+          <WallClockInput
+            mode="date"
+            label="Last day"
+            value={validUntil}
+            onChange={setValidUntil}
+            isInvalid={fieldState.invalid}
+          />
+        )}
+      </FieldFrame>
+    </Card>
+  );
+}

@@ -1,0 +1,93 @@
+import { uniqBy } from 'es-toolkit/array';
+import { upperFirst } from 'es-toolkit/string';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import { promotionLists } from '@/src/api/lists';
+import { LoadingState } from '@/src/components/layout/loading-state';
+import { Button } from '@/src/components/ui/button';
+import { EmptyState } from '@/src/components/ui/empty-state';
+import { LIST_PROPS } from '@/src/components/ui/list-props';
+import { RowGroup } from '@/src/components/ui/row-group';
+import { SectionHeading } from '@/src/components/ui/section-heading';
+import { getEditorRoute } from '@/src/hooks/promotions/routes';
+import { useSummaryContext } from '@/src/hooks/promotions/use-summary-context';
+import { useList } from '@/src/hooks/sync/use-list';
+import { usePagedList } from '@/src/hooks/sync/use-paged-list';
+import { groupByStatus } from '@/src/lib/promotions/agenda';
+import { isHappyHour } from '@/src/lib/promotions/kinds';
+import { KIND_NAMES } from '@/src/lib/promotions/labels';
+import { isAdvertised } from '@/src/lib/promotions/status';
+import { spacing } from '@/src/theme';
+import type { PromotionKind } from '@/src/types/promotion';
+
+import { KIND_ICONS } from './appearance';
+import { PromotionRow } from './promotion-row';
+import { WeekTimeline } from './week-timeline';
+
+const EMPTY_MESSAGES: Record<PromotionKind, string> = {
+  offer: 'A title and a discount are all it takes.',
+  event: 'Announce a tasting, a workshop or a party.',
+  happyHour: 'Fill your quiet hours with lower prices on chosen dishes.',
+};
+
+function EmptyPromotions({ kind }: { kind: PromotionKind }): ReactNode {
+  const router = useRouter();
+  return (
+    <EmptyState
+      icon={KIND_ICONS[kind]}
+      title={`No ${KIND_NAMES[kind]}s yet`}
+      message={EMPTY_MESSAGES[kind]}
+    >
+      <Button
+        label={`Create your first ${KIND_NAMES[kind]}`}
+        onPress={() => router.navigate(getEditorRoute(kind))}
+      />
+    </EmptyState>
+  );
+}
+
+export function PromotionList({ kind }: { kind: PromotionKind }): ReactNode {
+  const unfinished = useList(promotionLists[kind].unfinished);
+  const { records: finished, loadNextPage } = usePagedList(promotionLists[kind].finished);
+  // The offline copy of one list can still hold a record that has moved to the other.
+  const promotions = uniqBy([...(unfinished ?? []), ...(finished ?? [])], ({ id }) => id);
+  const context = useSummaryContext(promotions);
+  if (!unfinished || (promotions.length === 0 && !finished)) return <LoadingState />;
+
+  const groups = groupByStatus(kind, promotions, context.now);
+  const happyHours = promotions.filter(isHappyHour);
+  return (
+    <SectionList
+      {...LIST_PROPS}
+      sections={groups.map((group) => ({ key: group.status, data: group.promotions }))}
+      stickySectionHeadersEnabled={false}
+      renderSectionHeader={({ section }) => (
+        <SectionHeading title={upperFirst(section.key)} isInList />
+      )}
+      renderItem={({ item: promotion }) => (
+        <View style={styles.row}>
+          <RowGroup>
+            <PromotionRow promotion={promotion} context={context} />
+          </RowGroup>
+        </View>
+      )}
+      ListHeaderComponent={
+        happyHours.length > 0 ? (
+          <WeekTimeline
+            happyHours={happyHours.filter((happyHour) => isAdvertised(happyHour, context.now))}
+          />
+        ) : null
+      }
+      ListEmptyComponent={<EmptyPromotions kind={kind} />}
+      ListFooterComponent={
+        loadNextPage && <Button label="Show older" variant="link" onPress={loadNextPage} />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.xs },
+});

@@ -1,0 +1,42 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/src/components/ui/list-row';
+import { getEditorRoute } from '@/src/hooks/promotions/routes';
+import { getPromotionKind } from '@/src/lib/promotions/kinds';
+import { getPromotionStatus } from '@/src/lib/promotions/status';
+import {
+  describeBenefit,
+  describeSchedule,
+  type SummaryContext,
+} from '@/src/lib/promotions/summaries';
+import type { Promotion } from '@/src/types/promotion';
+
+import { KIND_ICONS, STATUS_TONES } from './appearance';
+
+interface PromotionRowProps {
+  promotion: Promotion;
+  context: SummaryContext;
+  /** Replaces the full schedule. */
+  timing?: string;
+  isReadOnly?: boolean;
+}
+
+export function PromotionRow({
+  promotion,
+  context,
+  timing = describeSchedule(promotion, context),
+  isReadOnly,
+}: PromotionRowProps): ReactNode {
+  const router = useRouter();
+  const kind = getPromotionKind(promotion);
+  return (
+    <ListRow
+      icon={KIND_ICONS[kind]}
+      tone={STATUS_TONES[getPromotionStatus(promotion, context.now)]}
+      title={promotion.title}
+      detail={`${describeBenefit(promotion, context)}\n${timing}`}
+      onPress={isReadOnly ? undefined : () => router.navigate(getEditorRoute(kind, promotion.id))}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { colors, commonStyles, radius, sizes, spacing } from '@/src/theme';
+
+import { AppText } from './app-text';
+import { Touchable } from './touchable';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress(): void;
+  role?: 'checkbox' | 'radio';
+  accessibilityLabel?: string;
+  /** Shares the width of its row equally with the other chips. */
+  isStretched?: boolean;
+}
+
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  role = 'checkbox',
+  accessibilityLabel = label,
+  isStretched,
+}: ChipProps): ReactNode {
+  return (
+    <Touchable
+      role={role}
+      aria-label={accessibilityLabel}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.touchTarget, isStretched && commonStyles.fill]}
+    >
+      <View
+        style={[
+          styles.capsule,
+          isStretched && styles.stretchedCapsule,
+          isSelected && styles.selectedCapsule,
+        ]}
+      >
+        <AppText
+          variant="label"
+          maxFontSizeMultiplier={isStretched ? 1.25 : undefined}
+          color={isSelected ? colors.surface : colors.onBackground}
+        >
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+/** One line of chips that scrolls sideways. */
+export function ChipScroller({ children }: PropsWithChildren): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+  },
+  capsule: {
+    ...commonStyles.outlined,
+    alignItems: 'center',
+    borderColor: colors.track,
+    borderRadius: radius.capsule,
+    paddingVertical: 7,
+    paddingHorizontal: spacing.md,
+  },
+  stretchedCapsule: {
+    marginHorizontal: 1,
+    paddingHorizontal: 0,
+    paddingVertical: 10,
+    borderRadius: radius.control,
+  },
+  selectedCapsule: { backgroundColor: colors.onSurface, borderColor: colors.onSurface },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  scrollerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, commonStyles, sizes, spacing, type Tone } from '@/src/theme';
+
+import { AppText } from './app-text';
+import { Icon, IconSquare, type IconName } from './icon';
+import { Touchable } from './touchable';
+
+interface ListRowProps {
+  icon: IconName;
+  title: string;
+  detail?: string;
+  tone?: Tone;
+  /** Replaces the chevron of a row with `onPress`. */
+  trailing?: ReactNode;
+  onPress?(): void;
+  isDisabled?: boolean;
+}
+
+export function ListRow({
+  icon,
+  title,
+  detail,
+  tone,
+  trailing,
+  onPress,
+  isDisabled,
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      <IconSquare name={icon} tone={tone} />
+      <View style={commonStyles.fill}>
+        <AppText variant="rowTitle" color={tone === 'error' ? colors.error : undefined}>
+          {title}
+        </AppText>
+        {Boolean(detail) && <AppText variant="detail">{detail}</AppText>}
+      </View>
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={16} />)}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      aria-label={title}
+      accessibilityHint={detail}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    ...commonStyles.row,
+    minHeight: sizes.row,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.card,
+  },
+});

@@ -1,0 +1,41 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { commonStyles, radius, spacing, tones } from '@/src/theme';
+
+import { AppText } from './app-text';
+import { ButtonRow } from './button';
+import { Icon } from './icon';
+
+const ICONS = {
+  brand: 'information-circle-outline',
+  success: 'checkmark-circle-outline',
+  warning: 'warning-outline',
+  error: 'alert-circle-outline',
+} as const;
+
+interface NoticeProps extends PropsWithChildren {
+  message: string;
+  tone?: keyof typeof ICONS;
+}
+
+/** `children` are its buttons. */
+export function Notice({ message, tone = 'brand', children }: NoticeProps): ReactNode {
+  const { color, backgroundColor } = tones[tone];
+  return (
+    <View style={[styles.notice, { backgroundColor }]}>
+      <View style={styles.message}>
+        <Icon name={ICONS[tone]} size={22} color={color} />
+        <AppText aria-live="polite" style={commonStyles.fill}>
+          {message}
+        </AppText>
+      </View>
+      {Boolean(children) && <ButtonRow>{children}</ButtonRow>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: radius.control, padding: spacing.md, gap: spacing.sm },
+  message: { flexDirection: 'row', gap: spacing.sm },
+});

@@ -1,0 +1,20 @@
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { commonStyles, radius } from '@/src/theme';
+
+/** An outlined card with a divider between its children. */
+export function RowGroup({ children }: PropsWithChildren): ReactNode {
+  const rows = Children.toArray(children);
+  return (
+    <View style={styles.group}>
+      {Children.map(rows, (row, index) => (
+        <View style={index < rows.length - 1 && commonStyles.divided}>{row}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { ...commonStyles.outlined, borderRadius: radius.group, overflow: 'hidden' },
+});

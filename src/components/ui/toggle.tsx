@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+
+import { colors, commonStyles, sizes } from '@/src/theme';
+
+import { AppText } from './app-text';
+import { Touchable } from './touchable';
+
+interface ToggleProps {
+  label: string;
+  value: boolean;
+  onChange(value: boolean): void;
+  isLabelHidden?: boolean;
+  isDisabled?: boolean;
+}
+
+/** The native switch is under 44 points high, so a wrapper takes the taps. */
+export function Toggle({
+  label,
+  value,
+  onChange,
+  isLabelHidden,
+  isDisabled,
+}: ToggleProps): ReactNode {
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+      style={styles.touchTarget}
+    >
+      {!isLabelHidden && (
+        <AppText variant="rowTitle" style={commonStyles.fill}>
+          {label}
+        </AppText>
+      )}
+      <View aria-hidden style={styles.indicator}>
+        <Switch
+          value={value}
+          color={colors.primary}
+          thumbColor={colors.surface}
+          trackColor={{ true: colors.primary, false: colors.track }}
+          ios_backgroundColor={colors.track}
+        />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: {
+    ...commonStyles.row,
+    justifyContent: 'flex-end',
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.row,
+  },
+  indicator: { pointerEvents: 'none' },
+});
