@@ -1,0 +1,25 @@
+import * as logger from 'firebase-functions/logger';
+
+import { INVALID_TOKEN_PREFIX } from '@/dev/settings';
+import { createFunctions } from '@/functions/src/create-functions';
+import type { PushSender } from '@/functions/src/pushes/push-sender';
+
+const loggingPushSender: PushSender = {
+  async send(tokens, title, body) {
+    logger.info(`Push to ${tokens.length} followers: ${title} | ${body}`);
+    const failed = tokens.filter((token) => token.startsWith(INVALID_TOKEN_PREFIX)).length;
+    return { sent: tokens.length - failed, failed };
+  },
+};
+
+// The emulator ignores scheduled functions; dev/serve.ts runs the jobs on timers.
+export const {
+  createOwner,
+  resolveTimeZone,
+  getPushStatus,
+  sendPush,
+  uploadImage,
+  getImage,
+  deleteAccountImages,
+  deleteAccount,
+} = createFunctions({ pushSender: loggingPushSender });

@@ -1,0 +1,36 @@
+import { spawn } from 'node:child_process';
+
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { deleteUnusedImages } from '@/functions/src/images/delete-images';
+import { runStatusJob } from '@/functions/src/status-job';
+
+import { seedDemoRestaurant } from './seed/seed';
+import { DEMO_LOGIN, DEMO_PROJECT_ID } from './settings';
+
+// Runs under `firebase emulators:exec`, which stops the emulators when this process exits.
+
+process.env.METADATA_SERVER_DETECTION = 'none';
+
+async function serveApp(): Promise<void> {
+  const app = initializeApp({ projectId: DEMO_PROJECT_ID });
+  const admin = { db: getFirestore(app), auth: getAuth(app) };
+  await seedDemoRestaurant(admin, new Date());
+
+  // The Functions emulator does not run scheduled functions.
+  setInterval(() => runStatusJob(admin, new Date()).catch(console.error), millisecondsInMinute);
+  setInterval(
+    () => deleteUnusedImages(admin.db, new Date()).catch(console.error),
+    millisecondsInDay,
+  );
+
+  console.log(`\nTest login: ${DEMO_LOGIN.email} / ${DEMO_LOGIN.password}`);
+  console.log('Browser preview: http://localhost:8081\n');
+  const expo = spawn('expo start dev --dev-client', { shell: true, stdio: 'inherit' });
+  expo.on('exit', (exitCode) => process.exit(exitCode ?? 0));
+}
+
+void serveApp();
