@@ -1,18 +1,48 @@
-// Without this, Expo replaces `fetch` with a native module and Firebase Auth cannot connect.
-process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
-// Stops the Admin SDK from probing for a Google Cloud metadata server.
-process.env.METADATA_SERVER_DETECTION = 'none';
+const { emulators } = require('./firebase.test.json');
 
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+Object.assign(process.env, {
+  // Without this, Expo replaces `fetch` with a native module and Firebase Auth cannot connect.
+  EXPO_PUBLIC_USE_RN_FETCH: '1',
+  // Keeps the Admin SDK on the emulators, however Jest was started.
+  FIREBASE_AUTH_EMULATOR_HOST: `${emulators.auth.host}:${emulators.auth.port}`,
+  FIRESTORE_EMULATOR_HOST: `${emulators.firestore.host}:${emulators.firestore.port}`,
+  METADATA_SERVER_DETECTION: 'none',
+  // The phone's zone. No test restaurant is in it, so any use of it shows.
+  TZ: 'America/Los_Angeles',
+});
 
 function createNodeProject(displayName, testMatch) {
-  return { displayName, testMatch, testEnvironment: 'node', moduleNameMapper };
+  return {
+    displayName,
+    testMatch,
+    testEnvironment: 'node',
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  };
+}
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [
+      '<rootDir>/test/{acceptance,screens}/**/*.test.ts?(x)',
+      '<rootDir>/src/{components,services,storage}/**/*.test.ts?(x)',
+    ],
+    testEnvironment: 'node',
+    testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
+    resolver: '<rootDir>/test/support/phone-resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/support/phone-setup.ts'],
+  };
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  // The first test of a run also waits for Babel to transform the app.
+  testTimeout: 240_000,
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject('unit', ['<rootDir>/{src/lib,functions/src}/**/*.test.ts']),
-    createNodeProject('server', ['<rootDir>/test/{rules,functions}/**/*.test.ts']),
+    createNodeProject('server', ['<rootDir>/test/{api,functions,rules}/**/*.test.ts']),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
   ],
 };

@@ -1,0 +1,67 @@
+import { screen, render } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
+import { deleteApp, getApps, initializeApp } from 'firebase/app';
+import { signInWithEmailAndPassword } from 'firebase/auth';
+import { Linking } from 'react-native';
+
+import { connectEmulators, EMULATOR_APP_OPTIONS } from '@/dev/emulators';
+import { createFakeMediaStore } from '@/dev/fakes/fake-media-store';
+import { fakePlaceSearch } from '@/dev/fakes/fake-place-search';
+import { TextDateTimePicker } from '@/dev/fakes/text-date-time-picker';
+import { AppRoot } from '@/src/components/app-root';
+import { createFirebaseServices } from '@/src/services/firebase';
+
+import { EMULATOR_HOST, EMULATOR_PORTS } from './client';
+import { createFakeNetworkMonitor } from './fake-network-monitor';
+import { backend } from './shared-backend';
+
+const FIREBASE_APP_NAME = 'phone';
+
+/** Ends the app as the system would. AsyncStorage keeps its contents. */
+export async function killApp() {
+  const app = getApps().find(({ name }) => name === FIREBASE_APP_NAME);
+  if (!app) return;
+  if (!screen.isDetached) screen.unmount();
+  await deleteApp(app);
+}
+
+afterEach(killApp);
+
+/**
+ * Renders the real routes against the emulators. `route` is opened as a deep link, `account` is
+ * signed in beforehand, and the other options replace services.
+ */
+export async function launchApp({
+  route = '/',
+  account,
+  ports = EMULATOR_PORTS,
+  ...overrides
+} = {}) {
+  await killApp();
+  const firebase = createFirebaseServices(initializeApp(EMULATOR_APP_OPTIONS, FIREBASE_APP_NAME));
+  connectEmulators(firebase, EMULATOR_HOST, ports);
+  if (account) await signInWithEmailAndPassword(firebase.auth, account.email, account.password);
+
+  const url = `platebell:/${route}`;
+  jest.spyOn(require('expo-linking'), 'getLinkingURL').mockReturnValue(url);
+  Linking.getInitialURL.mockResolvedValue(url);
+
+  const services = {
+    firebase,
+    mediaStore: createFakeMediaStore(() => false),
+    placeSearch: fakePlaceSearch,
+    networkMonitor: createFakeNetworkMonitor(),
+    fileExchange: { pickFile: jest.fn(), shareCsv: jest.fn() },
+    crashReporter: { reportError: jest.fn() },
+    DateTimePicker: TextDateTimePicker,
+    ...overrides,
+  };
+  render(<AppRoot services={services} routes={getMockContext('./app')} />);
+  return services;
+}
+
+/** Seeds an account with `records` and opens `route` as its owner. */
+export async function launchAsOwner(route, records, options) {
+  const account = await backend.seedAccount(records);
+  return { account, ...(await launchApp({ route, account, ...options })) };
+}

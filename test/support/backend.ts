@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+
+import { mapValues } from 'es-toolkit/object';
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { writeRecords } from '@/dev/seed/write-records';
+import { DEMO_PROJECT_ID } from '@/dev/settings';
+import { decodeInstants, encodeInstants } from '@/src/lib/instant-fields';
+
+import { buildCategory, buildOwner, buildRestaurant, DEFAULT_CATEGORY_ID } from './builders';
+
+export function createCredentials() {
+  return { email: `${randomUUID()}@example.com`, password: 'correct horse' };
+}
+
+/** Gives items that name no category one called "Mains". */
+function addDefaultCategory({ menuItems = [], menuCategories = [], ...otherRecords }) {
+  const category = buildCategory();
+  const isDefault = ({ categoryId }) => categoryId === DEFAULT_CATEGORY_ID;
+  return {
+    ...otherRecords,
+    menuCategories: menuItems.some(isDefault) ? [category, ...menuCategories] : menuCategories,
+    menuItems: menuItems.map((item) =>
+      isDefault(item) ? { ...item, categoryId: category.id } : item,
+    ),
+  };
+}
+
+/** Access to an emulated project past the security rules. Tests stay apart by account. */
+export function connectBackend(projectId = DEMO_PROJECT_ID) {
+  const app = initializeApp({ projectId }, randomUUID());
+  const db = getFirestore(app);
+  const auth = getAuth(app);
+
+  async function addRecords({ uid }, recordsByCollection) {
+    const ownedRecords = mapValues(addDefaultCategory(recordsByCollection), (records) =>
+      records.map((record) => ({ ...record, restaurantId: uid })),
+    );
+    await writeRecords(db, ownedRecords);
+  }
+
+  return {
+    db,
+    auth,
+    addRecords,
+
+    /** `restaurant` overrides the default restaurant's fields; null leaves the owner without one. */
+    async seedAccount({ restaurant = {}, ...recordsByCollection } = {}) {
+      const credentials = createCredentials();
+      const { uid } = await auth.createUser(credentials);
+      await writeRecords(db, {
+        owners: [buildOwner({ id: uid, restaurantId: restaurant && uid })],
+        restaurants: restaurant ? [buildRestaurant({ id: uid, ...restaurant })] : [],
+      });
+      await addRecords({ uid }, recordsByCollection);
+      return { uid, ...credentials };
+    },
+
+    async getRecord(collectionName, id) {
+      const fields = (await db.collection(collectionName).doc(id).get()).data();
+      return fields && decodeInstants(fields);
+    },
+
+    async listRecords(collectionName, { uid }) {
+      const { docs } = await db.collection(collectionName).where('restaurantId', '==', uid).get();
+      return docs.map((snapshot) => decodeInstants(snapshot.data()));
+    },
+
+    updateRecord: (collectionName, id, changes) =>
+      db.collection(collectionName).doc(id).update(encodeInstants(changes)),
+    deleteRecord: (collectionName, id) => db.collection(collectionName).doc(id).delete(),
+
+    async disconnect() {
+      await db.terminate();
+      await deleteApp(app);
+    },
+  };
+}

@@ -1,0 +1,171 @@
+import { randomUUID } from 'node:crypto';
+
+export const MINUTE_MS = 60 * 1000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const DEFAULT_RESTAURANT_ID = 'restaurant-1';
+export const DEFAULT_CATEGORY_ID = 'category-1';
+
+export function buildOwner({ id = DEFAULT_RESTAURANT_ID, ...overrides } = {}) {
+  const email = `${id}@example.com`;
+  return { id, authUid: id, email, createdAt: Date.now(), restaurantId: id, ...overrides };
+}
+
+export function buildRestaurant({ id = DEFAULT_RESTAURANT_ID, ...overrides } = {}) {
+  return {
+    id,
+    ownerId: id,
+    name: 'Cedar Grill',
+    cuisineTags: ['Lebanese'],
+    phone: '+44 20 7946 0000',
+    address: '12 Market Street, London',
+    lat: 51.5136,
+    lng: -0.1365,
+    placeId: null,
+    logoUrl: 'https://images.example.com/logo.png',
+    coverUrl: null,
+    openingHours: [0, 1, 2, 3, 4, 5, 6].map((weekday) => ({
+      weekday,
+      open: '11:00',
+      close: '23:00',
+      closed: false,
+    })),
+    status: 'published',
+    timeZone: 'Europe/London',
+    currency: 'USD',
+    happyHourRevision: 0,
+    updatedAt: Date.now(),
+    ...overrides,
+  };
+}
+
+export function buildCategory(overrides = {}) {
+  return {
+    id: randomUUID(),
+    restaurantId: DEFAULT_RESTAURANT_ID,
+    name: 'Mains',
+    sortOrder: 0,
+    ...overrides,
+  };
+}
+
+export function buildMenuItem(overrides = {}) {
+  return {
+    id: randomUUID(),
+    restaurantId: DEFAULT_RESTAURANT_ID,
+    categoryId: DEFAULT_CATEGORY_ID,
+    name: 'Lamb Kofta',
+    description: '',
+    priceCents: 1250,
+    currency: 'USD',
+    imageUrl: null,
+    dietaryTags: [],
+    available: true,
+    availableAt: null,
+    sortOrder: 0,
+    updatedAt: Date.now(),
+    ...overrides,
+  };
+}
+
+export function buildOffer(overrides = {}) {
+  return {
+    id: randomUUID(),
+    restaurantId: DEFAULT_RESTAURANT_ID,
+    title: 'Lunch deal',
+    description: '',
+    imageUrl: null,
+    discountType: 'percent',
+    discountValue: 20,
+    discountText: null,
+    itemIds: [],
+    startsAt: Date.now() - HOUR_MS,
+    endsAt: Date.now() + DAY_MS,
+    terms: '',
+    status: 'active',
+    pushedAt: null,
+    ...overrides,
+  };
+}
+
+export function buildEvent(overrides = {}) {
+  return {
+    id: randomUUID(),
+    restaurantId: DEFAULT_RESTAURANT_ID,
+    title: 'Wine tasting',
+    category: 'gathering',
+    description: '',
+    imageUrl: null,
+    startsAt: Date.now() + DAY_MS,
+    endsAt: Date.now() + DAY_MS + 2 * HOUR_MS,
+    venue: '12 Market Street, London',
+    capacity: null,
+    status: 'upcoming',
+    pushedAt: null,
+    ...overrides,
+  };
+}
+
+export function buildHappyHour(overrides = {}) {
+  return {
+    id: randomUUID(),
+    restaurantId: DEFAULT_RESTAURANT_ID,
+    title: 'Afternoon mezze',
+    weekdays: [1, 2, 3, 4, 5],
+    startTime: '15:00',
+    endTime: '17:00',
+    validFrom: '2020-01-01',
+    validUntil: null,
+    items: [buildHappyHourItem({ id: 'item-1' })],
+    status: 'active',
+    endsAt: null,
+    pushedAt: null,
+    ...overrides,
+  };
+}
+
+export function buildPushLog(overrides = {}) {
+  return {
+    id: randomUUID(),
+    restaurantId: DEFAULT_RESTAURANT_ID,
+    sourceType: 'offer',
+    sourceId: 'offer-1',
+    title: 'Lunch deal',
+    body: '20% off until Friday',
+    sentCount: 10,
+    failedCount: 0,
+    sentAt: Date.now() - HOUR_MS,
+    ...overrides,
+  };
+}
+
+export function buildFollower({
+  restaurantId = DEFAULT_RESTAURANT_ID,
+  dinerId = randomUUID(),
+  ...overrides
+} = {}) {
+  const id = `${restaurantId}_${dinerId}`;
+  return { id, restaurantId, pushToken: `token-${dinerId}`, createdAt: Date.now(), ...overrides };
+}
+
+export function buildHappyHourItem({ id }, overrides = {}) {
+  return { itemId: id, discountPercent: 20, specialPriceCents: null, ...overrides };
+}
+
+export function buildSpecialPriceItem(item, specialPriceCents) {
+  return buildHappyHourItem(item, { discountPercent: null, specialPriceCents });
+}
+
+export function buildRecordsOfEveryKind() {
+  const category = buildCategory();
+  return {
+    menuCategories: [category],
+    menuItems: [buildMenuItem({ categoryId: category.id })],
+    offers: [buildOffer()],
+    events: [buildEvent()],
+    happyHours: [buildHappyHour()],
+    followers: [buildFollower()],
+    pushLogs: [buildPushLog()],
+  };
+}

@@ -1,0 +1,32 @@
+import { randomUUID } from 'node:crypto';
+
+import { deleteApp, initializeApp } from 'firebase/app';
+import { getAuth, signInWithEmailAndPassword } from 'firebase/auth';
+import { getFirestore, setLogLevel } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+
+import { connectEmulators, EMULATOR_APP_OPTIONS, getEmulatorFunctionsUrl } from '@/dev/emulators';
+import firebaseConfig from '@/firebase.test.json';
+
+export const EMULATOR_HOST = '127.0.0.1';
+export const EMULATOR_PORTS = firebaseConfig.emulators;
+export const FUNCTIONS_URL = getEmulatorFunctionsUrl(EMULATOR_HOST, EMULATOR_PORTS);
+
+// Tests cause denials and lost connections on purpose.
+setLogLevel('silent');
+
+const openApps = [];
+
+/** The Firebase SDK without the app's screens, signed in as `account` if that is given. */
+export async function connectClient(account) {
+  const app = initializeApp(EMULATOR_APP_OPTIONS, randomUUID());
+  openApps.push(app);
+  const client = { auth: getAuth(app), firestore: getFirestore(app), functions: getFunctions(app) };
+  connectEmulators(client, EMULATOR_HOST, EMULATOR_PORTS);
+  if (account) await signInWithEmailAndPassword(client.auth, account.email, account.password);
+  return client;
+}
+
+export async function disconnectClients() {
+  await Promise.all(openApps.splice(0).map(deleteApp));
+}
