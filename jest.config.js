@@ -7,6 +7,8 @@ Object.assign(process.env, {
   FIREBASE_AUTH_EMULATOR_HOST: `${emulators.auth.host}:${emulators.auth.port}`,
   FIRESTORE_EMULATOR_HOST: `${emulators.firestore.host}:${emulators.firestore.port}`,
   METADATA_SERVER_DETECTION: 'none',
+  // killApp unmounts instead, before it stops Firebase.
+  RNTL_SKIP_AUTO_CLEANUP: 'true',
   // The phone's zone. No test restaurant is in it, so any use of it shows.
   TZ: 'America/Los_Angeles',
 });

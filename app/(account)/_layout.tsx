@@ -10,11 +10,12 @@ import { useAccountSync } from '@/src/hooks/sync/use-account-sync';
 import { useList } from '@/src/hooks/sync/use-list';
 import { useLastDefined } from '@/src/hooks/use-last-defined';
 import { AccountProvider } from '@/src/providers/account-provider';
-import { useSessionAccount } from '@/src/providers/state-provider';
+import { useIsOffline, useSessionAccount } from '@/src/providers/state-provider';
 
 function AccountStack(): ReactNode {
   useAccountSync();
   const signOut = useSignOut();
+  const isOffline = useIsOffline();
   const restaurants = useList(restaurantList);
   // A restaurant disappears only with its account, which leads to Welcome and not to the setup.
   const hasRestaurant = useLastDefined(restaurants?.[0]) !== undefined;
@@ -24,7 +25,9 @@ function AccountStack(): ReactNode {
       <LoadingScreen
         title="Platebell"
         isTopLevel
-        actions={<IconButton icon="log-out-outline" label="Sign out" onPress={signOut} />}
+        actions={
+          isOffline && <IconButton icon="log-out-outline" label="Sign out" onPress={signOut} />
+        }
       />
     );
   }

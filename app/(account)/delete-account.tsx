@@ -7,14 +7,16 @@ import { Screen } from '@/src/components/layout/screen';
 import { ScrollContent } from '@/src/components/layout/scroll-content';
 import { Button } from '@/src/components/ui/button';
 import { Notice } from '@/src/components/ui/notice';
+import { useAccountBack } from '@/src/hooks/profile/use-account-back';
 import { useAccountDeletion } from '@/src/hooks/profile/use-account-deletion';
 import { useIsOffline } from '@/src/providers/state-provider';
 
 export default function DeleteAccountRoute(): ReactNode {
   const isOffline = useIsOffline();
   const { form, isPasswordRequired, isDeleting, submitDeletion } = useAccountDeletion();
+  const goBack = useAccountBack();
   return (
-    <Screen title="Delete account">
+    <Screen title="Delete account" onBack={goBack}>
       <FormProvider {...form}>
         <ScrollContent
           footer={

@@ -1,17 +1,23 @@
+import { chunk } from 'es-toolkit/array';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { encodeInstants } from '@/src/lib/instant-fields';
+
+// Batches, not a BulkWriter: the emulator runs every listener's query again after each commit.
+const WRITES_PER_COMMIT = 500;
 
 /** Writes with the Admin SDK, past the security rules. */
 export async function writeRecords(
   db: Firestore,
   recordsByCollection: Record<string, { id: string }[]>,
 ): Promise<void> {
-  const writer = db.bulkWriter({ throttling: false });
-  const writes = Object.entries(recordsByCollection).flatMap(([collectionName, records]) =>
-    records.map((record) =>
-      writer.set(db.collection(collectionName).doc(record.id), encodeInstants(record)),
-    ),
-  );
-  await Promise.all([...writes, writer.close()]);
+  for (const [collectionName, records] of Object.entries(recordsByCollection)) {
+    for (const batchRecords of chunk(records, WRITES_PER_COMMIT)) {
+      const batch = db.batch();
+      for (const record of batchRecords) {
+        batch.set(db.collection(collectionName).doc(record.id), encodeInstants(record));
+      }
+      await batch.commit();
+    }
+  }
 }

@@ -11,7 +11,6 @@ export const MAX_LENGTH = {
   tag: 30,
   phone: 30,
   address: 200,
-  url: 2048,
   categoryName: 40,
   itemName: 80,
   itemDescription: 300,

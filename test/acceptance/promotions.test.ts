@@ -60,8 +60,9 @@ test('6. an overlapping happy hour is blocked, and the error names the first', a
   });
 
   await fillField('Title', 'Midweek special');
-  for (const dayName of ['Monday', 'Tuesday', 'Thursday', 'Friday'])
+  for (const dayName of ['Monday', 'Tuesday', 'Thursday', 'Friday']) {
     await pressControl('checkbox', dayName);
+  }
   await pickDateOrTime('Start time', '16:00');
   await pickDateOrTime('End time', '18:00');
   await chooseItems('Lamb Kofta');

@@ -1,4 +1,4 @@
-import { screen, render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { getMockContext } from 'expo-router/testing-library';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import { signInWithEmailAndPassword } from 'firebase/auth';

@@ -7,6 +7,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { writeRecords } from '@/dev/seed/write-records';
 import { DEMO_PROJECT_ID } from '@/dev/settings';
+import { queryByRestaurant } from '@/functions/src/admin';
 import { decodeInstants, encodeInstants } from '@/src/lib/instant-fields';
 
 import { buildCategory, buildOwner, buildRestaurant, DEFAULT_CATEGORY_ID } from './builders';
@@ -33,6 +34,7 @@ export function connectBackend(projectId = DEMO_PROJECT_ID) {
   const app = initializeApp({ projectId }, randomUUID());
   const db = getFirestore(app);
   const auth = getAuth(app);
+  const seededUids = [];
 
   async function addRecords({ uid }, recordsByCollection) {
     const ownedRecords = mapValues(addDefaultCategory(recordsByCollection), (records) =>
@@ -54,6 +56,7 @@ export function connectBackend(projectId = DEMO_PROJECT_ID) {
         owners: [buildOwner({ id: uid, restaurantId: restaurant && uid })],
         restaurants: restaurant ? [buildRestaurant({ id: uid, ...restaurant })] : [],
       });
+      seededUids.push(uid);
       await addRecords({ uid }, recordsByCollection);
       return { uid, ...credentials };
     },
@@ -64,13 +67,25 @@ export function connectBackend(projectId = DEMO_PROJECT_ID) {
     },
 
     async listRecords(collectionName, { uid }) {
-      const { docs } = await db.collection(collectionName).where('restaurantId', '==', uid).get();
+      const { docs } = await queryByRestaurant(db, collectionName, uid).get();
       return docs.map((snapshot) => decodeInstants(snapshot.data()));
     },
 
     updateRecord: (collectionName, id, changes) =>
       db.collection(collectionName).doc(id).update(encodeInstants(changes)),
     deleteRecord: (collectionName, id) => db.collection(collectionName).doc(id).delete(),
+
+    /** Makes the rules refuse the account's writes, as they do during its deletion. */
+    blockWrites: ({ uid }) => db.collection('accountDeletions').doc(uid).set({}),
+
+    async deleteSeededMenus() {
+      const batch = db.batch();
+      for (const uid of seededUids.splice(0)) {
+        const { docs } = await queryByRestaurant(db, 'menuItems', uid).select().get();
+        for (const { ref } of docs) batch.delete(ref);
+      }
+      await batch.commit();
+    },
 
     async disconnect() {
       await db.terminate();

@@ -169,3 +169,14 @@ export function buildRecordsOfEveryKind() {
     pushLogs: [buildPushLog()],
   };
 }
+
+export function buildPriceContext(items, promotions = []) {
+  return { items, promotions, money: { currency: 'USD', locale: 'en-US' }, now: new Date() };
+}
+
+/** A fixed-offset zone in which the current hour is `localHour`. */
+export function findZoneAtHour(localHour) {
+  const hoursEast = ((localHour - new Date().getUTCHours() + 36) % 24) - 12;
+  // The sign in these names is inverted.
+  return `Etc/GMT${hoursEast > 0 ? '-' : '+'}${Math.abs(hoursEast)}`;
+}

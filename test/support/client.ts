@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { deleteApp, initializeApp } from 'firebase/app';
-import { getAuth, signInWithEmailAndPassword } from 'firebase/auth';
+import { initializeAuth, inMemoryPersistence, signInWithEmailAndPassword } from 'firebase/auth';
 import { getFirestore, setLogLevel } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
@@ -21,7 +21,11 @@ const openApps = [];
 export async function connectClient(account) {
   const app = initializeApp(EMULATOR_APP_OPTIONS, randomUUID());
   openApps.push(app);
-  const client = { auth: getAuth(app), firestore: getFirestore(app), functions: getFunctions(app) };
+  const client = {
+    auth: initializeAuth(app, { persistence: inMemoryPersistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app),
+  };
   connectEmulators(client, EMULATOR_HOST, EMULATOR_PORTS);
   if (account) await signInWithEmailAndPassword(client.auth, account.email, account.password);
   return client;

@@ -17,6 +17,10 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+export async function pressTab(title) {
+  await user.press(await screen.findByLabelText(`${title} tab`));
+}
+
 export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

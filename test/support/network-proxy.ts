@@ -8,17 +8,16 @@ import { EMULATOR_HOST, EMULATOR_PORTS } from './client';
 /** A TCP proxy on loopback in front of the emulators. */
 export async function startNetworkProxy() {
   const sockets = new Set();
-  const stalledSockets = new WeakSet();
   let fault = null;
 
-  function forwardData(source, destination) {
+  function forwardData(source, destination, droppingFaults) {
+    const isDropping = () => droppingFaults.includes(fault);
     sockets.add(source);
-    if (fault === 'stalled') stalledSockets.add(source);
-    source.on('data', (data) => stalledSockets.has(source) || destination.write(data));
+    source.on('data', (data) => isDropping() || destination.write(data));
     source.on('error', noop);
     source.on('close', () => {
       sockets.delete(source);
-      if (!stalledSockets.has(source)) destination.destroy();
+      if (!isDropping()) destination.destroy();
     });
   }
 
@@ -26,8 +25,8 @@ export async function startNetworkProxy() {
     const server = createServer((client) => {
       if (fault === 'reset') return client.resetAndDestroy();
       const emulator = connect(EMULATOR_PORTS[serviceName].port, EMULATOR_HOST);
-      forwardData(client, emulator);
-      forwardData(emulator, client);
+      forwardData(client, emulator, ['stalled']);
+      forwardData(emulator, client, ['stalled', 'replies-dropped']);
     });
     await once(server.listen(0, EMULATOR_HOST), 'listening');
     return server;
@@ -43,11 +42,10 @@ export async function startNetworkProxy() {
   return {
     ports: { auth, firestore, functions },
 
-    /** `reset` refuses every connection; `stalled` accepts them and drops their data. */
+    /** `reset` refuses connections; `stalled` drops all data; `replies-dropped` only the server's. */
     cutNetwork(newFault) {
       fault = newFault;
       if (fault === 'reset') resetConnections();
-      else for (const socket of sockets) stalledSockets.add(socket);
     },
 
     /** Connections that lost data cannot resume, so they are reset. */

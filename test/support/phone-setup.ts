@@ -24,6 +24,11 @@ jest.mock('expo-localization', () => {
 // Longer than the app's request timeout.
 configure({ asyncUtilTimeout: 30_000 });
 
+// react-native-modal uses InteractionManager, whose getter logs a deprecation warning.
+const { warn } = console;
+console.warn = (...messages) =>
+  String(messages[0]).startsWith('InteractionManager') || warn(...messages);
+
 beforeEach(async () => {
   // Firestore's listeners update the screen at any time, as they do on a phone.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;

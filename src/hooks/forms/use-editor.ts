@@ -5,6 +5,7 @@ import type Joi from 'joi';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
+import { useFocusRef } from '@/src/hooks/use-focus-ref';
 import { useFeedback } from '@/src/providers/state-provider';
 
 import { useChangedValues } from './use-changed-values';
@@ -48,6 +49,7 @@ export function useEditor<TValues extends FieldValues>({
 }: EditorOptions<TValues>): Editor<TValues> {
   const router = useRouter();
   const navigation = useNavigation();
+  const isFocused = useFocusRef();
   const { showToast, requestConfirmation } = useFeedback();
   const validatedForm = useValidatedForm(savedValues, createSchema);
   const changedValues = useChangedValues(validatedForm.form, savedValues);
@@ -94,8 +96,7 @@ export function useEditor<TValues extends FieldValues>({
       markFinished();
       void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
       showToast(message);
-      // The owner may have left while the save was in progress.
-      if (!navigation.isFocused()) return;
+      if (!isFocused.current) return;
       if (nextRoute) router.replace(nextRoute);
       else router.back();
     },

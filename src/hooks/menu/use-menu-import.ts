@@ -1,10 +1,11 @@
-import { useNavigation, useRouter } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useMemo, useState } from 'react';
 
 import { importMenu } from '@/src/api/menu-items';
 import { createRecordId } from '@/src/api/references';
 import { useAction } from '@/src/hooks/use-action';
 import type { Catalog } from '@/src/hooks/use-catalog';
+import { useFocusRef } from '@/src/hooks/use-focus-ref';
 import { planImport, type ImportPlan } from '@/src/lib/menu-csv/import-plan';
 import { parseSheet } from '@/src/lib/menu-csv/parse-menu-csv';
 import type { Sheet } from '@/src/lib/menu-csv/sheet';
@@ -26,7 +27,7 @@ interface MenuImport {
 export function useMenuImport(sheet: Sheet, catalog: Catalog): MenuImport {
   const { menu } = catalog;
   const router = useRouter();
-  const navigation = useNavigation();
+  const isFocused = useFocusRef();
   const { firestore } = useFirebase();
   const { showToast } = useFeedback();
   const { pendingAction, runAction } = useAction();
@@ -52,7 +53,7 @@ export function useMenuImport(sheet: Sheet, catalog: Catalog): MenuImport {
       reportProgress(0);
       await importMenu(firestore, plan, reportProgress);
       showToast(`${formatCount(writeCount, 'item')} imported`);
-      if (navigation.isFocused()) router.dismissTo('/menu');
+      if (isFocused.current) router.dismissTo('/menu');
     });
   }
 

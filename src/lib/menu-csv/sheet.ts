@@ -90,7 +90,7 @@ function chooseDelimiter(text: string): string {
 export function readSheet(text: string): Sheet {
   assertImportSize(text.length);
   assertUtf8Text(text);
-  const normalizedText = text.normalize('NFC').replace(/\r\n?/g, '\n');
+  const normalizedText = text.replace(/\r\n?/g, '\n');
   const delimiter = chooseDelimiter(normalizedText);
   const allRows = splitRows(normalizedText, delimiter);
   const header = findRecognizedHeader(allRows) ?? findUnrecognizedHeader(allRows);

@@ -1,0 +1,97 @@
+import { parseMenuCsv } from './parse-menu-csv';
+
+const parseLines = (...lines) => parseMenuCsv(lines.join('\n'), 'USD', 'en-US');
+const listNames = ({ items }) => items.map(({ name }) => name);
+
+test.each([
+  ['commas', 'Name,Price\nSoup,6.50'],
+  ['a byte order mark', '\uFEFFName,Price\nSoup,6.50'],
+  ['a byte order mark and quotes', '\uFEFF"Name","Price"\n"Soup","6,50"'],
+  ['semicolons and decimal commas', 'Name;Price\nSoup;6,50'],
+  ['tabs', 'Name\tPrice\nSoup\t$6.50'],
+  ['mixed line endings', 'Name,Price\r\nSoup,6.50\r\r\n'],
+  ['another letter case and spacing', ' ITEM_NAME , price ($) \n Soup , 6.50 '],
+  ['reordered and unknown columns', 'SKU,Price,Name\n17,6.50,Soup'],
+  ['empty rows and columns', '\n,Name,Price,\n,,,\n\n,Soup,6.50,\n'],
+  ['a title above the header', 'Winter menu, 2027\n\nName;Price\nSoup;6,50'],
+  ['a separator declaration', 'sep=;\nName;Price\nSoup;6,50'],
+  ['a repeated header', 'Name,Price\nSoup,6.50\nName,Price'],
+])('reads a sheet with %s', (_description, text) => {
+  expect(parseLines(text)).toMatchObject({
+    items: [{ name: 'Soup', priceCents: 650 }],
+    rowErrors: [],
+  });
+});
+
+test('a bad row does not keep the others from being read', () => {
+  expect(parseLines('Name;Price', 'Tea;3,80', 'Latte;$6/$7')).toMatchObject({
+    items: [{ name: 'Tea', priceCents: 380 }],
+    rowErrors: [{ rowNumber: 3, name: 'Latte', message: expect.stringContaining('“$6/$7”') }],
+  });
+});
+
+test('row numbers count titles and empty rows, as a spreadsheet does', () => {
+  expect(parseLines('Menu', '', 'Name,Price', '', 'Soup,').rowErrors).toMatchObject([
+    { rowNumber: 5 },
+  ]);
+});
+
+test.each([
+  [',5', 'The name is missing'],
+  ['Soup,', 'The price is missing'],
+  ['Soup,€5', 'not one clear price in USD'],
+  ['Soup,3,80', 'don’t line up'],
+  ['Soup,5,Hot,Yes,and fresh', 'don’t line up'],
+  ['Soup,5,,maybe', 'must be Yes or No'],
+  ['"Soup,5\nTea,3', '2 lines from here could not be read'],
+  [`${'n'.repeat(81)},5`, 'The name has 81 characters; the limit is 80'],
+  [`Soup,5,${'d'.repeat(301)}`, 'The description has 301 characters; the limit is 300'],
+])('reports the cause of bad row %#', (line, expected) => {
+  expect(parseLines('Name,Price,Description,Available', line)).toMatchObject({
+    items: [],
+    rowErrors: [{ rowNumber: 2, message: expect.stringContaining(expected) }],
+  });
+});
+
+test('a repeated name in one category is reported, not merged', () => {
+  expect(parseLines('Category,Name,Price', 'Hot,Tea,3', 'Cold,Tea,4', 'hot,TEA,5')).toMatchObject({
+    items: [{ priceCents: 300 }, { priceCents: 400 }],
+    rowErrors: [{ rowNumber: 4, message: expect.stringContaining('Row 2') }],
+  });
+});
+
+test('a Square variation joins the name, except a lone "Regular"', () => {
+  const parsed = parseLines(
+    'Token,Item Name,Variation Name,Price',
+    'a,Scone,Regular,3',
+    'b,Latte,Regular,4',
+    'c,Latte,Large,5',
+  );
+
+  expect(listNames(parsed)).toEqual(['Scone', 'Latte (Regular)', 'Latte (Large)']);
+});
+
+test('Toast modifiers and archived rows are skipped and counted', () => {
+  const parsed = parseLines(
+    'Name,Base Price,Archived,Modifier',
+    'Cookie,4.00,No,No',
+    'Ham,2.00,No,Yes',
+    'Pie,5.00,Yes,No',
+  );
+
+  expect(parsed).toMatchObject({ items: [{ name: 'Cookie' }], rowErrors: [], skippedRowCount: 2 });
+});
+
+test.each([
+  ['text that is not UTF-8', 'Name,Price\nCr\uFFFDme,5', 'CSV UTF-8'],
+  ['text over 2 MB', 'x'.repeat(2 * 1024 * 1024 + 1), 'over 2 MB'],
+  ['a header without items', 'Name,Price', 'no items'],
+  ['a single column', 'Soup\nTea', 'only one column'],
+  ['an unknown header', 'Gericht,Preis\nSuppe,5', 'one “Price” column'],
+  ['two price columns', 'Name,Price (small),Price (large)\nTea,3,4', 'one “Price” column'],
+])('refuses %s with the reason', (_description, text, expected) => {
+  expect(parseLines(text)).toMatchObject({
+    items: [],
+    rowErrors: [{ message: expect.stringContaining(expected) }],
+  });
+});

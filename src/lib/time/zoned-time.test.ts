@@ -1,0 +1,53 @@
+import fc from 'fast-check';
+
+import { zonedMomentArbitrary } from '@/test/support/arbitraries';
+
+import { convertToInstant, convertToLocal } from './zoned-time';
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a local time is converted in the given zone, not the zone of the device', () => {
+  expect(convertToInstant({ date: '2027-05-01', time: '23:00' }, 'Asia/Kolkata')).toBe(
+    Date.parse('2027-05-01T17:30Z'),
+  );
+});
+
+test('a time that DST skips moves forward by the gap', () => {
+  const instant = convertToInstant({ date: '2027-03-28', time: '01:30' }, 'Europe/London');
+
+  expect(convertToLocal(instant, 'Europe/London').time).toBe('02:30');
+});
+
+test.each([
+  ['first', '2027-10-31T00:30Z'],
+  ['last', '2027-10-31T01:30Z'],
+])('the %s occurrence of a time that DST repeats is %s', (occurrence, expected) => {
+  const local = { date: '2027-10-31', time: '01:30' };
+
+  expect(convertToInstant(local, 'Europe/London', occurrence)).toBe(Date.parse(expected));
+});
+
+test('an instant is one of the occurrences of its local time', () => {
+  fc.assert(
+    fc.property(zonedMomentArbitrary, ({ now, timeZone }) => {
+      const local = convertToLocal(now, timeZone);
+      const instants = ['first', 'last'].map((occurrence) =>
+        convertToInstant(local, timeZone, occurrence),
+      );
+
+      expect(instants).toContain(now.getTime());
+    }),
+  );
+});
+
+test('a zone that the device knows only by its former name works', () => {
+  jest.spyOn(Intl, 'DateTimeFormat').mockImplementationOnce(() => {
+    throw new RangeError('Incorrect timeZone information provided');
+  });
+
+  expect(convertToLocal(Date.parse('2027-01-01T00:00Z'), 'Asia/Kathmandu').time).toBe('05:45');
+});
+
+test('an unknown zone is an error, not a wrong time', () => {
+  expect(() => convertToLocal(0, 'Mars/Olympus')).toThrow('Unsupported timeZone "Mars/Olympus"');
+});

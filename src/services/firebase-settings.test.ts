@@ -1,0 +1,11 @@
+import { readFirebaseOptions } from './firebase-settings';
+
+test('a missing setting is named', () => {
+  Object.assign(process.env, {
+    EXPO_PUBLIC_FIREBASE_API_KEY: 'key',
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: '',
+    EXPO_PUBLIC_FIREBASE_APP_ID: 'app',
+  });
+
+  expect(readFirebaseOptions).toThrow('variables: EXPO_PUBLIC_FIREBASE_PROJECT_ID.');
+});

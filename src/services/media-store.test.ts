@@ -1,0 +1,72 @@
+import { File } from 'expo-file-system';
+
+import { ConnectionError } from '@/src/lib/errors';
+import { connectClient, disconnectClients, FUNCTIONS_URL } from '@/test/support/client';
+import { backend } from '@/test/support/shared-backend';
+
+import { createFunctionMediaStore } from './media-store';
+
+jest.mock('expo-file-system', () => ({ File: jest.fn() }));
+
+const JPEG_BYTES = Buffer.from('ffd8ffe00010', 'hex');
+
+afterEach(disconnectClients);
+
+/** Sends `body` as the native uploader would send a file. */
+function createUploader(body) {
+  return async (url, { headers, onProgress }) => {
+    onProgress({ bytesSent: body.length / 2, totalBytes: body.length });
+    const response = await fetch(url, { method: 'POST', headers, body });
+    return { status: response.status, body: await response.text() };
+  };
+}
+
+async function setUpStore(upload = createUploader(JPEG_BYTES)) {
+  File.mockImplementation(() => ({ upload }));
+  const account = await backend.seedAccount();
+  const store = createFunctionMediaStore(await connectClient(account), FUNCTIONS_URL);
+  const onProgress = jest.fn();
+  return {
+    account,
+    store,
+    onProgress,
+    uploadFile: () => store.upload('file:///photo.jpg', `${account.uid}/logo`, onProgress),
+  };
+}
+
+test('an upload resolves to a URL that serves the file', async () => {
+  const { uploadFile } = await setUpStore();
+
+  const response = await fetch(await uploadFile());
+
+  expect(JPEG_BYTES.equals(Buffer.from(await response.arrayBuffer()))).toBe(true);
+});
+
+test('progress is reported as a fraction', async () => {
+  const { uploadFile, onProgress } = await setUpStore();
+
+  await uploadFile();
+
+  expect(onProgress).toHaveBeenCalledWith(0.5);
+});
+
+test('a refusal carries its reason', async () => {
+  const { uploadFile } = await setUpStore(createUploader(Buffer.from('GIF89a')));
+
+  await expect(uploadFile()).rejects.toMatchObject({ reason: 'image-type-unsupported' });
+});
+
+test('a broken transfer is a ConnectionError', async () => {
+  const { uploadFile } = await setUpStore(() => Promise.reject(new Error('connection lost')));
+
+  await expect(uploadFile()).rejects.toThrow(ConnectionError);
+});
+
+test('deleteAll removes the uploaded files', async () => {
+  const { account, store, uploadFile } = await setUpStore();
+  const url = await uploadFile();
+
+  await store.deleteAll(account.uid);
+
+  expect((await fetch(url)).status).toBe(404);
+});

@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { range } from 'es-toolkit/math';
+
+import { createListWriter, loadList } from './list-persister';
+
+const records = range(120).map((id) => ({ id }));
+
+test('a list that was never stored is undefined', async () => {
+  expect(await loadList('list')).toBeUndefined();
+});
+
+test.each([0, 49, 50, 120])(
+  'a list that shrinks to %d records is loaded as such',
+  async (recordCount) => {
+    const writeList = createListWriter('list');
+    await writeList(records);
+
+    await writeList(records.slice(0, recordCount));
+
+    expect(await loadList('list')).toEqual(records.slice(0, recordCount));
+  },
+);
+
+test('a changed record rewrites only its chunk', async () => {
+  const writeList = createListWriter('list');
+  await writeList(records);
+
+  await writeList([...records.slice(0, -1), { id: 'changed' }]);
+
+  expect(AsyncStorage.multiSet.mock.lastCall[0].map(([key]) => key)).toEqual(['list/2', 'list']);
+});
+
+test('the write after a failed one stores everything', async () => {
+  const writeList = createListWriter('list');
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('disk full'));
+  await expect(writeList(records)).rejects.toThrow('disk full');
+
+  await writeList(records);
+
+  expect(await loadList('list')).toEqual(records);
+});

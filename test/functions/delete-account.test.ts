@@ -1,0 +1,148 @@
+import { BulkWriter } from 'firebase-admin/firestore';
+
+import { createOwner } from '@/functions/src/accounts/create-owner';
+import { deleteAccount, deleteAccountImages } from '@/functions/src/accounts/delete-account';
+import { saveImage } from '@/functions/src/images/image-storage';
+import { runStatusJob } from '@/functions/src/status-job';
+import { buildRecordsOfEveryKind, MINUTE_MS } from '@/test/support/builders';
+import { backend } from '@/test/support/isolated-backend';
+
+const now = new Date();
+const IMAGE = { contentType: 'image/jpeg', bytes: Buffer.from('image') };
+
+async function seedCaller() {
+  const { uid } = await backend.seedAccount(buildRecordsOfEveryKind());
+  await saveImage(backend.db, uid, IMAGE, now);
+  return { uid, signedInAt: now.getTime() };
+}
+
+/** The collections, of all that exist, that hold something of the account, and its Auth user. */
+async function listRemains({ uid }) {
+  const remains = [];
+  for (const collection of await backend.db.listCollections()) {
+    const { docs } = await collection.get();
+    if (docs.some((record) => record.id === uid || record.get('restaurantId') === uid)) {
+      remains.push(collection.id);
+    }
+  }
+  const { users } = await backend.auth.getUsers([{ uid }]);
+  return users.length > 0 ? [...remains, 'user'] : remains;
+}
+
+function failDeletionsIn(collectionName) {
+  const deleteDocument = BulkWriter.prototype.delete;
+  jest.spyOn(BulkWriter.prototype, 'delete').mockImplementation(function (reference) {
+    return reference.parent.id === collectionName
+      ? Promise.reject(new Error('interrupted'))
+      : deleteDocument.call(this, reference);
+  });
+}
+
+function failUserDeletion() {
+  jest.spyOn(backend.auth, 'deleteUser').mockRejectedValue(new Error('interrupted'));
+}
+
+function failAfterUserDeletion() {
+  jest.spyOn(backend.auth, 'deleteUser').mockImplementation(async (uid) => {
+    await backend.auth.deleteUsers([uid]);
+    throw new Error('interrupted');
+  });
+}
+
+async function interruptDeletion(injectFailure) {
+  const caller = await seedCaller();
+  injectFailure();
+  await expect(deleteAccount(backend, caller, now)).rejects.toThrow();
+  jest.restoreAllMocks();
+  return caller;
+}
+
+test('leaves nothing of the account', async () => {
+  const caller = await seedCaller();
+
+  await deleteAccount(backend, caller, now);
+
+  expect(await listRemains(caller)).toEqual([]);
+});
+
+test('leaves other restaurants untouched', async () => {
+  const [caller, otherCaller] = [await seedCaller(), await seedCaller()];
+  const expected = await listRemains(otherCaller);
+
+  await deleteAccount(backend, caller, now);
+
+  expect(await listRemains(otherCaller)).toEqual(expected);
+});
+
+test('refuses a sign-in older than 5 minutes and deletes nothing', async () => {
+  const caller = { ...(await seedCaller()), signedInAt: now.getTime() - 5 * MINUTE_MS - 1 };
+  const expected = await listRemains(caller);
+
+  await expect(deleteAccount(backend, caller, now)).rejects.toMatchObject({
+    details: { reason: 'recent-sign-in-required' },
+  });
+  expect(await listRemains(caller)).toEqual(expected);
+});
+
+test('deletes no record until the images are gone', async () => {
+  const caller = await interruptDeletion(() => failDeletionsIn('imageChunks'));
+
+  expect(await listRemains(caller)).toEqual(
+    expect.arrayContaining(Object.keys(buildRecordsOfEveryKind())),
+  );
+});
+
+test('deletes the Auth user after every record', async () => {
+  expect(await listRemains(await interruptDeletion(failUserDeletion))).toEqual([
+    'accountDeletions',
+    'user',
+  ]);
+});
+
+describe.each([
+  ['images', () => failDeletionsIn('imageChunks')],
+  ['records', () => failDeletionsIn('offers')],
+  ['Auth user', failUserDeletion],
+  ['marker', failAfterUserDeletion],
+])('a deletion interrupted at the %s', (_step, injectFailure) => {
+  test('is completed by a second call', async () => {
+    const caller = await interruptDeletion(injectFailure);
+
+    await deleteAccount(backend, caller, now);
+
+    expect(await listRemains(caller)).toEqual([]);
+  });
+
+  test('is completed by the status job', async () => {
+    const caller = await interruptDeletion(injectFailure);
+
+    await runStatusJob(backend, new Date(now.getTime() + 5 * MINUTE_MS));
+
+    expect(await listRemains(caller)).toEqual([]);
+  });
+});
+
+test('the restaurant is unpublished as soon as the deletion starts', async () => {
+  const caller = await seedCaller();
+
+  await deleteAccountImages(backend.db, caller, caller.uid, now);
+
+  expect(await backend.getRecord('restaurants', caller.uid)).toMatchObject({ status: 'draft' });
+});
+
+describe.each([
+  ['during', (caller) => deleteAccountImages(backend.db, caller, caller.uid, now)],
+  ['after', (caller) => deleteAccount(backend, caller, now)],
+])('%s the deletion', (_phase, runDeletion) => {
+  test.each([
+    ['an upload', (uid) => saveImage(backend.db, uid, IMAGE, now)],
+    ['createOwner', (uid) => createOwner(backend, uid, now)],
+  ])('%s is refused', async (_name, runWrite) => {
+    const caller = await seedCaller();
+    await runDeletion(caller);
+
+    await expect(runWrite(caller.uid)).rejects.toMatchObject({
+      details: { reason: 'account-deleted' },
+    });
+  });
+});

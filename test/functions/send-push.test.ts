@@ -1,0 +1,180 @@
+import { range } from 'es-toolkit/math';
+import { delay } from 'es-toolkit/promise';
+
+import { MAX_CONCURRENT_BATCHES, TOKENS_PER_BATCH } from '@/functions/src/pushes/deliver-push';
+import { getPushStatus } from '@/functions/src/pushes/push-status';
+import { sendPush } from '@/functions/src/pushes/send-push';
+import {
+  buildEvent,
+  buildFollower,
+  buildHappyHour,
+  buildOffer,
+  buildPushLog,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+} from '@/test/support/builders';
+import { createFakePushSender } from '@/test/support/fake-push-sender';
+import { backend } from '@/test/support/isolated-backend';
+
+jest.mock('firebase-functions/logger');
+
+const now = new Date();
+const buildFollowers = (...tokens) => tokens.map((pushToken) => buildFollower({ pushToken }));
+const buildLogs = (...ageMs) => ageMs.map((age) => buildPushLog({ sentAt: now.getTime() - age }));
+
+async function setUpPush({
+  offer = buildOffer(),
+  pushSender = createFakePushSender(),
+  ...records
+} = {}) {
+  const account = await backend.seedAccount({
+    offers: [offer],
+    followers: buildFollowers('A'),
+    ...records,
+  });
+  const request = {
+    requestId: 'request-1',
+    sourceType: 'offer',
+    sourceId: offer.id,
+    title: 'Title',
+    body: 'Body',
+  };
+  const services = { db: backend.db, pushSender };
+  return {
+    account,
+    offer,
+    pushSender,
+    services,
+    sendRequest: (overrides) => sendPush(services, account.uid, { ...request, ...overrides }, now),
+  };
+}
+
+test('returns and logs the sent and failed counts', async () => {
+  const { account, sendRequest } = await setUpPush({
+    followers: buildFollowers('A', 'B', 'C'),
+    pushSender: createFakePushSender(['C']),
+  });
+
+  expect(await sendRequest()).toEqual({ sent: 2, failed: 1 });
+  expect(await backend.listRecords('pushLogs', account)).toMatchObject([
+    { title: 'Title', body: 'Body', sentCount: 2, failedCount: 1, sentAt: now.getTime() },
+  ]);
+});
+
+test('sets pushedAt on the promotion', async () => {
+  const { offer, sendRequest } = await setUpPush();
+
+  await sendRequest();
+
+  expect(await backend.getRecord('offers', offer.id)).toMatchObject({ pushedAt: now.getTime() });
+});
+
+test('a retried request to tokens A, A and B makes two messages and takes one quota slot', async () => {
+  const { account, pushSender, services, sendRequest } = await setUpPush({
+    followers: buildFollowers('A', 'A', 'B'),
+  });
+  await sendRequest();
+
+  expect(await sendRequest()).toEqual({ sent: 2, failed: 0 });
+  expect(pushSender.messages.map(({ token }) => token).sort()).toEqual(['A', 'B']);
+  expect(await getPushStatus(services, account.uid, now)).toMatchObject({ remainingCount: 2 });
+});
+
+test('of 20 concurrent calls, exactly 3 succeed', async () => {
+  const { pushSender, sendRequest } = await setUpPush();
+
+  const results = await Promise.allSettled(
+    range(20).map((index) => sendRequest({ requestId: `request-${index}` })),
+  );
+
+  expect(pushSender.messages).toHaveLength(3);
+  expect(results.filter(({ reason }) => reason?.code === 'resource-exhausted')).toHaveLength(17);
+});
+
+test('a push leaves the quota after 24 hours', async () => {
+  const { sendRequest } = await setUpPush({ pushLogs: buildLogs(HOUR_MS, 2 * HOUR_MS, DAY_MS) });
+
+  expect(await sendRequest()).toEqual({ sent: 1, failed: 0 });
+});
+
+test('at the limit, the status gives the time of the next free slot', async () => {
+  const { account, services } = await setUpPush({
+    pushLogs: buildLogs(HOUR_MS, 2 * HOUR_MS, 20 * HOUR_MS),
+  });
+
+  expect(await getPushStatus(services, account.uid, now)).toMatchObject({
+    remainingCount: 0,
+    nextSlotAt: now.getTime() + 4 * HOUR_MS,
+  });
+});
+
+test('without a gateway, the status says so', async () => {
+  const { account, services } = await setUpPush({ pushSender: null });
+
+  expect(await getPushStatus(services, account.uid, now)).toMatchObject({
+    isGatewayConfigured: false,
+  });
+});
+
+test.each([
+  ['a draft', { offer: buildOffer({ status: 'draft' }) }, 'promotion-not-pushable'],
+  [
+    'an ended offer stored as active',
+    { offer: buildOffer({ endsAt: now.getTime() - MINUTE_MS }) },
+    'promotion-not-pushable',
+  ],
+  ['no followers', { followers: [] }, 'no-followers'],
+  ['no gateway', { pushSender: null }, 'gateway-not-configured'],
+  ['a draft restaurant', { restaurant: { status: 'draft' } }, 'restaurant-not-published'],
+])('refuses a push with %s and uses no quota', async (_description, options, reason) => {
+  const { account, sendRequest } = await setUpPush(options);
+
+  await expect(sendRequest()).rejects.toMatchObject({ details: { reason } });
+  expect(await backend.listRecords('pushLogs', account)).toEqual([]);
+});
+
+test.each([
+  ['event', buildEvent({ status: 'upcoming' }), 'fulfilled'],
+  ['event', buildEvent({ status: 'cancelled' }), 'rejected'],
+  ['event', buildEvent({ status: 'live', startsAt: 0 }), 'rejected'],
+  ['happyHour', buildHappyHour({ status: 'active' }), 'fulfilled'],
+  ['happyHour', buildHappyHour({ status: 'paused' }), 'rejected'],
+])(
+  'the state of an %s decides whether it is pushed: case %#',
+  async (sourceType, promotion, expected) => {
+    const { sendRequest } = await setUpPush({ [`${sourceType}s`]: [promotion] });
+
+    const [result] = await Promise.allSettled([
+      sendRequest({ sourceType, sourceId: promotion.id }),
+    ]);
+
+    expect(result.status).toBe(expected);
+  },
+);
+
+test('a batch that the sender rejects counts as failed', async () => {
+  const pushSender = { send: jest.fn().mockRejectedValue(new Error('timeout')) };
+  const { sendRequest } = await setUpPush({ followers: buildFollowers('A', 'B'), pushSender });
+
+  expect(await sendRequest()).toEqual({ sent: 0, failed: 2 });
+});
+
+test('batches wait while the maximum number is in progress', async () => {
+  const tokenCount = TOKENS_PER_BATCH * MAX_CONCURRENT_BATCHES + 1;
+  let releaseBatches;
+  const released = new Promise((resolve) => (releaseBatches = resolve));
+  const send = jest.fn((tokens) => released.then(() => ({ sent: tokens.length, failed: 0 })));
+  const { sendRequest } = await setUpPush({
+    followers: range(tokenCount).map(() => buildFollower()),
+    pushSender: { send },
+  });
+
+  const result = sendRequest();
+  while (send.mock.calls.length < MAX_CONCURRENT_BATCHES) await delay(50);
+  await delay(200);
+  expect(send).toHaveBeenCalledTimes(MAX_CONCURRENT_BATCHES);
+
+  releaseBatches();
+  expect(await result).toEqual({ sent: tokenCount, failed: 0 });
+});

@@ -1,0 +1,73 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+
+import { deleteAccount } from '@/functions/src/accounts/delete-account';
+import { killApp, launchApp, launchAsOwner } from '@/test/support/app';
+import { fillField, fillFields, pressButton } from '@/test/support/interactions';
+import { backend } from '@/test/support/shared-backend';
+
+const DELETED_MESSAGE = 'Your account and data have been deleted';
+
+/** Backdates `auth_time` in the stored ID token, which the Auth emulator leaves unsigned. */
+async function backdateStoredSignIn() {
+  const key = (await AsyncStorage.getAllKeys()).find((name) =>
+    name.startsWith('firebase:authUser'),
+  );
+  const user = JSON.parse(await AsyncStorage.getItem(key));
+  const [header, payload] = user.stsTokenManager.accessToken.split('.');
+  const claims = JSON.parse(Buffer.from(payload, 'base64url').toString());
+  const oldPayload = Buffer.from(
+    JSON.stringify({ ...claims, auth_time: claims.auth_time - 360 }),
+  ).toString('base64url');
+  user.stsTokenManager.accessToken = `${header}.${oldPayload}.`;
+  await AsyncStorage.setItem(key, JSON.stringify(user));
+}
+
+test('nothing is deleted without the word DELETE', async () => {
+  const { account } = await launchAsOwner('/delete-account');
+
+  await fillField('Type DELETE to confirm', 'yes');
+  await pressButton('Delete everything');
+
+  expect(await screen.findByText('Type DELETE to continue')).toBeVisible();
+  expect(await backend.getRecord('owners', account.uid)).toBeDefined();
+});
+
+test('an account can be deleted from the setup', async () => {
+  await launchAsOwner('/', { restaurant: null });
+
+  await pressButton('Account');
+  await pressButton('Delete account and data');
+  await fillField('Type DELETE to confirm', 'DELETE');
+  await pressButton('Delete everything');
+
+  expect(await screen.findByText(DELETED_MESSAGE)).toBeOnTheScreen();
+});
+
+test.each([
+  ['the right password', '', DELETED_MESSAGE],
+  ['a wrong password', 'x', 'Wrong e-mail or password'],
+])('after an old sign-in, %s is checked', async (_description, passwordSuffix, expected) => {
+  const { account } = await launchAsOwner('/');
+  await screen.findByText('Cedar Grill');
+  await killApp();
+  await backdateStoredSignIn();
+  await launchApp({ route: '/delete-account' });
+
+  await fillFields({
+    'Type DELETE to confirm': 'DELETE',
+    Password: account.password + passwordSuffix,
+  });
+  await pressButton('Delete everything');
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+test('a second device returns to Welcome, even from a form with changes', async () => {
+  const { account } = await launchAsOwner('/menu/item');
+  await fillField('Name', 'Hummus');
+
+  await deleteAccount(backend, { uid: account.uid, signedInAt: Date.now() }, new Date());
+
+  expect(await screen.findByText('Welcome')).toBeVisible();
+});

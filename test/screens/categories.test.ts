@@ -1,0 +1,79 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { launchAsOwner } from '@/test/support/app';
+import { expectRecord, expectRecords } from '@/test/support/assertions';
+import { buildCategory, buildMenuItem } from '@/test/support/builders';
+import {
+  fillField,
+  findButton,
+  listTexts,
+  pressButton,
+  pressControl,
+} from '@/test/support/interactions';
+import { backend } from '@/test/support/shared-backend';
+
+async function launchCategories() {
+  const [mezze, grill, drinks] = ['Mezze', 'Grill', 'Drinks'].map((name, sortOrder) =>
+    buildCategory({ name, sortOrder }),
+  );
+  const { account } = await launchAsOwner('/menu/categories', {
+    menuCategories: [mezze, grill, drinks],
+    menuItems: [buildMenuItem({ categoryId: mezze.id })],
+  });
+  return { account, mezze, drinks };
+}
+
+async function saveName(name) {
+  await fillField('Name', name);
+  await pressButton('Save');
+}
+
+test('a new category comes last', async () => {
+  await launchCategories();
+
+  await pressButton('Add category');
+  await saveName('Desserts');
+  await findButton('Desserts');
+
+  expect(listTexts(/^(Mezze|Drinks|Desserts)$/)).toEqual(['Mezze', 'Drinks', 'Desserts']);
+});
+
+test('a category is renamed', async () => {
+  const { mezze } = await launchCategories();
+
+  await pressButton('Mezze');
+  await saveName('Starters');
+
+  await expectRecord('menuCategories', mezze.id, { name: 'Starters' });
+});
+
+test('a name that is in use is refused', async () => {
+  await launchCategories();
+
+  await pressButton('Mezze');
+  await saveName('grill');
+
+  expect(await screen.findByText('You already have this category')).toBeVisible();
+});
+
+test('the move-down action reorders categories', async () => {
+  const { mezze } = await launchCategories();
+
+  fireEvent(await findButton('Mezze'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveDown' },
+  });
+
+  await expectRecord('menuCategories', mezze.id, { sortOrder: 1 });
+});
+
+test('deleting a category moves its items to the chosen one', async () => {
+  const { account, drinks } = await launchCategories();
+
+  await pressButton('Mezze');
+  await pressButton('Delete category');
+  await pressControl('radio', 'Drinks');
+  await pressButton('Move and delete');
+
+  await expectRecords('menuItems', account, [{ categoryId: drinks.id }]);
+  expect(await backend.listRecords('menuCategories', account)).toHaveLength(2);
+});

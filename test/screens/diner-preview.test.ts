@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchAsOwner } from '@/test/support/app';
+import {
+  buildEvent,
+  buildHappyHour,
+  buildMenuItem,
+  buildOffer,
+  buildSpecialPriceItem,
+  DAY_MS,
+} from '@/test/support/builders';
+import { listTexts, pickDateOrTime } from '@/test/support/interactions';
+
+beforeEach(async () => {
+  const kofta = buildMenuItem({ name: 'Kofta', priceCents: 1000 });
+  await launchAsOwner('/preview', {
+    menuItems: [
+      kofta,
+      buildMenuItem({ name: 'Stew', available: false }),
+      buildMenuItem({
+        name: 'Pie',
+        sortOrder: 1,
+        available: false,
+        availableAt: Date.now() + DAY_MS,
+      }),
+    ],
+    offers: [
+      buildOffer({ discountValue: 10 }),
+      buildOffer({ title: 'Secret deal', status: 'draft', discountValue: 90 }),
+    ],
+    events: [buildEvent()],
+    happyHours: [
+      buildHappyHour({ validFrom: '2040-01-01', items: [buildSpecialPriceItem(kofta, 600)] }),
+    ],
+  });
+  await screen.findByText('Kofta');
+});
+
+async function previewMondayAfternoon() {
+  await pickDateOrTime('Preview date', '2040-01-02');
+  await pickDateOrTime('Preview time', '16:00');
+}
+
+test('drafts and sold-out items are hidden', () => {
+  expect(listTexts(/^(Secret deal|Wine tasting|Kofta|Stew|Pie)$/)).toEqual([
+    'Wine tasting',
+    'Kofta',
+  ]);
+});
+
+test('the prices of running offers apply', () => {
+  expect(screen.getByLabelText('$9.00 instead of $10.00')).toBeVisible();
+});
+
+test('a chosen time shows the prices that apply then', async () => {
+  await previewMondayAfternoon();
+
+  expect(screen.getByLabelText('$6.00 instead of $10.00')).toBeVisible();
+});
+
+test('a chosen time shows whether the restaurant is open then', async () => {
+  await previewMondayAfternoon();
+
+  expect(screen.getByText('Open until 23:00')).toBeVisible();
+});
+
+test('a chosen time includes items restocked by then', async () => {
+  await previewMondayAfternoon();
+
+  expect(listTexts(/^(Kofta|Stew|Pie)$/)).toEqual(['Kofta', 'Pie']);
+});

@@ -1,0 +1,97 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { launchAsOwner } from '@/test/support/app';
+import {
+  buildEvent,
+  buildHappyHour,
+  buildMenuItem,
+  buildOffer,
+  buildPushLog,
+} from '@/test/support/builders';
+import { listTexts, pressButton } from '@/test/support/interactions';
+
+const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
+const buildPushLogs = () => [
+  buildPushLog({ title: 'Older', sentAt: 1000 }),
+  buildPushLog({ title: 'Newer', failedCount: 2 }),
+];
+
+test('the tiles count by the clock, not by the stored status', async () => {
+  await launchAsOwner('/', {
+    offers: [
+      buildOffer(),
+      buildOffer({ status: 'scheduled' }),
+      buildOffer({ endsAt: 1000 }),
+      buildOffer({ status: 'draft' }),
+    ],
+    events: [buildEvent(), buildEvent({ startsAt: 1000 })],
+    happyHours: [
+      buildHappyHour({ weekdays: EVERY_DAY }),
+      buildHappyHour({ weekdays: EVERY_DAY, status: 'paused' }),
+      buildHappyHour({ weekdays: EVERY_DAY, validFrom: '2040-01-01' }),
+    ],
+  });
+
+  expect(await screen.findByLabelText('Active offers: 2')).toBeVisible();
+  expect(screen.getByLabelText('Upcoming events: 1')).toBeVisible();
+  expect(screen.getByLabelText('Happy hours today: 1')).toBeVisible();
+});
+
+test('a tile opens its segment', async () => {
+  await launchAsOwner('/');
+
+  await pressButton('Upcoming events: 0');
+
+  expect(await screen.findByText('No events yet')).toBeVisible();
+});
+
+test('what is running is listed apart from what starts next', async () => {
+  await launchAsOwner('/', { offers: [buildOffer()], events: [buildEvent()] });
+  await screen.findByText('Running now');
+
+  expect(listTexts(/^(Running now|Coming up|Lunch deal|Wine tasting)$/)).toEqual([
+    'Running now',
+    'Lunch deal',
+    'Coming up',
+    'Wine tasting',
+  ]);
+});
+
+test('the sold-out row opens the menu with only those items', async () => {
+  await launchAsOwner('/', {
+    menuItems: [buildMenuItem({ name: 'Tea' }), buildMenuItem({ name: 'Stew', available: false })],
+  });
+
+  await pressButton('1 item sold out');
+  await screen.findByLabelText('Search the menu');
+
+  await waitFor(() => expect(listTexts(/^(Tea|Stew)$/)).toEqual(['Stew']));
+});
+
+test.each([
+  ['Create offer', 'New offer'],
+  ['Create event', 'New event'],
+  ['Create happy hour', 'New happy hour'],
+  ['Create menu item', 'New item'],
+])('the shortcut %p opens its editor', async (shortcutLabel, expected) => {
+  await launchAsOwner('/');
+
+  await pressButton(shortcutLabel);
+
+  expect(await screen.findByText(expected)).toBeVisible();
+});
+
+test('the last push is shown with its counts', async () => {
+  await launchAsOwner('/', { pushLogs: buildPushLogs() });
+
+  expect(await screen.findByText(/10 sent, 2 failed/)).toBeVisible();
+  expect(listTexts(/^(Older|Newer)$/)).toEqual(['Newer']);
+});
+
+test('the push history lists the newest push first', async () => {
+  await launchAsOwner('/', { pushLogs: buildPushLogs() });
+
+  await pressButton('Push history');
+
+  await waitFor(() => expect(listTexts(/^(Older|Newer)$/)).toEqual(['Newer', 'Older']));
+});

@@ -1,0 +1,163 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit/math';
+
+import { launchAsOwner } from '@/test/support/app';
+import { expectRecord, expectRecords } from '@/test/support/assertions';
+import { buildHappyHour, buildMenuItem, buildSpecialPriceItem } from '@/test/support/builders';
+import {
+  fillField,
+  findButton,
+  listTexts,
+  pressButton,
+  selectOption,
+} from '@/test/support/interactions';
+import { startNetworkProxy } from '@/test/support/network-proxy';
+import { backend } from '@/test/support/shared-backend';
+
+const buildSheet = (rowCount) =>
+  ['Name,Price', ...range(rowCount).map((index) => `Dish ${index},5`)].join('\n');
+
+async function chooseFile({ fileExchange }, text, encoding = 'utf8') {
+  const bytes = new Uint8Array(Buffer.from(text, encoding));
+  fileExchange.pickFile.mockResolvedValueOnce({
+    size: bytes.length,
+    arrayBuffer: async () => bytes.buffer,
+  });
+  await pressButton('Choose a file');
+}
+
+async function previewFile(text, records) {
+  const app = await launchAsOwner('/menu/import', records);
+  await chooseFile(app, text);
+  return app.account;
+}
+
+async function pasteRows(text) {
+  const { account } = await launchAsOwner('/menu/import');
+  await fillField('Pasted rows', text);
+  await pressButton('Preview pasted rows');
+  return account;
+}
+
+test('120 items go from the empty Menu tab to a live menu in three taps', async () => {
+  const app = await launchAsOwner('/menu');
+
+  await pressButton('Import a spreadsheet');
+  await chooseFile(app, buildSheet(120));
+  await pressButton('Import 120 items');
+
+  expect(await screen.findByRole('switch', { name: 'Dish 0 available' })).toBeVisible();
+  expect(await backend.listRecords('menuItems', app.account)).toHaveLength(120);
+});
+
+test('the preview accounts for every row before anything is written', async () => {
+  const menuItems = [
+    buildMenuItem({ name: 'Soup', priceCents: 500 }),
+    buildMenuItem({ name: 'Tea', priceCents: 300 }),
+  ];
+  const account = await previewFile('Name,Price\nSoup,6\nTea,3\nPie,7\nLatte,$6/$7', { menuItems });
+
+  expect(await screen.findByLabelText('$6.00 instead of $5.00')).toBeVisible();
+  expect(listTexts(/^1 \w+$/)).toEqual(['1 new', '1 changed', '1 unchanged', '1 problem']);
+  expect(screen.getByText('Row 5: Latte')).toBeVisible();
+  expect(await backend.listRecords('menuItems', account)).toHaveLength(2);
+});
+
+test('a changed item keeps its id and its photo', async () => {
+  const item = buildMenuItem({ imageUrl: 'https://images.example.com/1' });
+  await previewFile('Category,Name,Price\nMains,Lamb Kofta,14', { menuItems: [item] });
+
+  await pressButton('Import 1 item');
+
+  await expectRecord('menuItems', item.id, { priceCents: 1400, imageUrl: item.imageUrl });
+});
+
+test('a price that conflicts with a promotion is named and left out', async () => {
+  const item = buildMenuItem();
+  const happyHour = buildHappyHour({
+    title: 'Early bird',
+    items: [buildSpecialPriceItem(item, 900)],
+  });
+
+  await previewFile('Name,Price\nLamb Kofta,8', { menuItems: [item], happyHours: [happyHour] });
+
+  expect(await screen.findByText(/happy hour “Early bird”/)).toBeVisible();
+  expect(await findButton('Nothing to import')).toBeDisabled();
+});
+
+test('the valid pasted rows are imported without the rest', async () => {
+  const account = await pasteRows('Name\tPrice\nSoup\t6,50\nTea\tfree');
+
+  await pressButton('Import 1 item');
+
+  await expectRecords('menuItems', account, [{ name: 'Soup', priceCents: 650 }]);
+});
+
+test.each([
+  ['an unknown header', 'Preis;Gericht\n6,50;Suppe', 'Gericht: Suppe', 'Preis: 6,50'],
+  ['no header', 'Suppe\t6,50', 'Column 1: Suppe', 'Column 2: 6,50'],
+])(
+  'the owner assigns the columns of a sheet with %s',
+  async (_description, text, nameOption, priceOption) => {
+    const account = await pasteRows(text);
+
+    await selectOption('Name', nameOption);
+    await selectOption('Price', priceOption);
+    await pressButton('Preview');
+    await pressButton('Import 1 item');
+
+    await expectRecords('menuItems', account, [{ name: 'Suppe', priceCents: 650 }]);
+  },
+);
+
+test.each(['latin1', 'utf16le'])('a file in %s is refused with how to fix it', async (encoding) => {
+  await chooseFile(await launchAsOwner('/menu/import'), 'Name,Price\nCrème,5', encoding);
+
+  expect(await screen.findByText(/save it as “CSV UTF-8”/)).toBeVisible();
+});
+
+test('a file over 2 MB is refused without being read', async () => {
+  const { fileExchange } = await launchAsOwner('/menu/import');
+  fileExchange.pickFile.mockResolvedValueOnce({ size: 2 * 1024 * 1024 + 1 });
+
+  await pressButton('Choose a file');
+
+  expect(await screen.findByText(/over 2 MB/)).toBeVisible();
+});
+
+test('an exported menu imports without a change', async () => {
+  const app = await launchAsOwner('/menu/tools', {
+    menuItems: [buildMenuItem({ name: '=SUM(A1)', available: false })],
+  });
+  await pressButton('Export as CSV');
+  await waitFor(() => expect(app.fileExchange.shareCsv).toHaveBeenCalled());
+
+  await pressButton('Import a spreadsheet');
+  await chooseFile(app, app.fileExchange.shareCsv.mock.calls[0][1]);
+
+  expect(await screen.findByText('1 unchanged')).toBeVisible();
+});
+
+describe('an interrupted import', () => {
+  let proxy;
+  beforeEach(async () => {
+    proxy = await startNetworkProxy();
+  });
+  afterEach(() => proxy.closeServers());
+
+  test('is completed by running it again, without duplicates', async () => {
+    const app = await launchAsOwner('/menu/import', {}, { ports: proxy.ports });
+    await chooseFile(app, buildSheet(300));
+    await findButton('Import 300 items');
+    proxy.cutNetwork('replies-dropped');
+    await pressButton('Import 300 items');
+    await screen.findByText('Importing… 0 of 300');
+    await screen.findByText('No connection');
+
+    proxy.restoreNetwork();
+    await pressButton(/^Import \d+ items$/);
+    await screen.findByText(/items imported/);
+
+    expect(await backend.listRecords('menuItems', app.account)).toHaveLength(300);
+  });
+});

@@ -1,0 +1,194 @@
+import { screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit/math';
+
+import { launchAsOwner } from '@/test/support/app';
+import { expectRecords } from '@/test/support/assertions';
+import { buildMenuItem, buildOffer, DAY_MS, MINUTE_MS } from '@/test/support/builders';
+import {
+  chooseItems,
+  fillField,
+  fillFields,
+  findButton,
+  listTexts,
+  pickDateOrTime,
+  pressButton,
+  selectOption,
+  waitForTextRemoval,
+} from '@/test/support/interactions';
+
+async function startOffer(records) {
+  const { account } = await launchAsOwner('/promotions', records);
+  await pressButton('Create your first offer');
+  await fillFields({ Title: 'Lunch deal', Discount: '20' });
+  return account;
+}
+
+async function openOffer(overrides) {
+  const { account } = await launchAsOwner('/promotions', { offers: [buildOffer(overrides)] });
+  await pressButton('Lunch deal');
+  return account;
+}
+
+test.each([
+  ['Publish', 'active'],
+  ['Save draft', 'draft'],
+])('%p needs only a title and a value', async (buttonLabel, status) => {
+  const account = await startOffer();
+
+  await pressButton(buttonLabel);
+
+  await expectRecords('offers', account, [
+    { title: 'Lunch deal', discountType: 'percent', discountValue: 20, status },
+  ]);
+});
+
+test('an offer is saved with every field', async () => {
+  const item = buildMenuItem();
+  const account = await startOffer({ menuItems: [item] });
+
+  await selectOption('Discount type', 'In your own words');
+  await fillFields({
+    Discount: 'Two for one',
+    Description: 'Bring a friend',
+    Terms: 'Dine-in only',
+  });
+  await chooseItems('Lamb Kofta');
+  await pickDateOrTime('Start date', '2040-05-01');
+  await pressButton('Photo: Library');
+  await screen.findByLabelText('Photo preview');
+  await pressButton('Publish');
+
+  await expectRecords('offers', account, [
+    {
+      discountValue: null,
+      discountText: 'Two for one',
+      description: 'Bring a friend',
+      terms: 'Dine-in only',
+      itemIds: [item.id],
+      imageUrl: expect.any(String),
+      status: 'scheduled',
+    },
+  ]);
+});
+
+test('times are picked, stored and shown in the zone of the restaurant', async () => {
+  const account = await startOffer({ restaurant: { timeZone: 'Asia/Kolkata' } });
+
+  await pickDateOrTime('Start date', '2027-04-20');
+  await pickDateOrTime('End date', '2027-05-01');
+  await pickDateOrTime('End time', '23:00');
+  await pressButton('Save draft');
+
+  await expectRecords('offers', account, [{ endsAt: Date.parse('2027-05-01T17:30Z') }]);
+  expect(await screen.findByText(/until .* at 23:00/)).toBeVisible();
+});
+
+test.each(['0', '101', '12.5'])('the percent %p is refused', async (percent) => {
+  await startOffer();
+
+  await fillField('Discount', percent);
+  await pressButton('Publish');
+
+  expect(await screen.findByText('Enter a whole number from 1 to 100')).toBeVisible();
+});
+
+test('an amount must be below the highest linked price', async () => {
+  await startOffer({
+    menuItems: [buildMenuItem(), buildMenuItem({ name: 'Tea', priceCents: 300 })],
+  });
+  await selectOption('Discount type', 'Fixed amount off');
+  await chooseItems('All of Mains');
+
+  await fillField('Discount', '12.50');
+  await pressButton('Publish');
+
+  expect(await screen.findByText('Must be less than $12.50, the highest item price')).toBeVisible();
+});
+
+test('more than 200 linked items are refused', async () => {
+  await startOffer({ menuItems: range(201).map(() => buildMenuItem()) });
+
+  await chooseItems('All of Mains');
+  await pressButton('Publish');
+
+  expect(await screen.findByText('Choose up to 200 items')).toBeVisible();
+});
+
+test('the item picker has a search', async () => {
+  await startOffer({ menuItems: [buildMenuItem(), buildMenuItem({ name: 'Tea' })] });
+  await pressButton('Choose items');
+
+  await fillField('Search items', 'tea');
+
+  expect(listTexts(/^(Tea|Lamb Kofta)$/)).toEqual(['Tea']);
+});
+
+test('an offer that has already ended cannot be published', async () => {
+  await openOffer({ status: 'draft', endsAt: Date.now() - MINUTE_MS });
+
+  await pressButton('Publish');
+
+  expect(await screen.findByText(/already over/)).toBeVisible();
+});
+
+test('a draft restaurant cannot publish, and the editor says what is missing', async () => {
+  await startOffer({ restaurant: { status: 'draft', logoUrl: null } });
+
+  expect(await findButton('Publish')).toBeDisabled();
+  expect(screen.getByText(/Add a logo or cover photo to publish/)).toBeVisible();
+});
+
+test('an offer is archived', async () => {
+  const account = await openOffer();
+
+  await pressButton('Archive');
+
+  await expectRecords('offers', account, [{ status: 'archived' }]);
+});
+
+test('an offer is deleted after confirmation', async () => {
+  const account = await openOffer();
+
+  await pressButton('Delete offer');
+  await pressButton('Delete');
+
+  await expectRecords('offers', account, []);
+});
+
+test('the duplicate of an expired offer can be published as it is', async () => {
+  await openOffer({
+    status: 'expired',
+    startsAt: Date.now() - 11 * DAY_MS,
+    endsAt: Date.now() - 9 * DAY_MS,
+  });
+
+  await pressButton('Duplicate');
+  await pressButton('Publish');
+  await screen.findByText('Offer published');
+  await screen.findByRole('heading', { name: 'Scheduled' });
+
+  expect(listTexts(/^(Scheduled|Expired|Lunch deal)$/)).toEqual([
+    'Scheduled',
+    'Lunch deal',
+    'Expired',
+    'Lunch deal',
+  ]);
+});
+
+test('an ended offer still stored as active is expired and cannot be promoted', async () => {
+  await openOffer({ status: 'active', endsAt: Date.now() - MINUTE_MS });
+  await findButton('Duplicate');
+
+  expect(screen.getByText('Expired')).toBeVisible();
+  expect(screen.queryByText('Promote')).not.toBeOnTheScreen();
+});
+
+test('finished offers load a page at a time', async () => {
+  await launchAsOwner('/promotions', {
+    offers: range(21).map(() => buildOffer({ status: 'archived' })),
+  });
+
+  await pressButton('Show older');
+
+  await waitForTextRemoval('Show older');
+});

@@ -1,0 +1,114 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { launchAsOwner } from '@/test/support/app';
+import {
+  denyLibraryAccessOnce,
+  getSavedImage,
+  setNextLibraryPhoto,
+} from '@/test/support/fake-photos';
+import { findButton, pressButton } from '@/test/support/interactions';
+
+/** Uploads stay at 40% until the test calls `finishUpload`. */
+async function launchPhotoForm(route = '/menu/item') {
+  let resolveUpload;
+  const upload = jest.fn((_localUri, _path, onProgress) => {
+    onProgress(0.4);
+    return new Promise((resolve) => (resolveUpload = resolve));
+  });
+  await launchAsOwner(route, {}, { mediaStore: { upload } });
+
+  async function findUploadedImage() {
+    await waitFor(() => expect(upload).toHaveBeenCalled());
+    return getSavedImage(upload.mock.calls[0][0]);
+  }
+  return {
+    upload,
+    findUploadedImage,
+    finishUpload: () => resolveUpload('https://images.example.com/1'),
+  };
+}
+
+test.each([
+  [
+    'a rotated HEIC',
+    {
+      mimeType: 'image/heic',
+      width: 4032,
+      height: 3024,
+      decodedSize: { width: 3024, height: 4032 },
+    },
+    { width: 1200, height: 1600 },
+  ],
+  ['a small PNG', { mimeType: 'image/png', width: 800, height: 600 }, { width: 800, height: 600 }],
+])('%s is uploaded as a JPEG of the right size', async (_description, photo, expectedSize) => {
+  const { findUploadedImage } = await launchPhotoForm();
+  setNextLibraryPhoto(photo);
+
+  await pressButton('Photo: Library');
+
+  expect(await findUploadedImage()).toEqual({ ...expectedSize, format: 'jpeg' });
+});
+
+test('a PNG logo stays a PNG', async () => {
+  const { findUploadedImage } = await launchPhotoForm('/profile/edit?section=photos');
+  setNextLibraryPhoto({ mimeType: 'image/png' });
+
+  await pressButton('Logo: Library');
+
+  expect(await findUploadedImage()).toMatchObject({ format: 'png' });
+});
+
+test.each([
+  [{ mimeType: 'image/gif' }, 'Choose a JPEG, PNG or HEIC photo.'],
+  [{ fileSize: 10 * 1024 * 1024 + 1 }, 'This photo is over 10 MB. Choose a smaller one.'],
+])('a photo with %j is refused with the reason', async (photo, expected) => {
+  const { upload } = await launchPhotoForm();
+  setNextLibraryPhoto(photo);
+
+  await pressButton('Photo: Library');
+
+  expect(await screen.findByText(expected)).toBeVisible();
+  expect(upload).not.toHaveBeenCalled();
+});
+
+test('an upload shows its progress and blocks Save', async () => {
+  await launchPhotoForm();
+
+  await pressButton('Photo: Library');
+
+  expect(await screen.findByText('Uploading… 40%')).toBeVisible();
+  expect(await findButton('Save')).toBeDisabled();
+});
+
+test('a photo removed during its upload stays removed', async () => {
+  const { finishUpload } = await launchPhotoForm();
+  await pressButton('Photo: Library');
+
+  await pressButton('Photo: Remove');
+  finishUpload();
+  await pressButton('Save');
+
+  expect(screen.queryByLabelText('Photo preview')).not.toBeOnTheScreen();
+});
+
+describe('with library access denied', () => {
+  beforeEach(async () => {
+    await launchPhotoForm();
+    denyLibraryAccessOnce();
+    await pressButton('Photo: Library');
+    await screen.findByText(/not allowed to open your photos/);
+  });
+
+  test('a link opens Settings', async () => {
+    await pressButton('Open Settings');
+
+    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+
+  test('the camera still works', async () => {
+    await pressButton('Photo: Camera');
+
+    expect(await screen.findByLabelText('Photo preview')).toBeVisible();
+  });
+});

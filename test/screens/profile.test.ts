@@ -1,0 +1,115 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchAsOwner } from '@/test/support/app';
+import { expectRecord } from '@/test/support/assertions';
+import { buildHappyHour } from '@/test/support/builders';
+import { fillField, pickDateOrTime, pressButton, pressControl } from '@/test/support/interactions';
+import { backend } from '@/test/support/shared-backend';
+
+async function saveAndListPeriods({ uid }, weekday) {
+  await pressButton('Save');
+  await screen.findByText('Profile saved');
+  const { openingHours } = await backend.getRecord('restaurants', uid);
+  return openingHours.filter((period) => period.weekday === weekday);
+}
+
+async function moveToKolkata(records) {
+  const { account } = await launchAsOwner('/profile/edit?section=location', records);
+  await fillField('Search for your address', 'Kolkata');
+  await pressButton('18 Park Street, Kolkata');
+  await pressButton('Save');
+  return account;
+}
+
+test('the tab says whether the restaurant is open', async () => {
+  await launchAsOwner('/profile', { restaurant: { openingHours: [] } });
+
+  expect(await screen.findByText('Closed')).toBeVisible();
+});
+
+test('an edited name appears on the tab', async () => {
+  await launchAsOwner('/profile');
+
+  await pressButton('Details');
+  await fillField('Restaurant name', 'Cedar House');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Cedar House')).toBeVisible();
+});
+
+test('a day takes two periods, one of them past midnight', async () => {
+  const { account } = await launchAsOwner('/profile/edit?section=photos');
+
+  await pickDateOrTime('Monday opens', '11:30');
+  await pickDateOrTime('Monday closes', '14:30');
+  await pressButton('Add hours on Monday');
+  await pickDateOrTime('Monday period 2 opens', '17:30');
+  await pickDateOrTime('Monday period 2 closes', '02:00');
+
+  expect(await saveAndListPeriods(account, 1)).toMatchObject([
+    { open: '11:30', close: '14:30' },
+    { open: '17:30', close: '02:00' },
+  ]);
+});
+
+test.each([
+  ['an open day', 5, { open: '09:00', closed: false }],
+  ['no closed day', 0, { open: '11:00', closed: true }],
+])('one tap copies the hours of Monday to %s', async (_description, weekday, expected) => {
+  const { account } = await launchAsOwner('/profile/edit?section=photos');
+  await pressControl('switch', 'Sunday');
+  await pickDateOrTime('Monday opens', '09:00');
+
+  await pressButton('Copy Monday to all open days');
+
+  expect(await saveAndListPeriods(account, weekday)).toMatchObject([expected]);
+});
+
+test('the owner is told of a new time zone before it is saved', async () => {
+  const { uid } = await moveToKolkata();
+
+  expect(await screen.findByText(/Kolkata time instead of London time/)).toBeOnTheScreen();
+  await expectRecord('restaurants', uid, { timeZone: 'Europe/London' });
+});
+
+test('a happy hour keeps its local end in a new time zone', async () => {
+  const happyHour = buildHappyHour({
+    validUntil: '2040-01-06',
+    endsAt: Date.parse('2040-01-06T17:00Z'),
+  });
+  await moveToKolkata({ happyHours: [happyHour] });
+
+  await pressButton('Save anyway');
+
+  await expectRecord('happyHours', happyHour.id, { endsAt: Date.parse('2040-01-06T17:00+05:30') });
+});
+
+test('a published restaurant cannot lose its last image', async () => {
+  await launchAsOwner('/profile/edit?section=photos');
+
+  await pressButton('Logo: Remove');
+  await pressButton('Save');
+
+  expect(await screen.findByText(/Keep a logo or a cover photo/)).toBeVisible();
+});
+
+test('an error in another section brings that section back', async () => {
+  await launchAsOwner('/profile/edit?section=location');
+  await fillField('Map location', '');
+  await pressControl('radio', 'Details');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/paste coordinates to stay published/)).toBeVisible();
+});
+
+test('adding what was missing publishes a draft restaurant', async () => {
+  const { account } = await launchAsOwner('/', { restaurant: { status: 'draft', logoUrl: null } });
+
+  await pressButton('Finish your profile');
+  await pressButton('Cover photo: Camera');
+  await screen.findByLabelText('Cover photo preview');
+  await pressButton('Save');
+
+  await expectRecord('restaurants', account.uid, { status: 'published' });
+});

@@ -1,0 +1,97 @@
+import { screen } from '@testing-library/react-native';
+
+import { INVALID_TOKEN_PREFIX } from '@/dev/settings';
+import { launchAsOwner } from '@/test/support/app';
+import { expectRecords } from '@/test/support/assertions';
+import { buildFollower, buildOffer, buildPushLog, findZoneAtHour } from '@/test/support/builders';
+import {
+  fillField,
+  fillFields,
+  findButton,
+  pressButton,
+  pressControl,
+} from '@/test/support/interactions';
+
+async function openComposer({ offer = buildOffer(), localHour = 14, ...records } = {}) {
+  const { account } = await launchAsOwner(`/pushes/new?kind=offer&id=${offer.id}`, {
+    restaurant: { timeZone: findZoneAtHour(localHour) },
+    offers: [offer],
+    followers: [
+      buildFollower(),
+      buildFollower(),
+      buildFollower({ pushToken: `${INVALID_TOKEN_PREFIX}1` }),
+    ],
+    ...records,
+  });
+  return account;
+}
+
+test('publishing with the push toggle opens the prefilled composer', async () => {
+  await launchAsOwner('/promotions/offer');
+  await fillFields({ Title: 'Lunch deal', Discount: '20' });
+
+  await pressControl('switch', 'Send push to followers');
+  await pressButton('Publish');
+
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue(
+    /^20% off the whole menu · Ends/,
+  );
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Lunch deal');
+});
+
+test('the composer shows the followers and the remaining pushes', async () => {
+  await openComposer({ pushLogs: [buildPushLog()] });
+
+  expect(await screen.findByLabelText('Followers: 3')).toBeVisible();
+  expect(screen.getByLabelText('Pushes left: 2')).toBeVisible();
+});
+
+test('the preview and the counters follow what is typed', async () => {
+  await openComposer();
+
+  await fillFields({ Title: 'Hello', Message: 'Come in' });
+
+  expect(screen.getByLabelText('Notification preview: Hello. Come in')).toBeVisible();
+  expect(screen.getByText('5/50')).toBeVisible();
+  expect(screen.getByText('7/150')).toBeVisible();
+});
+
+test('the result screen shows the sent and failed counts', async () => {
+  await openComposer();
+
+  await pressButton('Send');
+
+  expect(await screen.findByLabelText('Sent: 2')).toBeVisible();
+  expect(screen.getByLabelText('Failed: 1')).toBeVisible();
+});
+
+test('a title over 50 characters is refused', async () => {
+  await openComposer();
+
+  await fillField('Title', 't'.repeat(51));
+  await pressButton('Send');
+
+  expect(await screen.findByText('Use 50 characters or fewer')).toBeVisible();
+});
+
+test.each([
+  [/Nobody follows your restaurant yet/, { followers: [] }],
+  [/next one tomorrow at 1\d:\d\d/, { pushLogs: [buildPushLog(), buildPushLog(), buildPushLog()] }],
+  [/Only active, scheduled or upcoming/, { offer: buildOffer({ status: 'draft' }) }],
+])('Send is disabled with the reason %p', async (expected, records) => {
+  await openComposer(records);
+
+  expect(await screen.findByText(expected)).toBeVisible();
+  expect(await findButton('Send')).toBeDisabled();
+});
+
+test('a push at night is sent only after confirmation', async () => {
+  const account = await openComposer({ localHour: 23 });
+
+  await pressButton('Send');
+  await screen.findByText('Send at this hour?');
+  await expectRecords('pushLogs', account, []);
+
+  await pressButton('Send anyway');
+  await expectRecords('pushLogs', account, [{ sentCount: 2 }]);
+});

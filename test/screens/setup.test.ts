@@ -1,0 +1,114 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchAsOwner } from '@/test/support/app';
+import { expectRecord } from '@/test/support/assertions';
+import {
+  fillField,
+  fillFields,
+  pressButton,
+  pressControl,
+  selectOption,
+} from '@/test/support/interactions';
+
+const deniedPlaceSearch = {
+  locateDevice: async () => null,
+  searchPlaces: () => Promise.reject(new Error('Not authorized to use location services')),
+};
+
+async function openLocationStep(services) {
+  const { account } = await launchAsOwner('/', { restaurant: null }, services);
+  await fillFields({ 'Restaurant name': ' Cedar Grill ', Phone: '+44 (20) 7946-0000' });
+  await selectOption('Currency', 'INR · Indian Rupee');
+  await pressControl('checkbox', 'Indian');
+  await pressButton('Next');
+  return account;
+}
+
+async function saveWithLogo() {
+  await pressButton('Next');
+  await pressButton('Logo: Library');
+  await screen.findByLabelText('Logo preview');
+  await pressButton('Save');
+}
+
+test('the setup publishes the restaurant in the time zone of its address', async () => {
+  const { uid } = await openLocationStep();
+  await fillField('Search for your address', 'kolkata');
+  await pressButton('18 Park Street, Kolkata');
+
+  await saveWithLogo();
+
+  await expectRecord('restaurants', uid, {
+    name: 'Cedar Grill',
+    cuisineTags: ['Indian'],
+    currency: 'INR',
+    address: '18 Park Street, Kolkata',
+    lat: 22.5535,
+    placeId: 'kolkata',
+    timeZone: 'Asia/Kolkata',
+    status: 'published',
+  });
+  await expectRecord('owners', uid, { restaurantId: uid });
+});
+
+test('an invalid step shows its errors and does not advance', async () => {
+  await launchAsOwner('/', { restaurant: null });
+
+  await fillFields({ 'Restaurant name': 'C', Phone: 'call us' });
+  await pressButton('Next');
+
+  expect(await screen.findByText('Use at least 2 characters')).toBeVisible();
+  expect(screen.getByText('Enter a phone number diners can call')).toBeVisible();
+});
+
+test('going back a step loses nothing', async () => {
+  await openLocationStep();
+  await fillField('Address', '1 High Street');
+
+  await pressButton('Back');
+  expect(await screen.findByLabelText('Restaurant name')).toHaveDisplayValue('Cedar Grill');
+
+  await pressButton('Next');
+  expect(await screen.findByLabelText('Address')).toHaveDisplayValue('1 High Street');
+});
+
+test('the current location fills in the address', async () => {
+  await openLocationStep();
+
+  await pressButton('Use my current location');
+
+  expect(await screen.findByDisplayValue('12 Market Street, London')).toBeVisible();
+});
+
+describe('with the location permission denied', () => {
+  test('the owner is asked to type the address', async () => {
+    await openLocationStep({ placeSearch: deniedPlaceSearch });
+
+    await pressButton('Use my current location');
+
+    expect(await screen.findByText(/Location access is off. Type your address/)).toBeVisible();
+  });
+
+  test('a typed address makes a draft, and Home says what is missing', async () => {
+    const { uid } = await openLocationStep({ placeSearch: deniedPlaceSearch });
+    await fillField('Address', '1 High Street');
+
+    await saveWithLogo();
+
+    expect(await screen.findByText(/Add a map location to publish/)).toBeVisible();
+    await expectRecord('restaurants', uid, {
+      status: 'draft',
+      lat: null,
+      timeZone: process.env.TZ,
+    });
+  });
+
+  test('pasted coordinates publish the restaurant', async () => {
+    const { uid } = await openLocationStep({ placeSearch: deniedPlaceSearch });
+    await fillFields({ Address: 'Dam 1', 'Map location': '52.373, 4.893' });
+
+    await saveWithLogo();
+
+    await expectRecord('restaurants', uid, { status: 'published', timeZone: 'Europe/Amsterdam' });
+  });
+});

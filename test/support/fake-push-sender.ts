@@ -1,0 +1,12 @@
+/** Records each message. Tokens in `failingTokens` count as failed. */
+export function createFakePushSender(failingTokens = []) {
+  const messages = [];
+  return {
+    messages,
+    async send(tokens, title, body) {
+      const deliveredTokens = tokens.filter((token) => !failingTokens.includes(token));
+      messages.push(...deliveredTokens.map((token) => ({ token, title, body })));
+      return { sent: deliveredTokens.length, failed: tokens.length - deliveredTokens.length };
+    },
+  };
+}
