@@ -13,10 +13,13 @@ Object.assign(process.env, {
   TZ: 'America/Los_Angeles',
 });
 
-function createNodeProject(displayName, testMatch) {
+const EMULATOR_SETUP_PATH = '<rootDir>/test/support/emulator-setup.ts';
+
+function createNodeProject(displayName, testMatch, setupFilesAfterEnv = []) {
   return {
     displayName,
     testMatch,
+    setupFilesAfterEnv,
     testEnvironment: 'node',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   };
@@ -33,7 +36,7 @@ function createPhoneProject(platform) {
     testEnvironment: 'node',
     testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
     resolver: '<rootDir>/test/support/phone-resolver.js',
-    setupFilesAfterEnv: ['<rootDir>/test/support/phone-setup.ts'],
+    setupFilesAfterEnv: [EMULATOR_SETUP_PATH, '<rootDir>/test/support/phone-setup.ts'],
   };
 }
 
@@ -43,7 +46,11 @@ module.exports = {
   workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject('unit', ['<rootDir>/{src/lib,functions/src}/**/*.test.ts']),
-    createNodeProject('server', ['<rootDir>/test/{api,functions,rules}/**/*.test.ts']),
+    createNodeProject(
+      'server',
+      ['<rootDir>/test/{api,functions,rules}/**/*.test.ts'],
+      [EMULATOR_SETUP_PATH],
+    ),
     createPhoneProject('ios'),
     createPhoneProject('android'),
   ],
