@@ -87,6 +87,11 @@ export function connectBackend(projectId = DEMO_PROJECT_ID) {
       await batch.commit();
     },
 
+    async clearFirestore() {
+      const databaseUrl = `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${projectId}/databases/(default)`;
+      await fetch(`${databaseUrl}/documents`, { method: 'DELETE' });
+    },
+
     async disconnect() {
       await db.terminate();
       await deleteApp(app);
