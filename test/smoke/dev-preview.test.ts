@@ -1,0 +1,104 @@
+import assert from 'node:assert/strict';
+import { execSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { after, before, test } from 'node:test';
+
+import { retry } from 'es-toolkit/function';
+import { chromium } from 'playwright-core';
+
+import { DEMO_LOGIN } from '@/dev/settings';
+
+// Drives `npm run dev` through its browser preview. A locator that finds nothing fails the test.
+
+const PREVIEW_URL = 'http://localhost:8081';
+const BUNDLE_TIMEOUT_MS = 600_000;
+
+let devProcess;
+let browser;
+
+before(async () => {
+  devProcess = spawn('npm', ['run', 'dev'], {
+    detached: true,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  await new Promise((resolve, reject) => {
+    devProcess.stdout.on('data', (output) => String(output).includes('Test login') && resolve());
+    devProcess.on('exit', () =>
+      reject(new Error('`npm run dev` exited. Its ports may be in use.')),
+    );
+  });
+  await retry(() => fetch(`${PREVIEW_URL}/status`), { retries: 120, delay: 1000 });
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim();
+  browser = await chromium.launch({ executablePath });
+});
+
+after(async () => {
+  await browser?.close();
+  if (devProcess.exitCode !== null) return;
+  process.kill(-devProcess.pid, 'SIGINT'); // As Ctrl-C does: to the whole process group.
+  await once(devProcess, 'close');
+});
+
+async function openPreview() {
+  const page = await browser.newPage({ viewport: { width: 390, height: 844 }, locale: 'en-GB' });
+  const uncaughtErrors = [];
+  page.on('pageerror', (error) => uncaughtErrors.push(error));
+  await page.goto(PREVIEW_URL, { timeout: BUNDLE_TIMEOUT_MS });
+  const getControl = (label) =>
+    page.getByLabel(label, { exact: true }).filter({ visible: true }).last();
+
+  return {
+    page,
+    uncaughtErrors,
+    getControl,
+    async pressControls(...labels) {
+      for (const label of labels) await getControl(label).click();
+    },
+    async fillFields(textByLabel) {
+      for (const [label, text] of Object.entries(textByLabel)) await getControl(label).fill(text);
+    },
+  };
+}
+
+test('a new owner gets from sign-up to the push composer', async () => {
+  const { page, uncaughtErrors, getControl, pressControls, fillFields } = await openPreview();
+
+  await pressControls('Create an account');
+  await getControl('Sign up').waitFor();
+  await fillFields({ 'E-mail': 'new-owner@example.com', Password: 'correct horse' });
+  await pressControls('Sign up');
+
+  await fillFields({ 'Restaurant name': 'Cedar Grill', Phone: '020 7946 0000' });
+  await pressControls('Next');
+  await fillFields({ 'Search for your address': 'London' });
+  await pressControls('12 Market Street, London', 'Next');
+  page.once('filechooser', (chooser) => chooser.setFiles('assets/icon.png'));
+  await pressControls('Logo: Library');
+  await getControl('Logo: Remove').waitFor();
+  await pressControls('Save', 'Menu tab', 'Add item');
+
+  await fillFields({ Name: 'Lamb Kofta', Price: '12.50', 'New category': 'Grill' });
+  await pressControls('Save');
+  await page.getByText('£12.50').waitFor();
+
+  await pressControls('Promotions tab', 'Add offer');
+  await fillFields({ Title: 'Lunch deal', Discount: '20' });
+  await pressControls('Send push to followers', 'Publish');
+  await page.getByText('Nobody follows your restaurant yet').waitFor();
+
+  assert.deepEqual(uncaughtErrors, []);
+});
+
+test('the demo restaurant pushes an offer and sees the counts', async () => {
+  const { page, uncaughtErrors, getControl, pressControls, fillFields } = await openPreview();
+  // Appears only when it is night at the restaurant.
+  await page.addLocatorHandler(getControl('Send anyway'), (button) => button.click());
+
+  await fillFields({ 'E-mail': DEMO_LOGIN.email, Password: DEMO_LOGIN.password });
+  await pressControls('Sign in', 'Mezze week', 'Promote', 'Send');
+  await getControl('Sent: 245').waitFor();
+  await getControl('Failed: 3').waitFor();
+
+  assert.deepEqual(uncaughtErrors, []);
+});
