@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type MutationKey } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 export interface ActionRunner {
@@ -8,10 +8,11 @@ export interface ActionRunner {
   runAction(name: string, action: () => Promise<void>): void;
 }
 
-export function useAction(): ActionRunner {
+export function useAction(mutationKey?: MutationKey): ActionRunner {
   // A second tap can arrive before the render that disables the control.
   const isRunning = useRef(false);
   const { mutate, isPending, variables } = useMutation({
+    mutationKey,
     mutationFn: ({ action }: { name: string; action(): Promise<void> }) => action(),
     onSettled: () => {
       isRunning.current = false;

@@ -116,6 +116,27 @@ test.each(['latin1', 'utf16le'])('a file in %s is refused with how to fix it', a
   expect(await screen.findByText(/save it as “CSV UTF-8”/)).toBeVisible();
 });
 
+test('items with a price of zero are listed apart', async () => {
+  await pasteRows('Name,Price\nSoup,6\nOpen Food,0');
+  await findButton('Import 2 items');
+
+  expect(listTexts(/^(New.*|Soup|Open Food)$/)).toEqual([
+    'New, with a price of zero',
+    'Open Food',
+    'New',
+    'Soup',
+  ]);
+});
+
+test('leaving with pasted rows asks first', async () => {
+  await launchAsOwner('/menu/import');
+  await fillField('Pasted rows', 'Soup,6');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('a file over 2 MB is refused without being read', async () => {
   const { fileExchange } = await launchAsOwner('/menu/import');
   fileExchange.pickFile.mockResolvedValueOnce({ size: 2 * 1024 * 1024 + 1 });

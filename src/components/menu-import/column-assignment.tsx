@@ -5,6 +5,7 @@ import { SelectField } from '@/src/components/form/select-field';
 import { ScrollContent } from '@/src/components/layout/scroll-content';
 import { Button } from '@/src/components/ui/button';
 import { Card } from '@/src/components/ui/card';
+import { Notice } from '@/src/components/ui/notice';
 import { useValidatedForm } from '@/src/hooks/forms/use-validated-form';
 import {
   ASSIGNABLE_COLUMNS,
@@ -39,6 +40,11 @@ export function ColumnAssignment({
             <SelectField key={value} name={value} label={label} options={options} />
           ))}
         </Card>
+        {sheet.layout.headerCells && (
+          <Notice
+            message={`“${sheet.layout.headerCells.filter(Boolean).join(', ')}” is read as the header, not as an item.`}
+          />
+        )}
       </ScrollContent>
     </FormProvider>
   );

@@ -22,15 +22,16 @@ import { commonStyles, spacing } from '@/src/theme';
 
 function ImportSummary({ plan }: { plan: ImportPlan }): ReactNode {
   const { newItems, changedItems, unchangedItems, rowErrors, skippedRowCount } = plan;
+  const repeatCount = rowErrors.filter(({ isRepeat }) => isRepeat).length;
+  const problemCount = rowErrors.length - repeatCount;
   return (
     <View style={commonStyles.stack}>
       <View style={styles.badges}>
         <Badge tone="success" label={`${newItems.length} new`} />
         <Badge tone="info" label={`${changedItems.length} changed`} />
         <Badge tone="neutral" label={`${unchangedItems.length} unchanged`} />
-        {rowErrors.length > 0 && (
-          <Badge tone="error" label={formatCount(rowErrors.length, 'problem')} />
-        )}
+        {repeatCount > 0 && <Badge tone="neutral" label={`${repeatCount} repeated`} />}
+        {problemCount > 0 && <Badge tone="error" label={formatCount(problemCount, 'problem')} />}
       </View>
       {skippedRowCount > 0 && (
         <AppText variant="detail">{`${formatCount(skippedRowCount, 'row')} skipped: modifiers, archived items or repeated headers.`}</AppText>
@@ -41,7 +42,10 @@ function ImportSummary({ plan }: { plan: ImportPlan }): ReactNode {
 
 export function ImportPreview({ sheet, catalog }: { sheet: Sheet; catalog: Catalog }): ReactNode {
   const isOffline = useIsOffline();
-  const { plan, writeCount, progress, startImport } = useMenuImport(sheet, catalog);
+  const { plan, writeCount, progress, isImportRunning, startImport } = useMenuImport(
+    sheet,
+    catalog,
+  );
 
   return (
     <>
@@ -73,7 +77,10 @@ export function ImportPreview({ sheet, catalog }: { sheet: Sheet; catalog: Catal
             label={
               writeCount > 0 ? `Import ${formatCount(writeCount, 'item')}` : 'Nothing to import'
             }
-            isDisabled={isOffline || writeCount === 0 || plan.limitProblem !== undefined}
+            isLoading={isImportRunning}
+            isDisabled={
+              isOffline || isImportRunning || writeCount === 0 || plan.limitProblem !== undefined
+            }
             onPress={startImport}
           />
         )}

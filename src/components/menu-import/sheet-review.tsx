@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { LoadingState } from '@/src/components/layout/loading-state';
 import { Screen } from '@/src/components/layout/screen';
 import { IconButton } from '@/src/components/ui/icon-button';
-import { useAndroidBack } from '@/src/hooks/use-android-back';
 import { useCatalog } from '@/src/hooks/use-catalog';
 import { hasRequiredColumns } from '@/src/lib/menu-csv/columns';
 import type { Sheet } from '@/src/lib/menu-csv/sheet';
@@ -21,8 +20,8 @@ export function SheetReview({
 }): ReactNode {
   const catalog = useCatalog();
   const [sheet, setSheet] = useState(initialSheet);
-  const [isAssigning, setIsAssigning] = useState(!hasRequiredColumns(initialSheet.columns));
-  useAndroidBack(onBack);
+  const canPreview = hasRequiredColumns(sheet.layout.columns);
+  const [isAssigning, setIsAssigning] = useState(!canPreview);
 
   function showPreview(assignedSheet: Sheet): void {
     setSheet(assignedSheet);
@@ -31,7 +30,7 @@ export function SheetReview({
 
   if (isAssigning) {
     return (
-      <Screen title="Columns" onBack={onBack}>
+      <Screen title="Columns" onBack={canPreview ? () => setIsAssigning(false) : onBack}>
         <ColumnAssignment sheet={sheet} onAssign={showPreview} />
       </Screen>
     );

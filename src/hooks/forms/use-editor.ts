@@ -33,7 +33,7 @@ export interface Editor<TValues extends FieldValues> extends ValidatedForm<TValu
   closeEditor(message: string, nextRoute?: Href): void;
 }
 
-const DISCARD_CONFIRMATION = {
+export const DISCARD_CONFIRMATION = {
   title: 'Discard your changes?',
   message: 'They have not been saved.',
   confirmLabel: 'Discard',

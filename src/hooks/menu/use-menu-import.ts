@@ -1,3 +1,4 @@
+import { useIsMutating } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useMemo, useState } from 'react';
 
@@ -16,7 +17,11 @@ import { useFeedback } from '@/src/providers/state-provider';
 
 import { usePriceContext } from './use-price-context';
 
+const IMPORT_MUTATION_KEY = ['menuImport'];
+
 interface MenuImport {
+  /** Also true for an import that continues after its preview was closed. */
+  isImportRunning: boolean;
   /** Follows the live menu, so after an interruption it holds only what is still missing. */
   plan: ImportPlan;
   writeCount: number;
@@ -30,7 +35,8 @@ export function useMenuImport(sheet: Sheet, catalog: Catalog): MenuImport {
   const isFocused = useFocusRef();
   const { firestore } = useFirebase();
   const { showToast } = useFeedback();
-  const { pendingAction, runAction } = useAction();
+  const { pendingAction, runAction } = useAction(IMPORT_MUTATION_KEY);
+  const isImportRunning = useIsMutating({ mutationKey: IMPORT_MUTATION_KEY }) > 0;
   const restaurantId = useRestaurant().id;
   const priceContext = usePriceContext(catalog);
   const [importId] = useState(() => createRecordId(firestore));
@@ -57,5 +63,11 @@ export function useMenuImport(sheet: Sheet, catalog: Catalog): MenuImport {
     });
   }
 
-  return { plan, writeCount, progress: pendingAction ? progress : undefined, startImport };
+  return {
+    isImportRunning,
+    plan,
+    writeCount,
+    progress: pendingAction ? progress : undefined,
+    startImport,
+  };
 }

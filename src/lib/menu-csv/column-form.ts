@@ -28,14 +28,14 @@ export const columnFormSchema = Joi.object<ColumnFormValues>({
   }),
 }).unknown();
 
-export function createColumnValues({ columns }: Sheet): ColumnFormValues {
+export function createColumnValues({ layout: { columns } }: Sheet): ColumnFormValues {
   return Object.fromEntries(
     ASSIGNABLE_COLUMNS.map(({ value }) => [value, String(columns[value] ?? '')]),
   );
 }
 
 /** Labels each column with its header and its first value. */
-export function listColumnOptions({ headerCells = [], rows }: Sheet): Option[] {
+export function listColumnOptions({ layout: { headerCells = [] }, rows }: Sheet): Option[] {
   const widestRow = maxBy(rows, ({ cells }) => cells.length);
   const columnOptions = (widestRow?.cells ?? []).map((_, index) => {
     const title = headerCells[index] || `Column ${index + 1}`;
@@ -47,5 +47,6 @@ export function listColumnOptions({ headerCells = [], rows }: Sheet): Option[] {
 
 export function assignColumns(sheet: Sheet, values: ColumnFormValues): Sheet {
   const assignedColumns = mapValues(values, (index) => (index === '' ? undefined : Number(index)));
-  return { ...sheet, columns: { ...sheet.columns, ...assignedColumns } };
+  const columns = { ...sheet.layout.columns, ...assignedColumns };
+  return { ...sheet, layout: { ...sheet.layout, columns } };
 }

@@ -58,6 +58,11 @@ export function matchColumns(headerCells: string[]): ColumnIndexes {
   return columns;
 }
 
+export function isHeaderRow(cells: string[]): boolean {
+  // Every price header has this word, which spares normalizing each cell of each item.
+  return cells.some((cell) => /price/i.test(cell)) && hasRequiredColumns(matchColumns(cells));
+}
+
 export function hasRequiredColumns({ name, price }: ColumnIndexes): boolean {
   return name !== undefined && price !== undefined && name !== price;
 }

@@ -7,8 +7,9 @@ import { findPriceConflicts, type PriceContext } from '@/src/lib/promotions/pric
 import { formatCount } from '@/src/lib/text';
 import type { Menu, MenuCategory, MenuItem, MenuItemUpdate, NewMenuItem } from '@/src/types/menu';
 
+import { getItemKey } from './item-rows';
 import { buildNewRecords, type ImportTarget } from './new-records';
-import { getItemKey, type ParsedMenu, type RowError } from './parse-menu-csv';
+import type { ParsedMenu, RowError } from './parse-menu-csv';
 import type { ImportedItem } from './parse-row';
 
 export interface ChangedItem extends MenuItemUpdate {
@@ -59,9 +60,7 @@ function matchRows(importedItems: ImportedItem[], menu: Menu): [ImportedItem, Me
 
   return importedItems.map((row) => [
     row,
-    row.categoryName
-      ? findItems(row).slice(0, 1)
-      : findItems(row).filter((item) => !claimedItems.has(item)),
+    row.categoryName ? findItems(row) : findItems(row).filter((item) => !claimedItems.has(item)),
   ]);
 }
 
@@ -96,7 +95,7 @@ export function planImport(
       rowErrors.push({
         rowNumber,
         name,
-        message: 'Several of your items have this name. Add its category.',
+        message: 'Several of your items have this name. Add a category, or rename one of them.',
       });
     } else if (Object.keys(changes).length > 0) {
       changedItems.push({ id: item.id, changes, rowNumber, item });

@@ -12,7 +12,7 @@ export interface ImportTarget {
   importId: string;
 }
 
-const DEFAULT_CATEGORY_NAME = 'Menu';
+const DEFAULT_CATEGORY_NAME = 'Dishes';
 
 /** Appends `rows` to the menu in their order, creating the categories that they need. */
 export function buildNewRecords(

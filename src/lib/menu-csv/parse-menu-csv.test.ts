@@ -60,6 +60,49 @@ test('a repeated name in one category is reported, not merged', () => {
   });
 });
 
+test('an exact repeat of a row is marked as one', () => {
+  expect(parseLines('Name,Price', 'Tea,3', 'tea,3.00').rowErrors).toMatchObject([
+    { rowNumber: 3, isRepeat: true },
+  ]);
+});
+
+test('an item above the header is reported, and a title is not', () => {
+  expect(
+    parseLines('Winter menu,2027', 'Soup,6', 'Dish,Price', 'Steak,20').rowErrors,
+  ).toMatchObject([{ rowNumber: 2, name: 'Soup' }]);
+});
+
+test('a second header applies to the rows below it', () => {
+  expect(
+    parseLines('Name,Price', 'Soup,6', 'Name,Size,Price', 'Wine,175,6.50').items,
+  ).toMatchObject([{ priceCents: 600 }, { name: 'Wine (175)', priceCents: 650 }]);
+});
+
+test('a category in merged cells covers the rows below it', () => {
+  const { items } = parseLines(
+    'Category,Name,Price',
+    'Starters,Soup,6',
+    ',Salad,7',
+    'Mains,Steak,20',
+    ',Salad,14',
+  );
+
+  expect(items.map(({ categoryName }) => categoryName)).toEqual([
+    'Starters',
+    'Starters',
+    'Mains',
+    'Mains',
+  ]);
+});
+
+test.each([
+  ['Vegan / gluten free', ['vegan', 'gluten-free']],
+  ['N/A', []],
+  ['-', []],
+])('the dietary cell %p gives %j', (cell, expected) => {
+  expect(parseLines('Name,Price,Dietary', `Soup,6,${cell}`).items[0].dietaryTags).toEqual(expected);
+});
+
 test('a Square variation joins the name, except a lone "Regular"', () => {
   const parsed = parseLines(
     'Token,Item Name,Variation Name,Price',

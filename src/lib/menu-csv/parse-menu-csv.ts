@@ -1,78 +1,85 @@
 import { isEqual } from 'es-toolkit/predicate';
 
 import { UserError } from '@/src/lib/errors';
-import { normalizeName } from '@/src/lib/text';
+import { formatPrice } from '@/src/lib/money/format-price';
+import { parsePrice } from '@/src/lib/money/parse-price';
 import type { MoneySettings } from '@/src/types/display';
 
 import { hasRequiredColumns } from './columns';
-import { isTrueWord, parseRow, readCell, type ImportedItem } from './parse-row';
-import { readSheet, type Sheet, type SheetRow } from './sheet';
+import { getItemKey, listItemRows } from './item-rows';
+import { parseRow, type ImportedItem } from './parse-row';
+import { readSheet, type Sheet } from './sheet';
 
 export interface RowError {
   rowNumber: number;
   /** Empty if the row has none. */
   name: string;
   message: string;
+  /** True if an earlier row says the same, so that nothing is lost by leaving this one out. */
+  isRepeat?: boolean;
 }
 
-/** Each non-empty row below the header is in exactly one of the three. */
+/** Each non-empty row, except titles and the first header, is in exactly one of the three. */
 export interface ParsedMenu {
   items: ImportedItem[];
   rowErrors: RowError[];
-  /** Modifier rows, archived rows and repeats of the header. */
+  /** Modifier rows, archived rows and further headers. */
   skippedRowCount: number;
 }
 
-export function getItemKey(categoryName: string | undefined, name: string | undefined): string {
-  return `${normalizeName(categoryName ?? '')}\n${normalizeName(name ?? '')}`;
+const YEAR_PATTERN = /^20\d\d$/;
+
+/** A row above the header is a title, unless it holds a price. */
+function reportItemsAboveHeader(
+  { rowsAboveHeader }: Sheet,
+  { currency, locale }: MoneySettings,
+): RowError[] {
+  const isPrice = (cell: string): boolean =>
+    !YEAR_PATTERN.test(cell) && parsePrice(cell, currency, locale) !== null;
+  return rowsAboveHeader
+    .filter(({ cells }) => cells.some(isPrice))
+    .map(({ rowNumber, cells }) => ({
+      rowNumber,
+      name: cells.find(Boolean) ?? '',
+      message: 'This row is above the header. Move it below.',
+    }));
 }
 
-function isSkipped(sheet: Sheet, row: SheetRow): boolean {
-  return (
-    isTrueWord(readCell(sheet, row, 'modifier')) ||
-    isTrueWord(readCell(sheet, row, 'archived')) ||
-    isEqual(row.cells, sheet.headerCells)
-  );
+function reportDuplicate(
+  item: ImportedItem,
+  earlier: ImportedItem,
+  money: MoneySettings,
+): RowError {
+  const { rowNumber, name } = item;
+  if (isEqual(item, { ...earlier, rowNumber, name })) {
+    return { rowNumber, name, message: `The same as row ${earlier.rowNumber}.`, isRepeat: true };
+  }
+  const message =
+    `Row ${earlier.rowNumber} has the same name at ${formatPrice(earlier.priceCents, money)}; ` +
+    `this one is ${formatPrice(item.priceCents, money)}. Rename one to import both.`;
+  return { rowNumber, name, message };
 }
 
-/** A variation becomes "Item (Variation)", except Square's default "Regular" on its own. */
-function createNameReader(sheet: Sheet, rows: SheetRow[]): (row: SheetRow) => string {
-  const getRowKey = (row: SheetRow): string =>
-    getItemKey(readCell(sheet, row, 'category'), readCell(sheet, row, 'name'));
-  const hasNamedVariation = (row: SheetRow): boolean =>
-    !['', 'regular'].includes(normalizeName(readCell(sheet, row, 'variation') ?? ''));
-  const keysWithVariations = new Set(rows.filter(hasNamedVariation).map(getRowKey));
-
-  return (row) => {
-    const name = readCell(sheet, row, 'name') ?? '';
-    const variation = readCell(sheet, row, 'variation');
-    const isVariation = name && variation && keysWithVariations.has(getRowKey(row));
-    return (isVariation ? `${name} (${variation})` : name).replace(/\s+/g, ' ');
-  };
-}
-
-/** `sheet.columns` must have the required columns. */
+/** `sheet.layout` must have the required columns. */
 export function parseSheet(sheet: Sheet, money: MoneySettings): ParsedMenu {
-  const rows = sheet.rows.filter((row) => !isSkipped(sheet, row));
-  const readName = createNameReader(sheet, rows);
+  const rows = listItemRows(sheet);
   const itemsByKey = new Map<string, ImportedItem>();
-  const rowErrors: RowError[] = [];
+  const rowErrors = reportItemsAboveHeader(sheet, money);
 
   for (const row of rows) {
-    const name = readName(row);
     try {
-      const item = parseRow(sheet, row, name, money);
-      const key = getItemKey(item.categoryName, name);
+      const item = parseRow(row, money);
+      const key = getItemKey(item.categoryName, item.name);
       const earlierItem = itemsByKey.get(key);
-      if (earlierItem) {
-        throw new UserError(
-          `Row ${earlierItem.rowNumber} has the same name. Rename one to import both.`,
-        );
-      }
-      itemsByKey.set(key, item);
+      if (earlierItem) rowErrors.push(reportDuplicate(item, earlierItem, money));
+      else itemsByKey.set(key, item);
     } catch (error) {
       if (!(error instanceof UserError)) throw error;
-      rowErrors.push({ rowNumber: row.rowNumber, name, message: error.message });
+      rowErrors.push({
+        rowNumber: row.rowNumber,
+        name: row.values.name ?? '',
+        message: error.message,
+      });
     }
   }
   return {
@@ -86,7 +93,7 @@ export function parseSheet(sheet: Sheet, money: MoneySettings): ParsedMenu {
 export function parseMenuCsv(text: string, currency: string, locale: string): ParsedMenu {
   try {
     const sheet = readSheet(text);
-    if (!hasRequiredColumns(sheet.columns)) {
+    if (!hasRequiredColumns(sheet.layout.columns)) {
       throw new UserError('The header needs one “Name” column and one “Price” column.');
     }
     return parseSheet(sheet, { currency, locale });

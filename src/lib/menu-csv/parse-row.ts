@@ -1,14 +1,12 @@
 import { UserError } from '@/src/lib/errors';
 import { MAX_COUNT, MAX_LENGTH } from '@/src/lib/limits';
 import { parseDietaryTags } from '@/src/lib/menu/dietary-tags';
-import { formatExamplePrice } from '@/src/lib/money/format-price';
+import { formatExamplePrice, getSeparators } from '@/src/lib/money/format-price';
 import { parsePrice } from '@/src/lib/money/parse-price';
 import { normalizeName, truncateText } from '@/src/lib/text';
 import type { MoneySettings } from '@/src/types/display';
 
-import type { ColumnName } from './columns';
-import { unescapeFormula } from './formula-escape';
-import type { Sheet, SheetRow } from './sheet';
+import { isTrueWord, type ItemRow } from './item-rows';
 
 /** A field is undefined if the sheet says nothing about it; an import then leaves it as it is. */
 export interface ImportedItem {
@@ -21,47 +19,31 @@ export interface ImportedItem {
   available?: boolean;
 }
 
-const TRUE_WORDS = ['yes', 'y', 'true', '1', 'available', 'in stock'];
 const FALSE_WORDS = ['no', 'n', 'false', '0', 'unavailable', 'sold out', 'out of stock'];
 const MAX_QUOTED_LENGTH = 40;
 
-export function quoteCell(cell: string): string {
+function quoteCell(cell: string): string {
   return `“${truncateText(cell, MAX_QUOTED_LENGTH)}”`;
 }
 
-/** Undefined if the sheet has no such column. */
-export function readCell(
-  { columns }: Sheet,
-  row: SheetRow,
-  columnName: ColumnName,
-): string | undefined {
-  const index = columns[columnName];
-  return index === undefined ? undefined : unescapeFormula(row.cells[index] ?? '');
+/** True for `Tea,3,80`, where an unquoted decimal comma may have split the price into two cells. */
+function hasSplitPrice({ layout, cells }: ItemRow, locale: string): boolean {
+  const { price = 0, category, description, dietaryTags } = layout.columns;
+  if (layout.delimiter !== ',' || !/^\D*\d+,\d{1,2}$/.test(`${cells[price]},${cells[price + 1]}`)) {
+    return false;
+  }
+  const isTextColumnNext = [category, description, dietaryTags].includes(price + 1);
+  return isTextColumnNext || getSeparators(locale).decimal === ',';
 }
 
-export function isTrueWord(cell = ''): boolean {
-  return TRUE_WORDS.includes(normalizeName(cell));
-}
-
-/** True for `Tea,3,80`, where an unquoted decimal comma has split the price into two cells. */
-function hasSplitPrice({ delimiter, columns }: Sheet, { cells }: SheetRow): boolean {
-  const { price = 0, category, description } = columns;
-  const isTextColumnNext = [category, description].includes(price + 1);
-  return (
-    delimiter === ',' &&
-    isTextColumnNext &&
-    /^\D*\d+,\d{1,2}$/.test(`${cells[price]},${cells[price + 1]}`)
-  );
-}
-
-function assertWellFormed(sheet: Sheet, row: SheetRow): void {
+function assertWellFormed(row: ItemRow, locale: string): void {
   if (row.hasUnbalancedQuote) {
     const lineCount = row.cells.join('').split('\n').length;
     const extent = lineCount > 1 ? ` ${lineCount} lines from here could not be read.` : '';
     throw new UserError(`A quotation mark (") is out of place or not closed.${extent}`);
   }
-  const hasExtraCells = row.cells.slice(sheet.headerCells?.length ?? Infinity).some(Boolean);
-  if (hasExtraCells || hasSplitPrice(sheet, row)) {
+  const hasExtraCells = row.cells.slice(row.layout.headerCells?.length ?? Infinity).some(Boolean);
+  if (hasExtraCells || hasSplitPrice(row, locale)) {
     throw new UserError(
       'The cells don’t line up with the header. Put quotation marks around any text or price that contains the separator.',
     );
@@ -100,26 +82,20 @@ function parseTagsCell(cell: string | undefined): string[] | undefined {
 }
 
 /** Throws a `UserError` that names the row's first problem. */
-export function parseRow(
-  sheet: Sheet,
-  row: SheetRow,
-  name: string,
-  money: MoneySettings,
-): ImportedItem {
-  assertWellFormed(sheet, row);
-  if (name === '') throw new UserError('The name is missing.');
-  const categoryName = readCell(sheet, row, 'category') || undefined;
-  const description = readCell(sheet, row, 'description');
+export function parseRow(row: ItemRow, money: MoneySettings): ImportedItem {
+  const { name, price, category, description, dietaryTags, available } = row.values;
+  assertWellFormed(row, money.locale);
+  if (!name) throw new UserError('The name is missing.');
   assertLength('name', name, MAX_LENGTH.itemName);
-  assertLength('category', categoryName, MAX_LENGTH.categoryName);
+  assertLength('category', category, MAX_LENGTH.categoryName);
   assertLength('description', description, MAX_LENGTH.itemDescription);
   return {
     rowNumber: row.rowNumber,
-    name,
-    priceCents: parsePriceCell(readCell(sheet, row, 'price'), money),
-    categoryName,
+    name: name.replace(/\s+/g, ' '),
+    priceCents: parsePriceCell(price, money),
+    categoryName: category || undefined,
     description,
-    dietaryTags: parseTagsCell(readCell(sheet, row, 'dietaryTags')),
-    available: parseAvailableCell(readCell(sheet, row, 'available')),
+    dietaryTags: parseTagsCell(dietaryTags),
+    available: parseAvailableCell(available),
   };
 }

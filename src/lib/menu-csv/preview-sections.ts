@@ -1,8 +1,11 @@
+import { partition } from 'es-toolkit/array';
+
 import { MAX_LENGTH } from '@/src/lib/limits';
 import { truncateText } from '@/src/lib/text';
 import type { MenuCategory, MenuItemUpdate, NewMenuItem } from '@/src/types/menu';
 
 import type { ImportPlan } from './import-plan';
+import type { RowError } from './parse-menu-csv';
 
 export interface PreviewEntry {
   key: string;
@@ -30,6 +33,17 @@ function listChangeLabels({
   return labels;
 }
 
+function createErrorEntry({ rowNumber, name, message, isRepeat }: RowError): PreviewEntry {
+  const title = [`Row ${rowNumber}`, truncateText(name, MAX_LENGTH.itemName)]
+    .filter(Boolean)
+    .join(': ');
+  return {
+    key: String(rowNumber),
+    title,
+    ...(isRepeat ? { detail: message } : { problem: message }),
+  };
+}
+
 export function buildPreviewSections(
   plan: ImportPlan,
   categories: MenuCategory[],
@@ -47,21 +61,19 @@ export function buildPreviewSections(
     priceCents: changes.priceCents ?? item.priceCents,
     previousPriceCents: item.priceCents,
   });
-  const problemEntries = plan.rowErrors.map(({ rowNumber, name, message }) => ({
-    key: String(rowNumber),
-    title: name
-      ? `Row ${rowNumber}: ${truncateText(name, MAX_LENGTH.itemName)}`
-      : `Row ${rowNumber}`,
-    problem: message,
-  }));
+  const [repeats, problems] = partition(plan.rowErrors, ({ isRepeat }) => isRepeat === true);
+  // A till exports an item whose price is entered at each sale with a price of zero.
+  const [freeItems, pricedItems] = partition(plan.newItems, ({ priceCents }) => priceCents === 0);
 
   return [
-    { title: 'Won’t be imported', data: problemEntries },
+    { title: 'Won’t be imported', data: problems.map(createErrorEntry) },
+    { title: 'New, with a price of zero', data: freeItems.map((item) => createEntry(item)) },
     {
       title: 'Changed',
       data: plan.changedItems.map(({ item, changes }) => createEntry(item, changes)),
     },
-    { title: 'New', data: plan.newItems.map((item) => createEntry(item)) },
+    { title: 'New', data: pricedItems.map((item) => createEntry(item)) },
     { title: 'Unchanged', data: plan.unchangedItems.map((item) => createEntry(item)) },
+    { title: 'Repeated rows', data: repeats.map(createErrorEntry) },
   ].filter(({ data }) => data.length > 0);
 }

@@ -4,7 +4,7 @@ import Papa from 'papaparse';
 import { UserError } from '@/src/lib/errors';
 import { MAX_IMPORT_BYTES, MEGABYTE } from '@/src/lib/limits';
 
-import { hasRequiredColumns, matchColumns, type ColumnIndexes } from './columns';
+import { isHeaderRow, matchColumns, type ColumnIndexes } from './columns';
 
 export interface SheetRow {
   /** As a spreadsheet program numbers it. */
@@ -13,12 +13,17 @@ export interface SheetRow {
   hasUnbalancedQuote: boolean;
 }
 
-export interface Sheet {
+export interface SheetLayout {
   delimiter: string;
   /** Undefined if the sheet starts with its first item. */
   headerCells: string[] | undefined;
   columns: ColumnIndexes;
-  /** The non-empty rows below the header. */
+}
+
+/** Empty rows are left out. */
+export interface Sheet {
+  layout: SheetLayout;
+  rowsAboveHeader: SheetRow[];
   rows: SheetRow[];
 }
 
@@ -63,9 +68,7 @@ function splitRows(text: string, delimiter: string, maxRowCount = 0): SheetRow[]
 }
 
 function findRecognizedHeader(rows: SheetRow[]): SheetRow | undefined {
-  return rows
-    .slice(0, HEADER_SEARCH_ROW_COUNT)
-    .find(({ cells }) => hasRequiredColumns(matchColumns(cells)));
+  return rows.slice(0, HEADER_SEARCH_ROW_COUNT).find(({ cells }) => isHeaderRow(cells));
 }
 
 /** The first row of several cells, unless it has a digit and so could be an item with a price. */
@@ -94,7 +97,8 @@ export function readSheet(text: string): Sheet {
   const delimiter = chooseDelimiter(normalizedText);
   const allRows = splitRows(normalizedText, delimiter);
   const header = findRecognizedHeader(allRows) ?? findUnrecognizedHeader(allRows);
-  const rows = allRows.filter(({ rowNumber }) => rowNumber > (header?.rowNumber ?? 0));
+  const headerRowNumber = header?.rowNumber ?? 0;
+  const rows = allRows.filter(({ rowNumber }) => rowNumber > headerRowNumber);
 
   if (rows.length === 0) throw new UserError('There are no items in this sheet.');
   if (!allRows.some((row) => countFilledCells(row) > 1)) {
@@ -103,9 +107,8 @@ export function readSheet(text: string): Sheet {
     );
   }
   return {
-    delimiter,
-    headerCells: header?.cells,
-    columns: matchColumns(header?.cells ?? []),
+    layout: { delimiter, headerCells: header?.cells, columns: matchColumns(header?.cells ?? []) },
+    rowsAboveHeader: allRows.filter(({ rowNumber }) => rowNumber < headerRowNumber),
     rows,
   };
 }

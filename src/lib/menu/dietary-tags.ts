@@ -15,6 +15,7 @@ export const DIETARY_TAGS: Option[] = [
 
 /** Reads a list such as "Vegan; gluten free" into stored values. */
 export function parseDietaryTags(text: string): string[] {
+  if (/^(n\/?a|none|\p{Pd}+)$/iu.test(text)) return [];
   const tags = text.split(/[,;|/]/).map((tag) => normalizeName(tag).replaceAll(' ', '-'));
   return [...new Set(tags)].filter((tag) => tag !== '');
 }
