@@ -5,10 +5,10 @@ import { createRefusal } from '@/functions/src/refusal';
 /** Guards each write, because a deleted user's ID token stays valid for up to an hour. */
 export async function assertActiveOwner(
   db: Firestore,
-  transaction: Transaction,
   uid: string,
+  transaction?: Transaction,
 ): Promise<void> {
-  const [owner, deletion] = await transaction.getAll(
+  const [owner, deletion] = await (transaction ?? db).getAll(
     db.collection('owners').doc(uid),
     db.collection('accountDeletions').doc(uid),
   );

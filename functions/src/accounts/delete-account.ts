@@ -33,11 +33,13 @@ async function markForDeletion(
   { uid, signedInAt }: Caller,
   now: Date,
 ): Promise<void> {
-  if (!isSignInRecent(signedInAt, now)) throw createRefusal('recent-sign-in-required');
   await db.runTransaction(async (transaction) => {
+    const marker = await transaction.get(db.collection('accountDeletions').doc(uid));
+    if (marker.exists) return;
+    if (!isSignInRecent(signedInAt, now)) throw createRefusal('recent-sign-in-required');
     const restaurant = await transaction.get(db.collection('restaurants').doc(uid));
     if (restaurant.exists) transaction.update(restaurant.ref, { status: 'draft' });
-    transaction.set(db.collection('accountDeletions').doc(uid), { createdAt: now });
+    transaction.set(marker.ref, { createdAt: now });
   });
 }
 

@@ -34,7 +34,7 @@ export async function saveImage(
   });
 
   await db.runTransaction(async (transaction) => {
-    await assertActiveOwner(db, transaction, restaurantId);
+    await assertActiveOwner(db, restaurantId, transaction);
     const usage = (await transaction.get(usageQuery)).data();
     if (usage.byteCount + bytes.length > MAX_RESTAURANT_IMAGE_BYTES) {
       throw createRefusal('image-storage-full');
@@ -49,7 +49,7 @@ export async function saveImage(
     const chunkBytes = bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES);
     const chunk = { restaurantId, imageId, index, chunkCount, contentType, bytes: chunkBytes };
     await db.runTransaction(async (transaction) => {
-      await assertActiveOwner(db, transaction, restaurantId);
+      await assertActiveOwner(db, restaurantId, transaction);
       transaction.set(db.collection('imageChunks').doc(`${imageId}_${index}`), chunk);
     });
   }
