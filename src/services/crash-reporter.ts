@@ -32,6 +32,9 @@ export function startCrashReporter(dsn: string | undefined): CrashReporter {
   Sentry.init({
     dsn,
     beforeSend: scrubEvent,
+    // Reports of the native SDKs would bypass beforeSend.
+    enableNativeCrashHandling: false,
+    enableWatchdogTerminationTracking: false,
     maxBreadcrumbs: 0,
     sendDefaultPii: false,
     sendClientReports: false,

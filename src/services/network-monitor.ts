@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState } from 'react-native';
 
 export interface NetworkMonitor {
   /** Reports the current state and each change. Returns a function that unsubscribes. */
@@ -8,8 +9,13 @@ export interface NetworkMonitor {
 export const deviceNetworkMonitor: NetworkMonitor = {
   subscribe(listener) {
     const reportState = ({ isConnected }: NetworkState): void => listener(isConnected !== false);
-    void getNetworkStateAsync().then(reportState);
-    const subscription = addNetworkStateListener(reportState);
-    return () => subscription.remove();
+    const readState = (): void => void getNetworkStateAsync().then(reportState);
+    readState();
+    const subscriptions = [
+      addNetworkStateListener(reportState),
+      // Android sends no event when it stops blocking the network of an app in the background.
+      AppState.addEventListener('change', readState),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 };

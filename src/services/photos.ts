@@ -33,13 +33,13 @@ export async function pickPhoto(
   purpose: ImagePurpose,
 ): Promise<string | null> {
   const { assets } = await (source === 'camera'
-    ? // At full quality, a high-resolution camera can exceed the size limit.
-      ImagePicker.launchCameraAsync({ mediaTypes: 'images', quality: JPEG_QUALITY })
+    ? ImagePicker.launchCameraAsync({ mediaTypes: 'images' })
     : ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images' }));
   if (!assets?.[0]) return null;
 
   const { uri, mimeType = '', fileSize = 0 } = assets[0];
-  const problem = findImageProblem(mimeType, fileSize);
+  // The owner cannot choose a smaller file from the camera, and conversion shrinks it.
+  const problem = findImageProblem(mimeType, source === 'camera' ? 0 : fileSize);
   if (problem) throw new UserError(problem);
   try {
     return await convertPhoto(

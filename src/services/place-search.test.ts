@@ -8,6 +8,7 @@ const ONTARIO = { latitude: 43, longitude: -81 };
 const ENGLAND = { latitude: 51.5, longitude: 0 };
 
 beforeEach(() => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
   Location.geocodeAsync.mockResolvedValue([ONTARIO, ENGLAND]);
   Location.reverseGeocodeAsync.mockImplementation(async ({ latitude }) => [
     latitude === ENGLAND.latitude

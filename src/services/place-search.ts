@@ -1,6 +1,7 @@
 import { uniqBy } from 'es-toolkit/array';
 import { withTimeout } from 'es-toolkit/promise';
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import { sortByDistance } from '@/src/lib/restaurant/coordinates';
 import type { Coordinates } from '@/src/types/restaurant';
@@ -53,9 +54,15 @@ async function geocodeQuery(query: string): Promise<Place[]> {
   return uniqBy(places, ({ address }) => address);
 }
 
+async function requestPermissionOnce(): Promise<void> {
+  const { status } = await Location.getForegroundPermissionsAsync();
+  if (status === 'undetermined') await Location.requestForegroundPermissionsAsync();
+}
+
 /** Uses the phone's own geocoder, which on Android needs the location permission. */
 export const geocoderPlaceSearch: PlaceSearch = {
   async searchPlaces(query, origin) {
+    if (Platform.OS === 'android') await requestPermissionOnce();
     return sortByDistance(await withTimeout(() => geocodeQuery(query), TIMEOUT_MS), origin);
   },
 
