@@ -14,7 +14,7 @@ const LAYERS = [
   'src/lib',
   'src/types',
 ];
-const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
+const TEST_FILES = ['test/**', 'bench/**', '**/*.test.{ts,tsx}'];
 
 const DEVELOPMENT_IMPORTS = {
   regex: '^(@|\\.{1,2})(/\\.\\.)*/(dev|test|bench)/',

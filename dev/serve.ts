@@ -13,7 +13,8 @@ import { DEMO_LOGIN, DEMO_PROJECT_ID } from './settings';
 
 // Runs under `firebase emulators:exec`, which stops the emulators when this process exits.
 
-process.env.METADATA_SERVER_DETECTION = 'none';
+// Neither the Admin SDK nor Expo needs an account or the internet here.
+Object.assign(process.env, { METADATA_SERVER_DETECTION: 'none', EXPO_OFFLINE: '1' });
 
 async function serveApp(): Promise<void> {
   const app = initializeApp({ projectId: DEMO_PROJECT_ID });

@@ -39,7 +39,14 @@ export type Tone = keyof typeof tones;
 
 export const spacing = { xs: 4, sm: 8, md: 12, card: 14, lg: 16, xl: 20, xxl: 24 };
 export const radius = { control: 12, card: 18, group: 20, sheet: 28, capsule: 999 };
-export const sizes = { touchTarget: 44, button: 52, row: 56, thumbnail: 56, contentWidth: 620 };
+export const sizes = {
+  touchTarget: 44,
+  button: 52,
+  row: 56,
+  tabBar: 60,
+  thumbnail: 56,
+  contentWidth: 620,
+};
 
 export const fontFiles = { Kanit_400Regular, Kanit_600SemiBold, Kanit_700Bold };
 export const fonts = {
@@ -88,7 +95,7 @@ export const typography = StyleSheet.create({
 });
 
 export const commonStyles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   wrappingRow: {

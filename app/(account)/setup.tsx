@@ -49,7 +49,7 @@ export default function SetupRoute(): ReactNode {
         )
       }
     >
-      <ProfileFields sectionIndex={stepIndex} isCurrencyLocked={false} />
+      <ProfileFields sectionIndex={stepIndex} />
     </EditorScreen>
   );
 }

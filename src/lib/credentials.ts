@@ -42,7 +42,6 @@ export function createDeletionSchema(
     confirmation: Joi.string()
       .trim()
       .valid('DELETE')
-      .insensitive()
       .messages({ 'any.only': 'Type DELETE to continue' }),
     password: isPasswordRequired ? passwordSchema : Joi.any(),
   });

@@ -25,10 +25,13 @@ beforeEach(async () => {
       }),
     ],
     offers: [
-      buildOffer({ discountValue: 10 }),
+      buildOffer({ discountValue: 10, terms: 'Dine-in only' }),
       buildOffer({ title: 'Secret deal', status: 'draft', discountValue: 90 }),
     ],
-    events: [buildEvent()],
+    events: [
+      buildEvent({ description: 'Six wines' }),
+      buildEvent({ title: 'Quiz', status: 'cancelled' }),
+    ],
     happyHours: [
       buildHappyHour({ validFrom: '2040-01-01', items: [buildSpecialPriceItem(kofta, 600)] }),
     ],
@@ -47,6 +50,13 @@ test('drafts and sold-out items are hidden', () => {
     'Kofta',
   ]);
 });
+
+test.each(['Dine-in only', 'Six wines', 'Cancelled: Quiz'])(
+  'the promotions show %p',
+  async (expected) => {
+    expect(await screen.findByText(expected)).toBeVisible();
+  },
+);
 
 test('the prices of running offers apply', () => {
   expect(screen.getByLabelText('$9.00 instead of $10.00')).toBeVisible();

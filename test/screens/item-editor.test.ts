@@ -116,6 +116,15 @@ test('an error disappears when its field is corrected', async () => {
   await waitForTextRemoval('Enter a name');
 });
 
+test('a name that its category already has is refused', async () => {
+  await launchAsOwner('/menu/item', { menuItems: [buildMenuItem()] });
+
+  await fillFields({ Name: 'lamb kofta', Price: '6' });
+  await pressButton('Save');
+
+  expect(await screen.findByText(/already has an item with this name/)).toBeVisible();
+});
+
 test('a full menu refuses another item', async () => {
   await launchAsOwner('/menu/item', { menuItems: range(2000).map(() => buildMenuItem()) });
 

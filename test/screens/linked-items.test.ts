@@ -59,6 +59,17 @@ test('an offer that loses its only item becomes a draft', async () => {
   await expectRecord('offers', soleItemOffer.id, { status: 'draft', itemIds: [] });
 });
 
+test('publishing an emptied offer asks before it discounts the whole menu', async () => {
+  const { soleItemOffer } = await deleteLinkedItem();
+
+  await launchApp({ route: `/promotions/offer?id=${soleItemOffer.id}` });
+  await screen.findByText('The whole menu');
+  await pressButton('Publish');
+
+  expect(await screen.findByText('Discount the whole menu?')).toBeOnTheScreen();
+  await expectRecord('offers', soleItemOffer.id, { status: 'draft' });
+});
+
 test('a happy hour that loses its only item is paused', async () => {
   const { happyHour } = await deleteLinkedItem();
 

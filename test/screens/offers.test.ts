@@ -15,6 +15,7 @@ import {
   selectOption,
   waitForTextRemoval,
 } from '@/test/support/interactions';
+import { backend } from '@/test/support/shared-backend';
 
 async function startOffer(records) {
   const { account } = await launchAsOwner('/promotions', records);
@@ -124,7 +125,7 @@ test('the item picker has a search', async () => {
 });
 
 test('an offer that has already ended cannot be published', async () => {
-  await openOffer({ status: 'draft', endsAt: Date.now() - MINUTE_MS });
+  await openOffer({ status: 'draft', discountType: 'amount', endsAt: Date.now() - MINUTE_MS });
 
   await pressButton('Publish');
 
@@ -164,6 +165,7 @@ test('the duplicate of an expired offer can be published as it is', async () => 
 
   await pressButton('Duplicate');
   await pressButton('Publish');
+  await pressButton('Yes, publish');
   await screen.findByText('Offer published');
   await screen.findByRole('heading', { name: 'Scheduled' });
 
@@ -181,6 +183,28 @@ test('an ended offer still stored as active is expired and cannot be promoted', 
 
   expect(screen.getByText('Expired')).toBeVisible();
   expect(screen.queryByText('Promote')).not.toBeOnTheScreen();
+});
+
+test('an offer that fails to load can be tried again', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  const offer = buildOffer({ status: 'draft' });
+  await backend.seedAccount({ offers: [offer] });
+  const { account } = await launchAsOwner(`/promotions/offer?id=${offer.id}`);
+  await screen.findByText('This couldn’t be loaded');
+  await backend.updateRecord('offers', offer.id, { restaurantId: account.uid });
+
+  await pressButton('Try again');
+
+  expect(await screen.findByDisplayValue('Lunch deal')).toBeVisible();
+});
+
+test('a link to the published offer of another restaurant opens no editor', async () => {
+  const offer = buildOffer();
+  await backend.seedAccount({ offers: [offer] });
+
+  await launchAsOwner(`/promotions/offer?id=${offer.id}`);
+
+  expect(await screen.findByText('This offer no longer exists')).toBeVisible();
 });
 
 test('finished offers load a page at a time', async () => {

@@ -103,20 +103,40 @@ test('retrying a save whose reply was lost makes no duplicate', async () => {
   await expectRecords('menuCategories', account, [{ name: 'Mezze' }]);
 });
 
+test('retrying a price rise whose reply was lost does not apply it twice', async () => {
+  const { account } = await launchAsOwner(
+    '/menu/prices',
+    { menuItems: [buildMenuItem({ priceCents: 1000 })] },
+    { ports: proxy.ports },
+  );
+  await fillField('Percent', '10');
+  proxy.cutNetwork('replies-dropped');
+  await pressButton('Change 1 price');
+  await screen.findByText('No connection');
+  await backend.addRecords(account, {
+    menuItems: [buildMenuItem({ name: 'Tea', priceCents: 1000 })],
+  });
+
+  proxy.restoreNetwork();
+  await pressButton('Change 2 prices');
+  await screen.findByText('2 prices changed');
+
+  await expectRecords('menuItems', account, [{ priceCents: 1100 }, { priceCents: 1100 }]);
+});
+
 test('a menu of 2,000 items with full descriptions opens offline a week later', async () => {
   const description = 'ก'.repeat(300);
   const getRealNow = Date.now;
-  const clockSpy = jest.spyOn(Date, 'now').mockImplementation(() => getRealNow() - 7 * DAY_MS);
+  Date.now = () => getRealNow() - 7 * DAY_MS;
   await loadAndKillApp({
     menuItems: range(2000).map((index) => buildMenuItem({ name: `Dish ${index}`, description })),
-  });
+  }).finally(() => (Date.now = getRealNow));
   const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   await AsyncStorage.multiRemove(
     storedEntries
       .filter(([, value]) => Buffer.byteLength(value) > ANDROID_VALUE_LIMIT_BYTES)
       .map(([key]) => key),
   );
-  clockSpy.mockRestore();
 
   proxy.cutNetwork('reset');
   await launchApp({ route: '/menu', ports: proxy.ports });

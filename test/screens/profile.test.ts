@@ -2,8 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { launchAsOwner } from '@/test/support/app';
 import { expectRecord } from '@/test/support/assertions';
-import { buildHappyHour } from '@/test/support/builders';
-import { fillField, pickDateOrTime, pressButton, pressControl } from '@/test/support/interactions';
+import { buildHappyHour, buildMenuItem } from '@/test/support/builders';
+import {
+  fillField,
+  pickDateOrTime,
+  pressButton,
+  pressControl,
+  selectOption,
+} from '@/test/support/interactions';
 import { backend } from '@/test/support/shared-backend';
 
 async function saveAndListPeriods({ uid }, weekday) {
@@ -82,6 +88,17 @@ test('a happy hour keeps its local end in a new time zone', async () => {
   await pressButton('Save anyway');
 
   await expectRecord('happyHours', happyHour.id, { endsAt: Date.parse('2040-01-06T17:00+05:30') });
+});
+
+test('the currency cannot change once another device has added a price', async () => {
+  const { account } = await launchAsOwner('/profile/edit');
+  await selectOption('Currency', 'JPY · Yen');
+  await backend.addRecords(account, { menuItems: [buildMenuItem({ available: false })] });
+  await screen.findByText('1 item sold out', { includeHiddenElements: true });
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Your prices are in USD, so choose that')).toBeVisible();
 });
 
 test('a published restaurant cannot lose its last image', async () => {

@@ -17,6 +17,10 @@ import { backend } from './shared-backend';
 
 const FIREBASE_APP_NAME = 'phone';
 
+// Loaded up front: Babel can block for a minute, which would let open connections time out.
+const routes = getMockContext('./app');
+for (const routePath of routes.keys()) routes(routePath);
+
 /** Ends the app as the system would. AsyncStorage keeps its contents. */
 export async function killApp() {
   const app = getApps().find(({ name }) => name === FIREBASE_APP_NAME);
@@ -56,7 +60,7 @@ export async function launchApp({
     DateTimePicker: TextDateTimePicker,
     ...overrides,
   };
-  render(<AppRoot services={services} routes={getMockContext('./app')} />);
+  render(<AppRoot services={services} routes={routes} />);
   return services;
 }
 

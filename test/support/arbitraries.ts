@@ -16,7 +16,7 @@ const ZONE_TRANSITIONS = [
   ['Asia/Kolkata', '2027-03-14T10:00Z'],
 ];
 
-export function formatMinuteOfDay(minute) {
+function formatMinuteOfDay(minute) {
   return new Date(minute * MINUTE_MS).toISOString().slice(11, 16);
 }
 

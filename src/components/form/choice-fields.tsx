@@ -10,7 +10,13 @@ export function ToggleField({ name, label }: { name: string; label: string }): R
   return <Toggle label={label} value={value} onChange={onChange} />;
 }
 
-export function SegmentedField({ name, options }: { name: string; options: Option[] }): ReactNode {
-  const { value, onChange } = useController({ name }).field;
-  return <SegmentedControl options={options} value={value} onChange={onChange} />;
+interface SegmentedFieldProps {
+  name: string;
+  options: Option[];
+  onChange?(): void;
+}
+
+export function SegmentedField({ name, options, onChange }: SegmentedFieldProps): ReactNode {
+  const { value, onChange: setValue } = useController({ name, rules: { onChange } }).field;
+  return <SegmentedControl options={options} value={value} onChange={setValue} />;
 }

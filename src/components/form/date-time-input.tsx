@@ -59,7 +59,7 @@ export function DateTimeInput({
   isInvalid,
 }: InputProps<LocalDateTime>): ReactNode {
   return (
-    <FieldRow>
+    <FieldRow minWidths={[152, 96]}>
       {(['date', 'time'] as const).map((mode) => (
         <WallClockInput
           key={mode}

@@ -18,7 +18,7 @@ interface WriteState {
 
 const WriteStateContext = createContext<WriteState | null>(null);
 
-export function useWriteState(): WriteState {
+function useWriteState(): WriteState {
   return useRequiredContext(WriteStateContext, 'WriteStateContext');
 }
 

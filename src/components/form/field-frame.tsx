@@ -9,6 +9,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { RevealViewContext } from '@/src/components/layout/scroll-content';
+import { AnnouncedText } from '@/src/components/ui/announced-text';
 import { AppText } from '@/src/components/ui/app-text';
 import { colors, commonStyles, spacing } from '@/src/theme';
 
@@ -46,9 +47,9 @@ export function FieldFrame({
       )}
       {children}
       {error !== undefined && (
-        <AppText variant="caption" role="alert" aria-live="polite" color={colors.error}>
+        <AnnouncedText variant="caption" role="alert" color={colors.error}>
           {error}
-        </AppText>
+        </AnnouncedText>
       )}
       {error === undefined && hint !== undefined && <AppText variant="detail">{hint}</AppText>}
     </View>

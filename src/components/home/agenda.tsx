@@ -12,7 +12,7 @@ interface AgendaProps {
   promotions: Promotion[];
   context: SummaryContext;
   maxUpcomingCount?: number;
-  isReadOnly?: boolean;
+  Row?: typeof PromotionRow;
 }
 
 /** What is running at `context.now`, and what starts next. */
@@ -20,7 +20,7 @@ export function Agenda({
   promotions,
   context,
   maxUpcomingCount,
-  isReadOnly,
+  Row = PromotionRow,
 }: AgendaProps): ReactNode {
   const { now, display } = context;
   const running = promotions
@@ -40,12 +40,7 @@ export function Agenda({
         <SectionHeading title={title} />
         <RowGroup>
           {rows.map((row) => (
-            <PromotionRow
-              key={row.promotion.id}
-              {...row}
-              context={context}
-              isReadOnly={isReadOnly}
-            />
+            <Row key={row.promotion.id} {...row} context={context} />
           ))}
         </RowGroup>
       </>

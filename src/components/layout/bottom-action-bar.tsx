@@ -1,17 +1,40 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useId, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { IconButton } from '@/src/components/ui/icon-button';
+import { useStores } from '@/src/providers/state-provider';
 import { colors, commonStyles, spacing } from '@/src/theme';
 
-interface BottomActionBarProps extends PropsWithChildren {
-  onHeightChange?(height: number): void;
+/** Room below the caret for the rest of the input and its error. */
+const CARET_CLEARANCE = 56;
+
+/** 0 if the focused screen has no action bar. */
+export function useActionBarHeight(): number {
+  return useStore(useStores().feedbackStore, (state) =>
+    Math.max(0, ...Object.values(state.actionBarHeights)),
+  );
+}
+
+/** How far above the keyboard a scroll view has to keep the caret, to clear the action bar. */
+export function useCaretOffset(): number {
+  return useActionBarHeight() + CARET_CLEARANCE;
 }
 
 /** Holds a screen's main action above the home indicator, or above the keyboard. */
-export function BottomActionBar({ onHeightChange, children }: BottomActionBarProps): ReactNode {
+export function BottomActionBar({ children }: PropsWithChildren): ReactNode {
+  const { setActionBarHeight } = useStores().feedbackStore.getState();
+  const barId = useId();
+  const [height, setHeight] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      setActionBarHeight(barId, height);
+      return () => setActionBarHeight(barId, 0);
+    }, [setActionBarHeight, barId, height]),
+  );
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
@@ -20,7 +43,7 @@ export function BottomActionBar({ onHeightChange, children }: BottomActionBarPro
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
       <View
-        onLayout={({ nativeEvent }) => onHeightChange?.(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         style={styles.content}
       >
         <View style={styles.actions}>{children}</View>

@@ -1,29 +1,26 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Keyboard, Platform, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 
+import { AnnouncedText } from '@/src/components/ui/announced-text';
 import { ConfirmationDialog } from '@/src/components/ui/confirmation-dialog';
 import { useStores } from '@/src/providers/state-provider';
-import { fonts, radius, sizes } from '@/src/theme';
+import { colors, fonts, radius, sizes } from '@/src/theme';
+
+import { useActionBarHeight } from './bottom-action-bar';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 7000;
-/** Keeps a toast above the tab bar and the bottom action bar. */
-const TOAST_BOTTOM_OFFSET = 76;
 
 /** Renders the toast and the confirmation dialog that `useFeedback` requests. */
 export function FeedbackHost(): ReactNode {
   const { toast, isToastVisible, hideToast, confirmation, answerConfirmation } = useStore(
     useStores().feedbackStore,
   );
+  const actionBarHeight = useActionBarHeight();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-
-  useEffect(() => {
-    // The Snackbar is a live region, which only Android announces.
-    if (toast && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
-  }, [toast]);
 
   useEffect(() => {
     if (answerConfirmation) Keyboard.dismiss();
@@ -44,10 +41,10 @@ export function FeedbackHost(): ReactNode {
               contentStyle: styles.action,
             }
           }
-          wrapperStyle={{ bottom: keyboardHeight + TOAST_BOTTOM_OFFSET }}
+          wrapperStyle={{ bottom: keyboardHeight + Math.max(actionBarHeight, sizes.tabBar) }}
           style={styles.toast}
         >
-          {toast.message}
+          <AnnouncedText color={colors.surface}>{toast.message}</AnnouncedText>
         </Snackbar>
       )}
       {confirmation && (

@@ -3,7 +3,6 @@ import {
   useCallback,
   useEffect,
   useRef,
-  useState,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
@@ -16,10 +15,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { commonStyles, spacing } from '@/src/theme';
 
-import { BottomActionBar } from './bottom-action-bar';
+import { BottomActionBar, useCaretOffset } from './bottom-action-bar';
 
-/** Room between the caret and the action bar for the rest of the input and its error. */
-const CARET_CLEARANCE = 56;
+/** Leaves the title of a card visible above a revealed field. */
+const REVEAL_MARGIN = 56;
 
 /** Scrolls a view inside the nearest `ScrollContent` to the top. */
 export const RevealViewContext = createContext<((view: View | null) => void) | null>(null);
@@ -36,12 +35,12 @@ export function ScrollContent({ footer, pageIndex, children }: ScrollContentProp
   const insets = useSafeAreaInsets();
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const content = useRef<View>(null);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const caretOffset = useCaretOffset();
 
   const revealView = useCallback((view: View | null) => {
     if (!content.current) return;
     view?.measureLayout(content.current, (_x, y) =>
-      scrollView.current?.scrollTo({ y: Math.max(0, y - CARET_CLEARANCE) }),
+      scrollView.current?.scrollTo({ y: Math.max(0, y - REVEAL_MARGIN) }),
     );
   }, []);
 
@@ -53,7 +52,8 @@ export function ScrollContent({ footer, pageIndex, children }: ScrollContentProp
     <RevealViewContext value={revealView}>
       <KeyboardAwareScrollView
         ref={scrollView}
-        bottomOffset={footerHeight + CARET_CLEARANCE}
+        bottomOffset={caretOffset}
+        disableScrollOnKeyboardHide
         keyboardShouldPersistTaps="handled"
         style={commonStyles.fill}
       >
@@ -65,9 +65,7 @@ export function ScrollContent({ footer, pageIndex, children }: ScrollContentProp
           {children}
         </View>
       </KeyboardAwareScrollView>
-      {Boolean(footer) && (
-        <BottomActionBar onHeightChange={setFooterHeight}>{footer}</BottomActionBar>
-      )}
+      {Boolean(footer) && <BottomActionBar>{footer}</BottomActionBar>}
     </RevealViewContext>
   );
 }

@@ -4,7 +4,7 @@ import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { FlatList } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { BottomActionBar } from '@/src/components/layout/bottom-action-bar';
+import { BottomActionBar, useCaretOffset } from '@/src/components/layout/bottom-action-bar';
 import { Button, ButtonRow } from '@/src/components/ui/button';
 import { LIST_PROPS } from '@/src/components/ui/list-props';
 import { Notice } from '@/src/components/ui/notice';
@@ -25,8 +25,6 @@ const DEFAULT_ADJUSTMENT: PriceAdjustment = {
   value: '',
   roundingStep: '1',
 };
-/** The height of the action bar and the rest of the focused field. */
-const KEYBOARD_CLEARANCE = 132;
 
 function PriceChangeRow({ item, newPriceCents, problem }: PriceChange): ReactNode {
   return (
@@ -41,6 +39,7 @@ function PriceChangeRow({ item, newPriceCents, problem }: PriceChange): ReactNod
 
 export function BulkPriceEditor({ catalog }: { catalog: Catalog }): ReactNode {
   const router = useRouter();
+  const caretOffset = useCaretOffset();
   const isOffline = useIsOffline();
   const form = useForm({ defaultValues: DEFAULT_ADJUSTMENT });
   const adjustment = useWatch({ control: form.control }) as PriceAdjustment;
@@ -58,7 +57,7 @@ export function BulkPriceEditor({ catalog }: { catalog: Catalog }): ReactNode {
         keyExtractor={({ item }) => item.id}
         renderItem={({ item: change }) => <PriceChangeRow {...change} />}
         renderScrollComponent={(scrollProps) => (
-          <KeyboardAwareScrollView {...scrollProps} bottomOffset={KEYBOARD_CLEARANCE} />
+          <KeyboardAwareScrollView {...scrollProps} bottomOffset={caretOffset} />
         )}
         ListHeaderComponent={
           isApplied ? (

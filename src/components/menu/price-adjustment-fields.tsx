@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
 
 import { SegmentedField } from '@/src/components/form/choice-fields';
 import { FieldFrame } from '@/src/components/form/field-frame';
@@ -33,6 +34,7 @@ export function PriceAdjustmentFields({
   adjustment,
 }: PriceAdjustmentFieldsProps): ReactNode {
   const money = useDisplaySettings();
+  const { setValue } = useFormContext<PriceAdjustment>();
   return (
     <Card
       icon="pricetags-outline"
@@ -45,7 +47,7 @@ export function PriceAdjustmentFields({
         options={[{ value: '', label: 'Whole menu' }, ...listCategoryOptions(categories)]}
       />
       <SegmentedField name="direction" options={DIRECTION_OPTIONS} />
-      <SegmentedField name="unit" options={UNIT_OPTIONS} />
+      <SegmentedField name="unit" options={UNIT_OPTIONS} onChange={() => setValue('value', '')} />
       <FieldFrame
         error={adjustment.value === '' ? undefined : findAdjustmentProblem(adjustment, money)}
       >

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { promotionLists } from '@/src/api/lists';
 import { DateTimeInput } from '@/src/components/form/date-time-input';
 import { FieldFrame } from '@/src/components/form/field-frame';
 import { Agenda } from '@/src/components/home/agenda';
@@ -11,8 +12,10 @@ import { AppText } from '@/src/components/ui/app-text';
 import { Button } from '@/src/components/ui/button';
 import { EmptyState } from '@/src/components/ui/empty-state';
 import { LIST_PROPS } from '@/src/components/ui/list-props';
+import { Notice } from '@/src/components/ui/notice';
 import { SectionHeading } from '@/src/components/ui/section-heading';
 import { useSummaryContext } from '@/src/hooks/promotions/use-summary-context';
+import { usePagedList } from '@/src/hooks/sync/use-paged-list';
 import type { Catalog } from '@/src/hooks/use-catalog';
 import { isAvailableAt } from '@/src/lib/menu/restock';
 import {
@@ -22,12 +25,14 @@ import {
   isSectionRow,
 } from '@/src/lib/menu/sections';
 import { isRunning } from '@/src/lib/promotions/agenda';
+import { hasEnded } from '@/src/lib/promotions/status';
 import { convertToInstant, convertToLocal } from '@/src/lib/time/zoned-time';
 import { useRestaurant } from '@/src/providers/restaurant-provider';
-import { radius, commonStyles } from '@/src/theme';
+import { colors, commonStyles, radius } from '@/src/theme';
 import type { LocalDateTime } from '@/src/types/time';
 
 import { DinerItemRow } from './diner-item-row';
+import { DinerPromotionRow } from './diner-promotion-row';
 
 export function DinerPreview({ catalog: { menu, promotions } }: { catalog: Catalog }): ReactNode {
   const { timeZone, coverUrl, cuisineTags, address, phone } = useRestaurant();
@@ -36,6 +41,10 @@ export function DinerPreview({ catalog: { menu, promotions } }: { catalog: Catal
   const now = chosenTime ? new Date(convertToInstant(chosenTime, timeZone)) : liveContext.now;
   const runningPromotions = promotions.filter((promotion) => isRunning(promotion, now, timeZone));
   const availableItems = menu.items.filter((item) => isAvailableAt(item, now));
+
+  const cancelledEvents = usePagedList(promotionLists.event.finished).records?.filter(
+    (event) => event.status === 'cancelled' && !hasEnded(event, now),
+  );
 
   const header = (
     <View style={commonStyles.stack}>
@@ -55,7 +64,10 @@ export function DinerPreview({ catalog: { menu, promotions } }: { catalog: Catal
       <AppText variant="detail">
         {[cuisineTags.join(', '), address, phone].filter(Boolean).join('\n')}
       </AppText>
-      <Agenda promotions={promotions} context={{ ...liveContext, now }} isReadOnly />
+      {cancelledEvents?.map(({ id, title }) => (
+        <Notice key={id} tone="warning" message={`Cancelled: ${title}`} />
+      ))}
+      <Agenda promotions={promotions} context={{ ...liveContext, now }} Row={DinerPromotionRow} />
     </View>
   );
   return (
@@ -77,5 +89,5 @@ export function DinerPreview({ catalog: { menu, promotions } }: { catalog: Catal
 }
 
 const styles = StyleSheet.create({
-  cover: { aspectRatio: 3, borderRadius: radius.group },
+  cover: { aspectRatio: 3, borderRadius: radius.group, backgroundColor: colors.primaryContainer },
 });

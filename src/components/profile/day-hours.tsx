@@ -65,14 +65,14 @@ interface DayHoursProps {
 export function DayHours({ weekday, periods, onChange, onCopy }: DayHoursProps): ReactNode {
   const dayName = getWeekdayName(weekday);
   const openPeriods = listOpenPeriods(periods);
-  const lastPeriod = openPeriods.at(-1);
+  const isDayOpen = openPeriods.length > 0;
 
   return (
     <View style={styles.day}>
       {/* A closed day keeps its times, so reopening it loses nothing. */}
       <Toggle
         label={dayName}
-        value={lastPeriod !== undefined}
+        value={isDayOpen}
         onChange={(isOpen) => onChange(periods.map((period) => ({ ...period, closed: !isOpen })))}
       />
       {openPeriods.map((period, index) => (
@@ -90,7 +90,7 @@ export function DayHours({ weekday, periods, onChange, onCopy }: DayHoursProps):
           }
         />
       ))}
-      {lastPeriod ? (
+      {isDayOpen ? (
         <View style={styles.actions}>
           {periods.length < MAX_COUNT.periodsPerWeekday && (
             <Button
@@ -98,7 +98,7 @@ export function DayHours({ weekday, periods, onChange, onCopy }: DayHoursProps):
               accessibilityLabel={`Add hours on ${dayName}`}
               variant="link"
               isCompact
-              onPress={() => onChange([...periods, createNextPeriod(lastPeriod)])}
+              onPress={() => onChange([...periods, createNextPeriod(weekday, periods)])}
             />
           )}
           {onCopy && (

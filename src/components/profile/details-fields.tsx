@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { ChipsField } from '@/src/components/form/chips-field';
 import { SelectField } from '@/src/components/form/select-field';
@@ -39,7 +40,8 @@ const CUISINE_OPTIONS = [
   'Vietnamese',
 ].map((cuisine) => ({ value: cuisine, label: cuisine }));
 
-export function DetailsFields({ isCurrencyLocked }: { isCurrencyLocked: boolean }): ReactNode {
+export function DetailsFields({ lockedCurrency }: { lockedCurrency?: string }): ReactNode {
+  const isCurrencyLocked = useWatch({ name: 'currency' }) === lockedCurrency;
   return (
     <Card icon="storefront-outline" title="Your restaurant">
       <TextField
@@ -54,7 +56,7 @@ export function DetailsFields({ isCurrencyLocked }: { isCurrencyLocked: boolean 
         label="Currency"
         options={CURRENCY_OPTIONS}
         isDisabled={isCurrencyLocked}
-        hint="Fixed while your menu or offers have prices in it"
+        hint="Can’t be changed once you have entered prices"
       />
       <ChipsField name="cuisineTags" label="Cuisine" options={CUISINE_OPTIONS} />
     </Card>

@@ -12,17 +12,17 @@ import { OpeningHoursField } from './opening-hours-field';
 interface ProfileFieldsProps {
   /** An index of `PROFILE_SECTIONS`. */
   sectionIndex: number;
-  isCurrencyLocked: boolean;
+  lockedCurrency?: string;
 }
 
 /** Hidden sections stay mounted, so that an upload keeps its progress. */
-export function ProfileFields({ sectionIndex, isCurrencyLocked }: ProfileFieldsProps): ReactNode {
+export function ProfileFields({ sectionIndex, lockedCurrency }: ProfileFieldsProps): ReactNode {
   const getSectionStyle = (index: number): object =>
     index === sectionIndex ? commonStyles.stack : commonStyles.hidden;
   return (
     <>
       <View style={getSectionStyle(0)}>
-        <DetailsFields isCurrencyLocked={isCurrencyLocked} />
+        <DetailsFields lockedCurrency={lockedCurrency} />
       </View>
       <View style={getSectionStyle(1)}>
         <LocationFields />

@@ -1,10 +1,11 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { FieldFrame } from '@/src/components/form/field-frame';
 import { PercentField } from '@/src/components/form/number-fields';
 import { TextField } from '@/src/components/form/text-field';
 import { Card } from '@/src/components/ui/card';
+import { useItemsById } from '@/src/hooks/use-catalog';
 import { MAX_COUNT } from '@/src/lib/limits';
 import { createSharedEntry } from '@/src/lib/promotions/forms/happy-hour-entry';
 import type { HappyHourFormValues } from '@/src/lib/promotions/forms/happy-hour-form';
@@ -25,7 +26,7 @@ function ItemsCard({ menu }: { menu: Menu }): ReactNode {
   } = useController<HappyHourFormValues, 'entries'>({ name: 'entries' });
   // Unlike the controller's value, this follows changes inside an entry.
   const entries = useWatch<HappyHourFormValues, 'entries'>({ name: 'entries' });
-  const itemsById = useMemo(() => new Map(menu.items.map((item) => [item.id, item])), [menu.items]);
+  const itemsById = useItemsById();
   const selectedIds = entries.map(({ itemId }) => itemId).filter((itemId) => itemsById.has(itemId));
 
   function selectItems(itemIds: string[]): void {

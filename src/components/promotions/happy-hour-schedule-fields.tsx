@@ -39,7 +39,7 @@ export function TimeWindowField(): ReactNode {
         error={fieldState.error?.message}
         focusRef={ref}
       >
-        <FieldRow>
+        <FieldRow minWidths={[96, 96]}>
           <FieldFrame label="From">
             <WallClockInput
               mode="time"

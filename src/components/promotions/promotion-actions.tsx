@@ -63,7 +63,7 @@ export function PromotionActions<TValues extends FieldValues>({
           {...BUTTON_STYLE}
           label="Duplicate"
           actionName="duplicate"
-          isDisabled={editor.hasChanges}
+          isDisabled={editor.hasChanges && status !== 'cancelled'}
           onPress={duplicateRecord}
         />
         {(isAdvertised(promotion, now) || status === 'expired') && (

@@ -43,13 +43,13 @@ function PromotionForm<TKind extends PromotionKind, TValues extends FieldValues>
   promotion,
   isDeleted,
 }: PromotionEditorProps<TKind, TValues> & LoadedProps<TKind>): ReactNode {
-  const { editor, saveChanges, publishPromotion } = usePromotionEditor(definition, promotion, menu);
+  const { editor, saveChanges, publishPromotion } = usePromotionEditor(definition, promotion);
   const context = useSummaryContext(promotion ? [promotion] : []);
   const status = promotion ? getPromotionStatus(promotion, context.now) : 'draft';
 
   return (
     <EditorScreen
-      title={title}
+      title={status === 'cancelled' ? 'Event' : title}
       editor={editor}
       isDeleted={isDeleted}
       footer={

@@ -10,9 +10,12 @@ import {
   describeSchedule,
   type SummaryContext,
 } from '@/src/lib/promotions/summaries';
+import { truncateText } from '@/src/lib/text';
 import type { Promotion } from '@/src/types/promotion';
 
 import { KIND_ICONS, STATUS_TONES } from './appearance';
+
+const MAX_BENEFIT_LENGTH = 60;
 
 interface PromotionRowProps {
   promotion: Promotion;
@@ -35,7 +38,7 @@ export function PromotionRow({
       icon={KIND_ICONS[kind]}
       tone={STATUS_TONES[getPromotionStatus(promotion, context.now)]}
       title={promotion.title}
-      detail={`${describeBenefit(promotion, context)}\n${timing}`}
+      detail={`${truncateText(describeBenefit(promotion, context), MAX_BENEFIT_LENGTH)}\n${timing}`}
       onPress={isReadOnly ? undefined : () => router.navigate(getEditorRoute(kind, promotion.id))}
     />
   );

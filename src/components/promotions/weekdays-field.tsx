@@ -13,7 +13,7 @@ import { getShortWeekdayName, getWeekdayName } from '@/src/lib/time/format';
 const PRESETS = [
   { label: 'Mon–Fri', weekdays: [1, 2, 3, 4, 5] },
   { label: 'Weekend', weekdays: [0, 6] },
-  { label: 'Every day', weekdays: [0, 1, 2, 3, 4, 5, 6] },
+  { label: 'Daily', weekdays: [0, 1, 2, 3, 4, 5, 6] },
 ];
 
 export function WeekdaysField(): ReactNode {
@@ -51,5 +51,5 @@ export function WeekdaysField(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
 });

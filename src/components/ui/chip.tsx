@@ -30,7 +30,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.touchTarget, isStretched && commonStyles.fill]}
+      style={[styles.touchTarget, isStretched && styles.stretchedTarget]}
     >
       <View
         style={[
@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     paddingVertical: 7,
     paddingHorizontal: spacing.md,
   },
+  stretchedTarget: { flex: 1, maxWidth: 52, paddingVertical: 2 },
   stretchedCapsule: {
     marginHorizontal: 1,
     paddingHorizontal: 0,

@@ -1,5 +1,5 @@
 import * as Haptics from 'expo-haptics';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, {
   useReorderableDrag,
@@ -29,13 +29,17 @@ interface DraggableListProps<TRow> extends Omit<
 export function DraggableList<TRow>({ onMove, ...listProps }: DraggableListProps<TRow>): ReactNode {
   // Without the delay, the gesture would compete with scrolling and with swiping back.
   const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_ACTIVATION_MS), []);
+  // The library resets a dropped row on the next render, which a drop that moves nothing lacks.
+  const [dropCount, setDropCount] = useState(0);
   return (
     <ReorderableList
+      extraData={dropCount}
       {...LIST_PROPS}
       panGesture={panGesture}
       animationDuration={150}
       cellAnimations={LIFTED_CELL_STYLE}
       onReorder={({ from, to }) => {
+        setDropCount(dropCount + 1);
         const row = listProps.data[from];
         if (row) onMove(listProps.keyExtractor(row), to - from);
       }}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { commonStyles, radius, spacing, tones } from '@/src/theme';
 
-import { AppText } from './app-text';
+import { AnnouncedText } from './announced-text';
 import { ButtonRow } from './button';
 import { Icon } from './icon';
 
@@ -26,9 +26,7 @@ export function Notice({ message, tone = 'brand', children }: NoticeProps): Reac
     <View style={[styles.notice, { backgroundColor }]}>
       <View style={styles.message}>
         <Icon name={ICONS[tone]} size={22} color={color} />
-        <AppText aria-live="polite" style={commonStyles.fill}>
-          {message}
-        </AppText>
+        <AnnouncedText style={commonStyles.fill}>{message}</AnnouncedText>
       </View>
       {Boolean(children) && <ButtonRow>{children}</ButtonRow>}
     </View>

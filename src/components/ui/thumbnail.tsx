@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, sizes } from '@/src/theme';
@@ -21,10 +21,12 @@ export function Thumbnail({
   height = width,
   accessibilityLabel,
 }: ThumbnailProps): ReactNode {
+  const [failedUri, setFailedUri] = useState<string>();
   return (
     <View style={[styles.frame, { width, height }]}>
-      {uri ? (
+      {uri && uri !== failedUri ? (
         <Image
+          onError={() => setFailedUri(uri)}
           source={{ uri }}
           accessibilityLabel={accessibilityLabel}
           style={StyleSheet.absoluteFill}

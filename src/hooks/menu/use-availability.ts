@@ -4,10 +4,13 @@ import { menuItemList } from '@/src/api/lists';
 import { updateMenuItems } from '@/src/api/menu-items';
 import { useOptimisticUpdates } from '@/src/hooks/sync/use-optimistic-updates';
 import { describeSoldOut, getNextRestockInstant } from '@/src/lib/menu/restock';
+import { truncateText } from '@/src/lib/text';
 import { formatInstant } from '@/src/lib/time/format';
 import { useDisplaySettings } from '@/src/providers/restaurant-provider';
 import { useFeedback } from '@/src/providers/state-provider';
 import type { MenuItem } from '@/src/types/menu';
+
+const MAX_TOAST_NAME_LENGTH = 24;
 
 interface Availability {
   available: boolean;
@@ -17,7 +20,8 @@ interface Availability {
 
 /** The state lives in the item's row, so a toggle re-renders no other row. */
 export function useAvailability(item: MenuItem): Availability {
-  const { id, name } = item;
+  const { id } = item;
+  const name = truncateText(item.name, MAX_TOAST_NAME_LENGTH);
   const display = useDisplaySettings();
   const { showToast } = useFeedback();
   const { pendingUpdates, saveUpdates } = useOptimisticUpdates(menuItemList, updateMenuItems, id);

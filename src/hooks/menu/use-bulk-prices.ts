@@ -7,13 +7,13 @@ import {
   findAdjustmentProblem,
   planPriceChanges,
   planPriceUndo,
+  revertPriceChanges,
   type PriceAdjustment,
   type PriceChange,
 } from '@/src/lib/menu/bulk-prices';
 import { formatCount } from '@/src/lib/text';
 import { useFirebase } from '@/src/providers/services-provider';
 import { useFeedback } from '@/src/providers/state-provider';
-import type { Menu } from '@/src/types/menu';
 
 import { usePriceContext } from './use-price-context';
 
@@ -34,8 +34,11 @@ export function useBulkPrices(catalog: Catalog, adjustment: PriceAdjustment): Bu
   const priceContext = usePriceContext(catalog);
   const [appliedChanges, setAppliedChanges] = useState<PriceChange[]>();
   // A timed-out attempt may have been stored. A retry must start from the prices before it.
-  const [menuBeforeAttempt, setMenuBeforeAttempt] = useState<Menu>();
-  const menu = menuBeforeAttempt ?? catalog.menu;
+  const [attemptedChanges, setAttemptedChanges] = useState<PriceChange[]>([]);
+  const menu = useMemo(
+    () => revertPriceChanges(catalog.menu, attemptedChanges),
+    [catalog.menu, attemptedChanges],
+  );
 
   const plannedChanges = useMemo(
     () =>
@@ -57,7 +60,7 @@ export function useBulkPrices(catalog: Catalog, adjustment: PriceAdjustment): Bu
 
   function applyChanges(): void {
     runAction('apply', async () => {
-      setMenuBeforeAttempt(menu);
+      setAttemptedChanges(validChanges);
       await savePrices(validChanges);
       setAppliedChanges(validChanges);
     });
@@ -71,7 +74,6 @@ export function useBulkPrices(catalog: Catalog, adjustment: PriceAdjustment): Bu
       const keptNote = keptCount > 0 ? `; ${keptCount} kept because of later changes` : '';
       showToast(`${formatCount(reversals.length, 'price')} restored${keptNote}`);
       setAppliedChanges(undefined);
-      setMenuBeforeAttempt(undefined);
     });
   }
 

@@ -42,19 +42,16 @@ export function useItemEditor(
   );
   const originalValues = item && createItemValues(item, money);
 
-  const editor = useEditor({
+  const editor: Editor<ItemFormValues> = useEditor({
     draftKey: `menuItem/${item?.id ?? 'new'}`,
     savedValues: originalValues ?? emptyValues,
-    createSchema: () => createItemSchema(item?.id ?? '', menu.categories, priceContext),
+    createSchema: () => createItemSchema(itemId, menu.categories, priceContext),
   });
+  const itemId = item?.id ?? editor.newRecordId;
 
   function saveItem(): void {
     editor.submitForm('save', async (values) => {
-      const ids = {
-        restaurantId,
-        itemId: item?.id ?? editor.newRecordId,
-        newCategoryId: editor.newRecordId,
-      };
+      const ids = { restaurantId, itemId, newCategoryId: editor.newRecordId };
       await saveMenuItem(firestore, planItemSave({ ...ids, values, originalValues, menu, money }));
       editor.closeEditor(`${values.name} saved`);
     });

@@ -2,7 +2,9 @@ import { useState } from 'react';
 
 import { resolveTimeZone, updateRestaurant } from '@/src/api/restaurant';
 import { useEditor, type Editor } from '@/src/hooks/forms/use-editor';
+import { useCatalog, type Catalog } from '@/src/hooks/use-catalog';
 import { pickChangedFields } from '@/src/lib/changed-fields';
+import { isOffer } from '@/src/lib/promotions/kinds';
 import {
   buildProfileFields,
   createProfileSchema,
@@ -17,9 +19,18 @@ import { useFeedback } from '@/src/providers/state-provider';
 
 interface ProfileEditor {
   editor: Editor<ProfileFormValues>;
+  /** Set while any stored amount is in the restaurant's currency. */
+  lockedCurrency: string | undefined;
   sectionIndex: number;
   setSectionIndex(sectionIndex: number): void;
   saveProfile(): void;
+}
+
+function hasStoredAmounts({ menu, promotions }: Catalog): boolean {
+  return (
+    menu.items.length > 0 ||
+    promotions.filter(isOffer).some(({ discountType }) => discountType === 'amount')
+  );
 }
 
 export function useProfileEditor(initialSectionIndex: number): ProfileEditor {
@@ -27,11 +38,13 @@ export function useProfileEditor(initialSectionIndex: number): ProfileEditor {
   const restaurant = useRestaurant();
   const { requestConfirmation } = useFeedback();
   const [sectionIndex, setSectionIndex] = useState(initialSectionIndex);
+  const catalog = useCatalog();
+  const lockedCurrency = !catalog || hasStoredAmounts(catalog) ? restaurant.currency : undefined;
   const savedValues = createProfileValues(restaurant);
   const editor = useEditor({
     draftKey: 'profile',
     savedValues,
-    createSchema: () => createProfileSchema(restaurant.status === 'published'),
+    createSchema: () => createProfileSchema(restaurant.status === 'published', lockedCurrency),
   });
 
   function confirmTimeZone(timeZone: string): Promise<boolean> {
@@ -65,5 +78,5 @@ export function useProfileEditor(initialSectionIndex: number): ProfileEditor {
     );
   }
 
-  return { editor, sectionIndex, setSectionIndex, saveProfile };
+  return { editor, lockedCurrency, sectionIndex, setSectionIndex, saveProfile };
 }

@@ -1,15 +1,17 @@
 import { upperFirst } from 'es-toolkit/string';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { savePromotion } from '@/src/api/promotions';
 import { useEditor, type Editor } from '@/src/hooks/forms/use-editor';
+import { useItemsById } from '@/src/hooks/use-catalog';
 import type { PromotionFormDefinition } from '@/src/lib/promotions/forms/form-definition';
 import { KIND_NAMES } from '@/src/lib/promotions/labels';
+import { discountsWholeMenu } from '@/src/lib/promotions/pricing';
 import { isAdvertised } from '@/src/lib/promotions/status';
 import { useDisplaySettings, useRestaurant } from '@/src/providers/restaurant-provider';
 import { useFirebase } from '@/src/providers/services-provider';
-import type { Menu } from '@/src/types/menu';
+import { useFeedback } from '@/src/providers/state-provider';
 import type { PromotionByKind, PromotionFields, PromotionKind } from '@/src/types/promotion';
 
 import { getComposerRoute } from './routes';
@@ -26,13 +28,13 @@ export interface PromotionEditor<TValues extends FieldValues> {
 export function usePromotionEditor<TKind extends PromotionKind, TValues extends FieldValues>(
   definition: PromotionFormDefinition<TKind, TValues>,
   promotion: PromotionByKind[TKind] | undefined,
-  menu: Menu,
 ): PromotionEditor<TValues> {
   const { kind } = definition;
   const { firestore } = useFirebase();
+  const { requestConfirmation } = useFeedback();
   const restaurant = useRestaurant();
   const display = useDisplaySettings();
-  const itemsById = useMemo(() => new Map(menu.items.map((item) => [item.id, item])), [menu.items]);
+  const itemsById = useItemsById();
   const context = { display, itemsById, restaurantAddress: restaurant.address };
   const [emptyValues] = useState(() => definition.createEmptyValues(context, new Date()));
 
@@ -43,6 +45,18 @@ export function usePromotionEditor<TKind extends PromotionKind, TValues extends 
   });
   const id = promotion?.id ?? editor.newRecordId;
   const kindName = upperFirst(KIND_NAMES[kind]);
+
+  /** A stored offer without items may have lost its only item, rather than never having had any. */
+  async function confirmScope(values: TValues): Promise<boolean> {
+    if (!promotion) return true;
+    const edited = { ...promotion, ...definition.buildFields(values, context) };
+    if (!discountsWholeMenu(promotion) || !discountsWholeMenu(edited)) return true;
+    return requestConfirmation({
+      title: 'Discount the whole menu?',
+      message: 'This offer has no items chosen, so it applies to every item.',
+      confirmLabel: 'Yes, publish',
+    });
+  }
 
   async function saveValues(values: TValues, shouldPublish: boolean): Promise<void> {
     const fields = definition.buildFields(values, context);
@@ -69,6 +83,7 @@ export function usePromotionEditor<TKind extends PromotionKind, TValues extends 
       }),
     publishPromotion: (shouldOpenComposer) =>
       editor.submitForm('publish', async (values) => {
+        if (!(await confirmScope(values))) return;
         await saveValues(values, true);
         editor.closeEditor(
           `${kindName} published`,

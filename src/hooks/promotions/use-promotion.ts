@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { promotionLists } from '@/src/api/lists';
 import { subscribeToPromotion } from '@/src/api/promotions';
 import { useList } from '@/src/hooks/sync/use-list';
+import { useAccount } from '@/src/providers/account-provider';
 import { useFirebase } from '@/src/providers/services-provider';
 import { useStores } from '@/src/providers/state-provider';
 import type { Promotion, PromotionByKind, PromotionKind } from '@/src/types/promotion';
@@ -20,6 +21,7 @@ export function usePromotion<TKind extends PromotionKind>(
   id: string | undefined,
 ): PromotionState<TKind> {
   const { firestore } = useFirebase();
+  const { uid } = useAccount();
   const { listenerRestartCount, reportListenerError } = useStore(useStores().connectionStore);
   const unfinished = useList(promotionLists[kind].unfinished) ?? [];
   const finished = useList(promotionLists[kind].finished) ?? [];
@@ -34,7 +36,7 @@ export function usePromotion<TKind extends PromotionKind>(
   }, [firestore, kind, id, listenerRestartCount, reportListenerError]);
 
   const promotion = (serverRecords ?? [...unfinished, ...finished]).find(
-    (record) => record.id === id,
+    (record) => record.id === id && record.restaurantId === uid,
   );
   return {
     promotion: promotion as PromotionByKind[TKind] | undefined,

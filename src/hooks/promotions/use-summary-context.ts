@@ -1,7 +1,4 @@
-import { useMemo } from 'react';
-
-import { menuItemList } from '@/src/api/lists';
-import { useList } from '@/src/hooks/sync/use-list';
+import { useItemsById } from '@/src/hooks/use-catalog';
 import { useNow } from '@/src/hooks/use-now';
 import { listTransitionInstants } from '@/src/lib/promotions/status';
 import type { SummaryContext } from '@/src/lib/promotions/summaries';
@@ -12,7 +9,5 @@ import type { Promotion } from '@/src/types/promotion';
 export function useSummaryContext(promotions: Promotion[]): SummaryContext {
   const display = useDisplaySettings();
   const now = useNow(listTransitionInstants(promotions));
-  const items = useList(menuItemList);
-  const itemNames = useMemo(() => new Map(items?.map(({ id, name }) => [id, name])), [items]);
-  return { display, now, itemNames };
+  return { display, now, itemsById: useItemsById() };
 }

@@ -9,11 +9,11 @@ import { getErrorMessage } from '@/src/lib/error-messages';
 import { RefusalError } from '@/src/lib/errors';
 import { getPromotionKind } from '@/src/lib/promotions/kinds';
 import { createDefaultMessage } from '@/src/lib/pushes/default-message';
-import { findPushRefusal, isQuietTime } from '@/src/lib/pushes/eligibility';
+import { findPushRefusal } from '@/src/lib/pushes/eligibility';
 import { pushMessageSchema } from '@/src/lib/pushes/message-schema';
+import { listPushWarnings } from '@/src/lib/pushes/warnings';
 import { REFUSAL_MESSAGES } from '@/src/lib/refusal-messages';
-import { formatInstant, formatTime } from '@/src/lib/time/format';
-import { convertToLocal } from '@/src/lib/time/zoned-time';
+import { formatInstant } from '@/src/lib/time/format';
 import { useRestaurant } from '@/src/providers/restaurant-provider';
 import { useFirebase } from '@/src/providers/services-provider';
 import { useFeedback, useIsOffline } from '@/src/providers/state-provider';
@@ -72,35 +72,35 @@ export function usePushComposer(promotion: Promotion): PushComposer {
     return `${REFUSAL_MESSAGES[reason]} You can send the next one ${formatInstant(status.nextSlotAt, now, display)}.`;
   }
 
-  function confirmQuietTime(): Promise<boolean> {
-    const localTime = formatTime(convertToLocal(now, display.timeZone).time, display);
+  async function confirmSending(): Promise<boolean> {
+    const warnings = listPushWarnings(promotion, now, display);
+    if (warnings.length === 0) return true;
     return requestConfirmation({
-      title: 'Send at this hour?',
-      message: `It is ${localTime} at your restaurant. A push could wake your followers.`,
+      title: 'Send it now?',
+      message: warnings.join('\n'),
       confirmLabel: 'Send anyway',
       cancelLabel: 'Not now',
     });
   }
 
-  function sendPush(): void {
-    editor.submitForm('send', async (message) => {
-      if (isQuietTime(now, display.timeZone) && !(await confirmQuietTime())) return;
-      const source = { sourceType: getPromotionKind(promotion), sourceId: promotion.id };
-      try {
-        setResult(
-          await callFunction(functions, 'sendPush', {
-            ...message,
-            ...source,
-            requestId: editor.newRecordId,
-          }),
-        );
-        editor.markFinished();
-      } catch (sendError) {
-        if (sendError instanceof RefusalError) refetch();
-        throw sendError;
-      }
-    });
+  async function sendMessage(message: PushMessage): Promise<void> {
+    if (!(await confirmSending())) return;
+    const request = {
+      ...message,
+      sourceType: getPromotionKind(promotion),
+      sourceId: promotion.id,
+      // A retry keeps its id until the app learns that the push went out. Then the owner is warned.
+      requestId: `${editor.newRecordId}-${Math.floor(promotion.pushedAt ?? 0)}`,
+    };
+    try {
+      setResult(await callFunction(functions, 'sendPush', request));
+      editor.markFinished();
+    } catch (sendError) {
+      if (sendError instanceof RefusalError) refetch();
+      throw sendError;
+    }
   }
 
+  const sendPush = (): void => editor.submitForm('send', sendMessage);
   return { editor, status, problem: findProblem(), result, sendPush };
 }

@@ -1,3 +1,4 @@
+import { debounce } from 'es-toolkit/function';
 import { useEffect } from 'react';
 
 import { probeServer, reconnectStream, subscribeToStreamLoss } from '@/src/api/connection';
@@ -17,11 +18,10 @@ export function useConnectionMonitor(): void {
   useEffect(() => {
     let isStopped = false;
     let isProbing = false;
-    let retryTimer: ReturnType<typeof setTimeout> | undefined;
+    const scheduleCheck = debounce(checkServer, PROBE_INTERVAL_MS);
 
     async function checkServer(): Promise<void> {
       if (isProbing) return;
-      clearTimeout(retryTimer);
       isProbing = true;
       const isReachable = await probeServer(firestore, uid);
       if (isStopped) return;
@@ -29,7 +29,7 @@ export function useConnectionMonitor(): void {
       const wasUnreachable = connectionStore.getState().isServerUnreachable;
       connectionStore.setState({ isServerUnreachable: !isReachable });
       isProbing = false;
-      if (!isReachable) retryTimer = setTimeout(checkServer, PROBE_INTERVAL_MS);
+      if (!isReachable) scheduleCheck();
       else if (wasUnreachable) await reconnectStream(firestore);
     }
 
@@ -40,12 +40,12 @@ export function useConnectionMonitor(): void {
       }),
       subscribeToStreamLoss(firestore, uid, checkServer),
       connectionStore.subscribe((state, previousState) => {
-        if (state.isServerUnreachable && !previousState.isServerUnreachable) void checkServer();
+        if (state.isServerUnreachable && !previousState.isServerUnreachable) scheduleCheck();
       }),
     ];
     return () => {
       isStopped = true;
-      clearTimeout(retryTimer);
+      scheduleCheck.cancel();
       for (const unsubscribe of unsubscribers) unsubscribe();
       connectionStore.setState(connectionStore.getInitialState());
     };

@@ -24,9 +24,10 @@ export function useSessionSync(): boolean {
   useEffect(() => {
     if (!isSessionKnown) return;
     void removeOtherAccounts(uid);
-    if (uid) return;
-    queryClient.removeQueries();
-    feedbackStore.getState().answerConfirmation?.(false);
+    const { answerConfirmation, hideToast } = feedbackStore.getState();
+    answerConfirmation?.(false);
+    if (uid) hideToast();
+    else queryClient.removeQueries();
   }, [isSessionKnown, uid, queryClient, feedbackStore]);
 
   return isSessionKnown;

@@ -72,6 +72,7 @@ function findRangeProblem(
   newPriceCents: number,
   { direction }: PriceAdjustment,
 ): string | undefined {
+  if (newPriceCents === oldPriceCents) return 'It rounds to the same price';
   if (newPriceCents <= 0) return 'The price would drop to zero or below';
   if (newPriceCents > MAX_PRICE_CENTS) return 'The price would be too high';
   const actualDirection = newPriceCents > oldPriceCents ? 'raise' : 'lower';
@@ -90,7 +91,7 @@ function markConflicts(changes: PriceChange[], context: PriceContext): PriceChan
   }));
 }
 
-/** Lists the items whose price a valid `adjustment` changes, in menu order. */
+/** Lists the items that a valid `adjustment` covers, in menu order. */
 export function planPriceChanges(
   menu: Menu,
   adjustment: PriceAdjustment,
@@ -102,9 +103,8 @@ export function planPriceChanges(
     categoryId: adjustment.categoryId,
   });
   const items = sections.flatMap((section) => section.items);
-  const changes = items.flatMap((item) => {
+  const changes = items.map((item) => {
     const newPriceCents = adjustPrice(item.priceCents);
-    if (newPriceCents === item.priceCents) return [];
     return {
       item,
       newPriceCents,
@@ -112,6 +112,18 @@ export function planPriceChanges(
     };
   });
   return markConflicts(changes, context);
+}
+
+/** The menu as it would be without those of `changes` that have been stored. */
+export function revertPriceChanges(menu: Menu, changes: PriceChange[]): Menu {
+  const changesById = new Map(changes.map((change) => [change.item.id, change]));
+  const items = menu.items.map((item) => {
+    const change = changesById.get(item.id);
+    return change?.newPriceCents === item.priceCents
+      ? { ...item, priceCents: change.item.priceCents }
+      : item;
+  });
+  return { ...menu, items };
 }
 
 /** Reverses `appliedChanges`, except for items that have been deleted or repriced since. */

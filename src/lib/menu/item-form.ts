@@ -5,12 +5,18 @@ import { MAX_COUNT, MAX_LENGTH } from '@/src/lib/limits';
 import { formatPriceInput } from '@/src/lib/money/format-price';
 import { findPriceProblem, parseValidPrice } from '@/src/lib/money/price-input';
 import { findPriceConflicts, type PriceContext } from '@/src/lib/promotions/price-conflicts';
+import { normalizeName } from '@/src/lib/text';
 import { createRule, createTextSchema } from '@/src/lib/validation';
 import type { MoneySettings } from '@/src/types/display';
 import type { ImageValue } from '@/src/types/image';
 import type { MenuCategory, MenuItem, MenuItemFields } from '@/src/types/menu';
 
-import { CATEGORY_LIMIT_MESSAGE, categoryNameSchema, findCategoryByName } from './categories';
+import {
+  CATEGORY_LIMIT_MESSAGE,
+  categoryNameSchema,
+  findCategoryByName,
+  listCategoryItems,
+} from './categories';
 
 /** The value of `categoryId` while the owner is naming a new category. */
 export const NEW_CATEGORY_ID = 'new-category';
@@ -67,6 +73,15 @@ export function createItemSchema(
   categories: MenuCategory[],
   priceContext: PriceContext,
 ): Joi.ObjectSchema<ItemFormValues> {
+  /** An import finds an item by its category and name, so the pair has to be unique. */
+  function findNameProblem(name: string, { categoryId }: ItemFormValues): string | undefined {
+    const sameNameIds = listCategoryItems(priceContext.items, categoryId)
+      .filter((item) => normalizeName(item.name) === normalizeName(name))
+      .map(({ id }) => id);
+    const isTaken = sameNameIds.length > 0 && !sameNameIds.includes(itemId);
+    return isTaken ? 'This category already has an item with this name' : undefined;
+  }
+
   function findItemPriceProblem(text: string): string | undefined {
     return findPriceProblem(text, priceContext.money, (priceCents) =>
       findPriceConflicts(new Map([[itemId, priceCents]]), priceContext).get(itemId),
@@ -79,7 +94,7 @@ export function createItemSchema(
   }
 
   return Joi.object({
-    name: createTextSchema(MAX_LENGTH.itemName, 'Enter a name'),
+    name: createTextSchema(MAX_LENGTH.itemName, 'Enter a name').custom(createRule(findNameProblem)),
     price: Joi.custom(createRule(findItemPriceProblem)),
     description: createTextSchema(MAX_LENGTH.itemDescription),
     categoryId: Joi.valid(NEW_CATEGORY_ID, ...categories.map(({ id }) => id)).messages({

@@ -17,7 +17,8 @@ const INFORMAL_MARKS: Record<string, string> = {
   THB: 'บาท',
 };
 
-const NUMBER_PATTERN = /(?:\d|(?<!\p{L})[.,](?=\d))(?:[\d.,' ]*\d)?/u;
+/** A leading point is a decimal point in "$.99", and part of the mark in "Rs.50" and "S/.25". */
+const NUMBER_PATTERN = /(?:\d|(?<![\p{L}/₹])[.,](?=\d))(?:[\d.,' ]*\d)?/u;
 /** Groups of three, or Indian groups of two before the last three, with one separator. */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
 

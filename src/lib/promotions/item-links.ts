@@ -37,9 +37,8 @@ export function unlinkItem(promotion: Offer | HappyHour, itemId: string, now: Da
 export function describeUnlinking(promotions: Promotion[], itemId: string, now: Date): string[] {
   return listLinkedPromotions(promotions, itemId).map((promotion) => {
     const name = `${isOffer(promotion) ? 'offer' : 'happy hour'} “${promotion.title}”`;
-    if (unlinkItem(promotion, itemId, now).status === promotion.status) {
-      return `It will be removed from the ${name}.`;
-    }
+    if (listLinkedItemIds(promotion).length > 1) return `It will be removed from the ${name}.`;
+    if (!isAdvertised(promotion, now)) return `The ${name} will be left without items.`;
     const outcome = isOffer(promotion) ? 'become a draft' : 'be paused';
     return `The ${name} has no other items and will ${outcome}.`;
   });

@@ -25,8 +25,11 @@ export function mergePromotionEdit(
   if (originalFields && !stored) throw new RecordDeletedError();
   if (stored?.status === 'cancelled') throw new UserError('This event has been cancelled.');
 
-  const base = stored ?? { id, restaurantId, status: 'draft', pushedAt: null };
-  const changes = originalFields ? pickChangedFields(originalFields, fields) : fields;
+  const base = stored ?? { id, restaurantId, pushedAt: null };
+  // A new record replaces whatever a timed-out attempt stored, including its status.
+  const changes = originalFields
+    ? pickChangedFields(originalFields, fields)
+    : { ...fields, status: 'draft' };
   const merged = { ...base, ...changes } as Promotion;
   const status = shouldPublish ? getPublishedStatus(merged, now) : getPromotionStatus(merged, now);
   return { ...merged, status } as Promotion;

@@ -18,11 +18,17 @@ export function calculateHappyHourItemPrice(priceCents: number, entry: HappyHour
   return entry.specialPriceCents ?? calculateHappyPrice(priceCents, entry.discountPercent ?? 0);
 }
 
-/** Without linked items, a percent applies to every item and an amount comes off the bill. */
+/** Without linked items, a percent applies to every item, but an amount comes off the bill. */
+export function discountsWholeMenu(promotion: Promotion): boolean {
+  return (
+    isOffer(promotion) && promotion.discountType === 'percent' && promotion.itemIds.length === 0
+  );
+}
+
 function calculateOfferPrice({ id, priceCents }: MenuItem, offer: Offer): number {
   const isLinked = offer.itemIds.includes(id);
   const discountValue = offer.discountValue ?? 0;
-  if (offer.discountType === 'percent' && (isLinked || offer.itemIds.length === 0)) {
+  if (offer.discountType === 'percent' && (isLinked || discountsWholeMenu(offer))) {
     return calculateHappyPrice(priceCents, discountValue);
   }
   if (offer.discountType === 'amount' && isLinked) return Math.max(0, priceCents - discountValue);

@@ -10,6 +10,7 @@ import {
 } from '@/src/lib/time/format';
 import { convertToLocal } from '@/src/lib/time/zoned-time';
 import type { ClockSettings, DisplaySettings } from '@/src/types/display';
+import type { MenuItem } from '@/src/types/menu';
 import type { HappyHour, Offer, Promotion } from '@/src/types/promotion';
 import type { InstantRange } from '@/src/types/time';
 
@@ -19,12 +20,11 @@ import { isHappyHour, isOffer } from './kinds';
 export interface SummaryContext {
   display: DisplaySettings;
   now: Date;
-  /** Item names by id. */
-  itemNames: Map<string, string>;
+  itemsById: Map<string, MenuItem>;
 }
 
-function describeLinkedItems(promotion: Promotion, { itemNames }: SummaryContext): string {
-  const names = listLinkedItemIds(promotion).flatMap((itemId) => itemNames.get(itemId) ?? []);
+function describeLinkedItems(promotion: Promotion, { itemsById }: SummaryContext): string {
+  const names = listLinkedItemIds(promotion).flatMap((itemId) => itemsById.get(itemId)?.name ?? []);
   if (names.length > 2) return `${names[0]}, ${names[1]} and ${names.length - 2} more`;
   return names.join(' and ') || 'selected items';
 }

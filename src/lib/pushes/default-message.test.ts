@@ -6,7 +6,7 @@ import { pushMessageSchema } from './message-schema';
 const context = {
   display: { currency: 'USD', locale: 'en-US', timeZone: 'Europe/London', uses24HourClock: true },
   now: new Date('2027-01-08T12:00Z'),
-  itemNames: new Map(),
+  itemsById: new Map(),
 };
 const message = createDefaultMessage(
   buildEvent({

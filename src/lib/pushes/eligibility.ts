@@ -2,7 +2,6 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { MAX_COUNT } from '@/src/lib/limits';
 import { isPushable } from '@/src/lib/promotions/status';
-import { convertToLocal } from '@/src/lib/time/zoned-time';
 import type { RefusalReason } from '@/src/types/callables';
 import type { Promotion } from '@/src/types/promotion';
 import type { PushStatus } from '@/src/types/push';
@@ -10,8 +9,6 @@ import type { Restaurant } from '@/src/types/restaurant';
 import type { Instant } from '@/src/types/time';
 
 export const PUSH_QUOTA_WINDOW_MS = millisecondsInDay;
-
-const QUIET_HOURS = { start: '22:00', end: '08:00' };
 
 export type PushQuota = Pick<PushStatus, 'remainingCount' | 'nextSlotAt'>;
 
@@ -38,9 +35,4 @@ export function findPushRefusal(
   if (status.remainingCount === 0) return 'push-limit-reached';
   if (status.followerCount === 0) return 'no-followers';
   return undefined;
-}
-
-export function isQuietTime(now: Date, timeZone: string): boolean {
-  const { time } = convertToLocal(now, timeZone);
-  return time >= QUIET_HOURS.start || time < QUIET_HOURS.end;
 }

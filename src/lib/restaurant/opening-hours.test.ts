@@ -1,6 +1,11 @@
 import { createWeeklyWindow } from '@/src/lib/time/weekly-window';
 
-import { describeOpeningState, findHoursProblem, isOpenThroughout } from './opening-hours';
+import {
+  createNextPeriod,
+  describeOpeningState,
+  findHoursProblem,
+  isOpenThroughout,
+} from './opening-hours';
 
 const MONDAY = '2027-01-11';
 const TUESDAY = '2027-01-12';
@@ -24,6 +29,15 @@ test.each([
   const hours = [buildPeriod(1, '18:00', '02:00'), buildPeriod(2, '18:00', '02:00', true)];
 
   expect(describeStateAt(hours, date, time).isOpen).toBe(expected);
+});
+
+test('added periods do not overlap the existing ones', () => {
+  const periods = [buildPeriod(1, '11:00', '22:00')];
+
+  periods.push(createNextPeriod(1, periods));
+  periods.push(createNextPeriod(1, periods));
+
+  expect(findHoursProblem(periods)).toBeUndefined();
 });
 
 describe('with two periods on Monday', () => {

@@ -17,7 +17,12 @@ import type { DisplaySettings } from '@/src/types/display';
 import type { OpeningPeriod } from '@/src/types/restaurant';
 
 const DEFAULT_PERIOD = { open: '11:00', close: '22:00', closed: false };
-const EVENING_PERIOD = { open: '18:00', close: '22:00', closed: false };
+const SUGGESTED_PERIODS = [
+  { open: '18:00', close: '22:00' },
+  { open: '12:00', close: '15:00' },
+  { open: '07:00', close: '10:00' },
+  { open: '23:00', close: '01:00' },
+];
 
 function getWindow({ weekday, open, close }: OpeningPeriod): WeeklyWindow {
   return createWeeklyWindow(weekday, open, close);
@@ -63,9 +68,15 @@ export function isOpenThroughout(hours: OpeningPeriod[], window: WeeklyWindow): 
   );
 }
 
-export function createNextPeriod({ weekday, close }: OpeningPeriod): OpeningPeriod {
-  if (close <= EVENING_PERIOD.open) return { ...EVENING_PERIOD, weekday };
-  return { weekday, open: close, close: '00:00', closed: false };
+/** The first suggestion that overlaps none of `dayPeriods`, if there is one. */
+export function createNextPeriod(weekday: number, dayPeriods: OpeningPeriod[]): OpeningPeriod {
+  const suggestions = SUGGESTED_PERIODS.map((times) => ({ ...times, weekday, closed: false }));
+  return (
+    suggestions.find((period) => !findHoursProblem([...dayPeriods, period])) ?? {
+      ...DEFAULT_PERIOD,
+      weekday,
+    }
+  );
 }
 
 export function findHoursProblem(hours: OpeningPeriod[]): string | undefined {
@@ -85,7 +96,7 @@ export function findHoursProblem(hours: OpeningPeriod[]): string | undefined {
   return undefined;
 }
 
-export function findCurrentPeriod(
+function findCurrentPeriod(
   hours: OpeningPeriod[],
   now: Date,
   timeZone: string,

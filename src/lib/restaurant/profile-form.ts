@@ -79,7 +79,10 @@ function findPhoneProblem(phone: string): string | undefined {
 }
 
 /** A published restaurant (`isPublished`) must keep its coordinates and an image. */
-export function createProfileSchema(isPublished: boolean): Joi.ObjectSchema<ProfileFormValues> {
+export function createProfileSchema(
+  isPublished: boolean,
+  lockedCurrency?: string,
+): Joi.ObjectSchema<ProfileFormValues> {
   function findCoordinatesProblem(text: string): string | undefined {
     if (text.trim() !== '') {
       return parseCoordinates(text) ? undefined : 'Enter coordinates like 51.5136, -0.1365';
@@ -109,7 +112,11 @@ export function createProfileSchema(isPublished: boolean): Joi.ObjectSchema<Prof
     phone: createTextSchema(MAX_LENGTH.phone, 'Enter a phone number').custom(
       createRule(findPhoneProblem),
     ),
-    currency: Joi.string(),
+    currency: lockedCurrency
+      ? Joi.valid(lockedCurrency).messages({
+          'any.only': `Your prices are in ${lockedCurrency}, so choose that`,
+        })
+      : Joi.string(),
     address: createTextSchema(MAX_LENGTH.address, 'Enter your address'),
     coordinates: Joi.any().custom(createRule(findCoordinatesProblem)),
     placeId: Joi.string().allow(null),

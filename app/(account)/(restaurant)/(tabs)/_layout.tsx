@@ -4,9 +4,8 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/src/components/ui/icon';
-import { colors, fonts } from '@/src/theme';
+import { colors, fonts, sizes } from '@/src/theme';
 
-const TAB_BAR_HEIGHT = 60;
 const TABS = [
   { name: 'index', title: 'Home', icon: 'home' },
   { name: 'menu', title: 'Menu', icon: 'restaurant' },
@@ -24,7 +23,7 @@ export default function TabsLayout(): ReactNode {
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
-        tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
+        tabBarStyle: [styles.bar, { height: sizes.tabBar + insets.bottom }],
       }}
     >
       {TABS.map(({ name, title, icon }) => (

@@ -5,16 +5,7 @@ import { EditorScreen, SubmitButton } from '@/src/components/form/editor-screen'
 import { ProfileFields } from '@/src/components/profile/profile-fields';
 import { Chip, ChipScroller } from '@/src/components/ui/chip';
 import { useProfileEditor } from '@/src/hooks/profile/use-profile-editor';
-import { useCatalog, type Catalog } from '@/src/hooks/use-catalog';
-import { isOffer } from '@/src/lib/promotions/kinds';
 import { PROFILE_SECTIONS } from '@/src/lib/restaurant/profile-sections';
-
-function hasStoredAmounts({ menu, promotions }: Catalog): boolean {
-  return (
-    menu.items.length > 0 ||
-    promotions.filter(isOffer).some(({ discountType }) => discountType === 'amount')
-  );
-}
 
 export default function EditProfileRoute(): ReactNode {
   const { section } = useLocalSearchParams<{ section?: string }>();
@@ -22,8 +13,8 @@ export default function EditProfileRoute(): ReactNode {
     0,
     PROFILE_SECTIONS.findIndex(({ id }) => id === section),
   );
-  const { editor, sectionIndex, setSectionIndex, saveProfile } = useProfileEditor(initialIndex);
-  const catalog = useCatalog();
+  const { editor, lockedCurrency, sectionIndex, setSectionIndex, saveProfile } =
+    useProfileEditor(initialIndex);
 
   return (
     <EditorScreen
@@ -45,10 +36,7 @@ export default function EditProfileRoute(): ReactNode {
       }
       footer={<SubmitButton label="Save" actionName="save" onPress={saveProfile} />}
     >
-      <ProfileFields
-        sectionIndex={sectionIndex}
-        isCurrencyLocked={!catalog || hasStoredAmounts(catalog)}
-      />
+      <ProfileFields sectionIndex={sectionIndex} lockedCurrency={lockedCurrency} />
     </EditorScreen>
   );
 }
