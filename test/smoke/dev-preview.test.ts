@@ -41,7 +41,7 @@ after(async () => {
 });
 
 async function openPreview() {
-  const page = await browser.newPage({ viewport: { width: 390, height: 844 }, locale: 'en-GB' });
+  const page = await browser.newPage({ viewport: { width: 390, height: 844 }, locale: 'en-US' });
   const uncaughtErrors = [];
   page.on('pageerror', (error) => uncaughtErrors.push(error));
   await page.goto(PREVIEW_URL, { timeout: BUNDLE_TIMEOUT_MS });
@@ -80,7 +80,7 @@ test('a new owner gets from sign-up to the push composer', async () => {
 
   await fillFields({ Name: 'Lamb Kofta', Price: '12.50', 'New category': 'Grill' });
   await pressControls('Save');
-  await page.getByText('£12.50').waitFor();
+  await page.getByText('$12.50').waitFor();
 
   await pressControls('Promotions tab', 'Add offer');
   await fillFields({ Title: 'Lunch deal', Discount: '20' });
