@@ -68,13 +68,24 @@ export function buildItemFields(values: ItemFormValues, money: MoneySettings): M
   return { name, description, priceCents, categoryId, imageUrl, dietaryTags, available };
 }
 
+/** A "new" category with the name of an existing one is that one. */
+export function findExistingCategoryId(
+  { categoryId, newCategoryName }: ItemFormValues,
+  categories: MenuCategory[],
+): string | undefined {
+  return categoryId === NEW_CATEGORY_ID
+    ? findCategoryByName(categories, newCategoryName)?.id
+    : categoryId;
+}
+
 export function createItemSchema(
   itemId: string,
   categories: MenuCategory[],
   priceContext: PriceContext,
 ): Joi.ObjectSchema<ItemFormValues> {
   /** An import finds an item by its category and name, so the pair has to be unique. */
-  function findNameProblem(name: string, { categoryId }: ItemFormValues): string | undefined {
+  function findNameProblem(name: string, values: ItemFormValues): string | undefined {
+    const categoryId = findExistingCategoryId(values, categories) ?? NEW_CATEGORY_ID;
     const sameNameIds = listCategoryItems(priceContext.items, categoryId)
       .filter((item) => normalizeName(item.name) === normalizeName(name))
       .map(({ id }) => id);

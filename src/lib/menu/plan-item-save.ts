@@ -5,8 +5,8 @@ import { formatCount } from '@/src/lib/text';
 import type { MoneySettings } from '@/src/types/display';
 import type { ItemSave, Menu, MenuCategory } from '@/src/types/menu';
 
-import { findCategoryByName, listCategoryItems } from './categories';
-import { buildItemFields, NEW_CATEGORY_ID, type ItemFormValues } from './item-form';
+import { listCategoryItems } from './categories';
+import { buildItemFields, findExistingCategoryId, type ItemFormValues } from './item-form';
 import { getNextSortOrder } from './ordering';
 
 export const ITEM_LIMIT_MESSAGE = `A menu can have up to ${formatCount(MAX_COUNT.menuItems, 'item')}`;
@@ -27,10 +27,9 @@ function resolveCategory({ values, menu, restaurantId, newCategoryId }: ItemSave
   categoryId: string;
   newCategory?: MenuCategory;
 } {
-  if (values.categoryId !== NEW_CATEGORY_ID) return { categoryId: values.categoryId };
+  const existingId = findExistingCategoryId(values, menu.categories);
+  if (existingId) return { categoryId: existingId };
   const name = values.newCategoryName;
-  const existingCategory = findCategoryByName(menu.categories, name);
-  if (existingCategory) return { categoryId: existingCategory.id };
   const sortOrder = getNextSortOrder(menu.categories);
   return {
     categoryId: newCategoryId,

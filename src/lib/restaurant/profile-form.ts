@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit/array';
 import Joi from 'joi';
 
 import { createImageValue, imageSchema } from '@/src/lib/images';
@@ -59,9 +60,10 @@ export function createProfileValues(restaurant: Restaurant): ProfileFormValues {
 }
 
 export function buildProfileFields(values: ProfileFormValues): ProfileFields {
-  const { coordinates, logo, cover, ...textFields } = values;
+  const { coordinates, logo, cover, openingHours, ...textFields } = values;
   return {
     ...textFields,
+    openingHours: sortBy(openingHours, ['weekday', 'open']),
     ...(parseCoordinates(coordinates) ?? { lat: null, lng: null }),
     logoUrl: logo?.uri ?? null,
     coverUrl: cover?.uri ?? null,
