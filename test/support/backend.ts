@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 
 import { mapValues } from 'es-toolkit/object';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
@@ -31,7 +32,11 @@ function addDefaultCategory({ menuItems = [], menuCategories = [], ...otherRecor
 
 /** Access to an emulated project past the security rules. Tests stay apart by account. */
 export function connectBackend(projectId = DEMO_PROJECT_ID) {
-  const app = initializeApp({ projectId }, randomUUID());
+  // The emulator would close a kept-alive connection unnoticed while Babel blocks the thread.
+  const app = initializeApp(
+    { projectId, httpAgent: new Agent({ keepAlive: false }) },
+    randomUUID(),
+  );
   const db = getFirestore(app);
   const auth = getAuth(app);
   const seededUids = [];

@@ -62,6 +62,7 @@ export function PromotionList({ kind }: { kind: PromotionKind }): ReactNode {
     <SectionList
       {...LIST_PROPS}
       sections={groups.map((group) => ({ key: group.status, data: group.promotions }))}
+      initialNumToRender={15} // One screen: a section's header and footer count as rows.
       stickySectionHeadersEnabled={false}
       renderSectionHeader={({ section }) => (
         <SectionHeading title={upperFirst(section.key)} isInList />
