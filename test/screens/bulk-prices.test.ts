@@ -9,6 +9,7 @@ import {
   buildSpecialPriceItem,
 } from '@/test/support/builders';
 import { fillField, findButton, pressButton, selectOption } from '@/test/support/interactions';
+import { backend } from '@/test/support/shared-backend';
 
 async function launchBulkPrices() {
   const drinks = buildCategory({ name: 'Drinks', sortOrder: 1 });
@@ -53,6 +54,18 @@ test('Undo restores the prices', async () => {
   await pressButton('Undo');
 
   await expectRecord('menuItems', kofta.id, { priceCents: 1250 });
+});
+
+test('after Undo, the preview starts from the stored prices', async () => {
+  const { kofta } = await launchBulkPrices();
+  await fillField('Percent', '10');
+  await pressButton('Change 2 prices');
+  await pressButton('Undo');
+  await screen.findByText('2 prices restored');
+
+  await backend.updateRecord('menuItems', kofta.id, { priceCents: 1375 });
+
+  expect(await screen.findByLabelText('$15.13 instead of $13.75')).toBeVisible();
 });
 
 test('a conflict with a promotion is named and left out', async () => {

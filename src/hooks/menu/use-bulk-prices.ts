@@ -74,6 +74,7 @@ export function useBulkPrices(catalog: Catalog, adjustment: PriceAdjustment): Bu
       const keptNote = keptCount > 0 ? `; ${keptCount} kept because of later changes` : '';
       showToast(`${formatCount(reversals.length, 'price')} restored${keptNote}`);
       setAppliedChanges(undefined);
+      setAttemptedChanges([]);
     });
   }
 
