@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { requestPasswordReset } from '@/src/api/auth';
 import { AuthScreen } from '@/src/components/auth/auth-screen';
 import { EmailField } from '@/src/components/form/credential-fields';
-import { Button } from '@/src/components/ui/button';
 import { useValidatedForm } from '@/src/hooks/forms/use-validated-form';
 import { passwordResetSchema } from '@/src/lib/credentials';
 import { useFirebase } from '@/src/providers/services-provider';
@@ -33,13 +32,9 @@ export default function ResetPasswordRoute(): ReactNode {
       title="Reset your password"
       message="We will e-mail you a link for choosing a new one."
       form={form}
-      footer={
-        <Button
-          label="Send reset link"
-          isLoading={pendingAction !== undefined}
-          onPress={submitEmail}
-        />
-      }
+      submitLabel="Send reset link"
+      isSubmitting={pendingAction !== undefined}
+      onSubmit={submitEmail}
     >
       <EmailField returnKeyType="send" onSubmitEditing={submitEmail} />
     </AuthScreen>

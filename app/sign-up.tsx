@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { signUp } from '@/src/api/auth';
 import { AuthScreen } from '@/src/components/auth/auth-screen';
 import { EmailField, PasswordField } from '@/src/components/form/credential-fields';
-import { Button } from '@/src/components/ui/button';
 import { useValidatedForm } from '@/src/hooks/forms/use-validated-form';
 import { signUpSchema } from '@/src/lib/credentials';
 import { MIN_PASSWORD_LENGTH } from '@/src/lib/limits';
@@ -25,13 +24,9 @@ export default function SignUpRoute(): ReactNode {
       title="Create your account"
       message="Next, you set up your restaurant in three short steps."
       form={form}
-      footer={
-        <Button
-          label="Sign up"
-          isLoading={pendingAction !== undefined}
-          onPress={submitCredentials}
-        />
-      }
+      submitLabel="Sign up"
+      isSubmitting={pendingAction !== undefined}
+      onSubmit={submitCredentials}
     >
       <EmailField
         returnKeyType="next"

@@ -29,13 +29,9 @@ export default function WelcomeRoute(): ReactNode {
       message="Run your menu, offers and happy hours, and tell your followers."
       form={form}
       isTopLevel
-      footer={
-        <Button
-          label="Sign in"
-          isLoading={pendingAction !== undefined}
-          onPress={submitCredentials}
-        />
-      }
+      submitLabel="Sign in"
+      isSubmitting={pendingAction !== undefined}
+      onSubmit={submitCredentials}
     >
       <EmailField
         returnKeyType="next"

@@ -11,7 +11,7 @@ import {
   pressButton,
   pressControl,
   selectOption,
-  waitForTextRemoval,
+  expectTextRemoval,
 } from '@/test/support/interactions';
 import { backend } from '@/test/support/shared-backend';
 
@@ -113,7 +113,7 @@ test('an error disappears when its field is corrected', async () => {
 
   await fillField('Name', 'Kofta');
 
-  await waitForTextRemoval('Enter a name');
+  await expectTextRemoval('Enter a name');
 });
 
 test('a name that its category already has is refused', async () => {

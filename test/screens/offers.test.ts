@@ -13,7 +13,7 @@ import {
   pickDateOrTime,
   pressButton,
   selectOption,
-  waitForTextRemoval,
+  expectTextRemoval,
 } from '@/test/support/interactions';
 import { backend } from '@/test/support/shared-backend';
 
@@ -214,5 +214,5 @@ test('finished offers load a page at a time', async () => {
 
   await pressButton('Show older');
 
-  await waitForTextRemoval('Show older');
+  await expectTextRemoval('Show older');
 });

@@ -11,7 +11,7 @@ import {
   findButton,
   pressButton,
   pressTab,
-  waitForTextRemoval,
+  expectTextRemoval,
 } from '@/test/support/interactions';
 import { startNetworkProxy } from '@/test/support/network-proxy';
 import { backend } from '@/test/support/shared-backend';
@@ -58,7 +58,7 @@ describe.each(['reset', 'stalled'])('with connections %s', (fault) => {
 
     proxy.restoreNetwork();
 
-    await waitForTextRemoval('Offline');
+    await expectTextRemoval('Offline');
     expect(await screen.findByText('$14.00')).toBeVisible();
   });
 

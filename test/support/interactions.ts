@@ -44,7 +44,7 @@ export async function selectOption(label, optionLabel) {
   fireEvent(picker, 'valueChange', option.props.value);
   if (Platform.OS !== 'ios') return;
   await pressButton('Done');
-  await waitForTextRemoval('Done');
+  await expectTextRemoval('Done');
 }
 
 export async function chooseItems(...names) {
@@ -53,7 +53,7 @@ export async function chooseItems(...names) {
   await pressButton(/^Done/);
 }
 
-export function waitForTextRemoval(text) {
+export function expectTextRemoval(text) {
   return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 

@@ -1,6 +1,5 @@
 import { subMinutes } from 'date-fns/subMinutes';
 import type { Firestore } from 'firebase-admin/firestore';
-import { HttpsError } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 
 import {
@@ -13,6 +12,8 @@ import type { Caller } from '@/functions/src/callable';
 import { deleteAllImages } from '@/functions/src/images/delete-images';
 import { createRefusal } from '@/functions/src/refusal';
 import { isSignInRecent } from '@/src/lib/credentials';
+
+import { assertOwnRestaurant } from './owner-guards';
 
 const RESTAURANT_COLLECTIONS = [
   'menuCategories',
@@ -68,12 +69,7 @@ export async function deleteAccountImages(
   restaurantId: string,
   now: Date,
 ): Promise<void> {
-  if (restaurantId !== caller.uid) {
-    throw new HttpsError(
-      'permission-denied',
-      `restaurantId "${restaurantId}" is not the caller's.`,
-    );
-  }
+  assertOwnRestaurant(caller.uid, restaurantId);
   await markForDeletion(db, caller, now);
   await deleteAllImages(db, restaurantId);
 }

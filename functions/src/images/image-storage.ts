@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { AggregateField, type Firestore, type Query } from 'firebase-admin/firestore';
 
-import { assertActiveOwner } from '@/functions/src/accounts/active-owner';
+import { assertActiveOwner } from '@/functions/src/accounts/owner-guards';
 import { queryByRestaurant } from '@/functions/src/admin';
 import { createRefusal } from '@/functions/src/refusal';
 import { MAX_RESTAURANT_IMAGE_BYTES } from '@/src/lib/limits';

@@ -2,6 +2,7 @@ import type { Response } from 'express';
 import type { Auth } from 'firebase-admin/auth';
 import { HttpsError, type Request } from 'firebase-functions/https';
 
+import { assertOwnRestaurant } from '@/functions/src/accounts/owner-guards';
 import type { AdminServices } from '@/functions/src/admin';
 import { createRefusal } from '@/functions/src/refusal';
 import { MAX_IMAGE_BYTES } from '@/src/lib/limits';
@@ -29,12 +30,7 @@ function assertOwnPath(path: unknown, uid: string): void {
   if (!restaurantId) {
     throw new HttpsError('invalid-argument', 'path must be "{restaurantId}/{purpose}".');
   }
-  if (restaurantId !== uid) {
-    throw new HttpsError(
-      'permission-denied',
-      `restaurantId "${restaurantId}" is not the caller's.`,
-    );
-  }
+  assertOwnRestaurant(uid, restaurantId);
 }
 
 function parseImage(bytes: Buffer = Buffer.alloc(0)): StoredImage {

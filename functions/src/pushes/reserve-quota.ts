@@ -1,7 +1,7 @@
 import { retry } from 'es-toolkit/function';
 import { GrpcStatus, type Firestore } from 'firebase-admin/firestore';
 
-import { assertActiveOwner } from '@/functions/src/accounts/active-owner';
+import { assertActiveOwner } from '@/functions/src/accounts/owner-guards';
 import { queryByRestaurant, readRecord } from '@/functions/src/admin';
 import { createRefusal } from '@/functions/src/refusal';
 import { getErrorCode } from '@/src/lib/errors';

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import appIcon from '@/assets/icon.png';
 import { ScrollContent } from '@/src/components/layout/scroll-content';
 import { AppText } from '@/src/components/ui/app-text';
+import { Button } from '@/src/components/ui/button';
 import { IconButton } from '@/src/components/ui/icon-button';
 import { colors, commonStyles, radius, sizes, spacing } from '@/src/theme';
 
@@ -15,7 +16,9 @@ interface AuthScreenProps<TValues extends FieldValues> extends PropsWithChildren
   title: string;
   message: string;
   form: UseFormReturn<TValues>;
-  footer: ReactNode;
+  submitLabel: string;
+  isSubmitting: boolean;
+  onSubmit(): void;
   isTopLevel?: boolean;
 }
 
@@ -23,7 +26,9 @@ export function AuthScreen<TValues extends FieldValues>({
   title,
   message,
   form,
-  footer,
+  submitLabel,
+  isSubmitting,
+  onSubmit,
   isTopLevel,
   children,
 }: AuthScreenProps<TValues>): ReactNode {
@@ -32,7 +37,9 @@ export function AuthScreen<TValues extends FieldValues>({
   return (
     <View style={[commonStyles.fill, { paddingTop: insets.top }]}>
       <FormProvider {...form}>
-        <ScrollContent footer={footer}>
+        <ScrollContent
+          footer={<Button label={submitLabel} isLoading={isSubmitting} onPress={onSubmit} />}
+        >
           <View style={styles.column}>
             <View style={commonStyles.row}>
               {!isTopLevel && (

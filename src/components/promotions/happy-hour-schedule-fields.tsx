@@ -9,7 +9,7 @@ import { Notice } from '@/src/components/ui/notice';
 import { Toggle } from '@/src/components/ui/toggle';
 import type { HappyHourFormValues } from '@/src/lib/promotions/forms/happy-hour-form';
 import { isOpenThroughout } from '@/src/lib/restaurant/opening-hours';
-import { addLocalDays } from '@/src/lib/time/calendar';
+import { addLocalDays, getLaterDate } from '@/src/lib/time/calendar';
 import { formatWeekdays } from '@/src/lib/time/format';
 import { createWeeklyWindow, isOvernight } from '@/src/lib/time/weekly-window';
 import { convertToLocal } from '@/src/lib/time/zoned-time';
@@ -84,9 +84,7 @@ export function ValidityCard(): ReactNode {
   function setHasLastDay(hasLastDay: boolean): void {
     const today = convertToLocal(new Date(), timeZone).date;
     setValidUntil(
-      hasLastDay
-        ? addLocalDays(validFrom > today ? validFrom : today, DEFAULT_VALIDITY_DAYS)
-        : null,
+      hasLastDay ? addLocalDays(getLaterDate(validFrom, today), DEFAULT_VALIDITY_DAYS) : null,
     );
   }
 

@@ -45,7 +45,7 @@ export function usePlaceSuggestions(
       return `Address search needs a connection and, on Android, location access. ${MANUAL_ENTRY_HINT}`;
     }
     if (search.data?.length === 0) {
-      return `Nothing found. Add the town or postcode, or type your address below.`;
+      return 'Nothing found. Add the town or postcode, or type your address below.';
     }
     if (hasQuery) return undefined;
     if (location.data === null) return `Location access is off. ${MANUAL_ENTRY_HINT}`;

@@ -1,6 +1,6 @@
 import { daysInWeek } from 'date-fns/constants';
 
-import { addLocalDays, countDaysBetween } from '@/src/lib/time/calendar';
+import { addLocalDays, countDaysBetween, getLaterDate } from '@/src/lib/time/calendar';
 import { convertToInstant, convertToLocal } from '@/src/lib/time/zoned-time';
 import type { HappyHour, Promotion } from '@/src/types/promotion';
 import type { InstantRange, LocalDate } from '@/src/types/time';
@@ -38,7 +38,7 @@ function shiftRange(
 function shiftHappyHour(happyHour: HappyHour, today: LocalDate, timeZone: string): HappyHour {
   const { validFrom, validUntil } = happyHour;
   if (validUntil === null) {
-    return { ...happyHour, validFrom: validFrom > today ? validFrom : today };
+    return { ...happyHour, validFrom: getLaterDate(validFrom, today) };
   }
   const dayCount = countShiftDays(validFrom, validUntil, today);
   const shifted = {

@@ -1,6 +1,6 @@
 import { daysInWeek } from 'date-fns/constants';
 
-import { addLocalDays, getWeekday } from '@/src/lib/time/calendar';
+import { addLocalDays, getLaterDate, getWeekday } from '@/src/lib/time/calendar';
 import {
   areWindowsOverlapping,
   createWeeklyWindow,
@@ -53,7 +53,7 @@ export function findNextStart(
   timeZone: string,
 ): Instant | undefined {
   const today = convertToLocal(now, timeZone).date;
-  return listStartDates(schedule, schedule.validFrom > today ? schedule.validFrom : today)
+  return listStartDates(schedule, getLaterDate(schedule.validFrom, today))
     .map((date) => convertToInstant({ date, time: schedule.startTime }, timeZone))
     .find((instant) => instant > now.getTime());
 }

@@ -39,3 +39,7 @@ export function keepEndAfterStart(
   if (newStartMs < endMs || durationMs <= 0) return end;
   return convertToLocal(newStartMs + durationMs, 'UTC');
 }
+
+export function getLaterDate(first: LocalDate, second: LocalDate): LocalDate {
+  return first > second ? first : second;
+}

@@ -1,4 +1,5 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/https';
 
 import { createRefusal } from '@/functions/src/refusal';
 
@@ -13,4 +14,10 @@ export async function assertActiveOwner(
     db.collection('accountDeletions').doc(uid),
   );
   if (!owner?.exists || deletion?.exists) throw createRefusal('account-deleted');
+}
+
+/** A restaurant's id is its owner's uid. */
+export function assertOwnRestaurant(uid: string, restaurantId: string): void {
+  if (restaurantId === uid) return;
+  throw new HttpsError('permission-denied', `restaurantId "${restaurantId}" is not the caller's.`);
 }
