@@ -16,7 +16,8 @@ import { DEMO_LOGIN, DEMO_PROJECT_ID } from './settings';
 // Neither the Admin SDK nor Expo needs an account or the internet here.
 Object.assign(process.env, { METADATA_SERVER_DETECTION: 'none', EXPO_OFFLINE: '1' });
 
-async function serveApp(): Promise<void> {
+/** `hostType` is the value of `expo start --host`: `localhost` or `lan`. */
+async function serveApp(hostType = 'localhost'): Promise<void> {
   const app = initializeApp({ projectId: DEMO_PROJECT_ID });
   const admin = { db: getFirestore(app), auth: getAuth(app) };
   await seedDemoRestaurant(admin, new Date());
@@ -30,8 +31,11 @@ async function serveApp(): Promise<void> {
 
   console.log(`\nTest login: ${DEMO_LOGIN.email} / ${DEMO_LOGIN.password}`);
   console.log('Browser preview: http://localhost:8081\n');
-  const expo = spawn('expo start dev --dev-client', { shell: true, stdio: 'inherit' });
+  const expo = spawn(`expo start dev --dev-client --host ${hostType}`, {
+    shell: true,
+    stdio: 'inherit',
+  });
   expo.on('exit', (exitCode) => process.exit(exitCode ?? 0));
 }
 
-void serveApp();
+void serveApp(process.argv[2]);
