@@ -29,6 +29,27 @@ const FRAMEWORK_IMPORTS = {
   message: 'src/lib is shared with the functions and must not import React, Expo or Firebase.',
 };
 
+const UNSUPPORTED_INTL_SYNTAX = [
+  {
+    selector:
+      "MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]",
+    message: 'Hermes implements only Intl.Collator, Intl.DateTimeFormat and Intl.NumberFormat.',
+  },
+  {
+    selector: 'MemberExpression[property.name=/^(formatToParts|formatRange|formatRangeToParts)$/]',
+    message: 'Hermes on iOS lacks NumberFormat.formatToParts and the formatRange methods.',
+  },
+  {
+    selector: "Literal[value='narrowSymbol']",
+    message: "Hermes treats currencyDisplay 'narrowSymbol' as 'symbol'. Use currency-symbol-map.",
+  },
+  {
+    selector:
+      'Property[key.name=/^(compactDisplay|notation|roundingIncrement|roundingMode|signDisplay|trailingZeroDisplay)$/]',
+    message: 'Hermes does not support this Intl.NumberFormat option on both platforms.',
+  },
+];
+
 function restrictImports(files, forbiddenDirectories, extraPatterns = []) {
   const layerPatterns = forbiddenDirectories.map((directory) => ({
     regex: `^@/${directory}/`,
@@ -73,6 +94,11 @@ module.exports = defineConfig([
   },
   { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['index.tsx', 'app/**', 'src/**'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-syntax': ['error', ...UNSUPPORTED_INTL_SYNTAX] },
+  },
   restrictImports('index.tsx', ['functions']),
   restrictImports('functions/src/**', LAYERS.slice(0, LAYERS.indexOf('src/lib'))),
   ...LAYERS.map((layer, index) =>

@@ -1,49 +1,15 @@
-import { memoize } from 'es-toolkit/function';
-
 import { MAX_PRICE_CENTS } from '@/src/lib/limits';
 import { normalizeDigits } from '@/src/lib/text';
 import type { MoneySettings } from '@/src/types/display';
 
 import { getCurrencyExponent } from './currency';
-import { extractSymbol, getCurrencySymbol, getMoneyCacheKey, getSeparators } from './format-price';
-
-/** Marks in everyday use that `Intl` does not produce. */
-const INFORMAL_MARKS: Record<string, string> = {
-  CHF: 'fr',
-  CNY: '元',
-  INR: 'rs',
-  JPY: '円',
-  KRW: '원',
-  THB: 'บาท',
-};
+import { isCurrencySymbol } from './currency-symbols';
+import { getSeparators } from './format-price';
 
 /** A leading point is a decimal point in "$.99", and part of the mark in "Rs.50" and "S/.25". */
 const NUMBER_PATTERN = /(?:\d|(?<![\p{L}/₹])[.,](?=\d))(?:[\d.,' ]*\d)?/u;
 /** Groups of three, or Indian groups of two before the last three, with one separator. */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
-
-function normalizeMark(mark: string): string {
-  return mark.normalize('NFKC').replace(/[.\s]/g, '').toLowerCase();
-}
-
-const listCurrencyMarks = memoize(
-  (money: MoneySettings) => {
-    const { currency } = money;
-    const narrowSymbol = extractSymbol(
-      (0).toLocaleString('en', { style: 'currency', currency, currencyDisplay: 'narrowSymbol' }),
-    );
-    const marks = [
-      currency,
-      getCurrencySymbol(money),
-      narrowSymbol,
-      currency.slice(0, 2) + narrowSymbol,
-      narrowSymbol + currency,
-      INFORMAL_MARKS[currency] ?? '',
-    ];
-    return marks.map(normalizeMark);
-  },
-  { getCacheKey: getMoneyCacheKey },
-);
 
 /** Returns the number in `text`, or null if anything but a mark of the currency surrounds it. */
 function extractNumber(text: string, money: MoneySettings): string | null {
@@ -52,8 +18,8 @@ function extractNumber(text: string, money: MoneySettings): string | null {
     .replace(/(?<=\d)[.,][-–]*(?!\d)/, ''); // "12,-" and "12." are whole amounts.
   const numberText = NUMBER_PATTERN.exec(normalizedText)?.[0];
   if (numberText === undefined) return null;
-  const mark = normalizeMark(normalizedText.replace(numberText, ''));
-  return mark === '' || listCurrencyMarks(money).includes(mark) ? numberText : null;
+  const currencySymbol = normalizedText.replace(numberText, '').trim();
+  return currencySymbol === '' || isCurrencySymbol(currencySymbol, money) ? numberText : null;
 }
 
 /** Decides the role of the last point or comma in `numberText`. */

@@ -3,22 +3,8 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import type { Instant, LocalDateTime } from '@/src/types/time';
 
-/** Hermes on iOS accepts only the names that the system lists, which may predate a rename. */
-const FORMER_ZONE_NAMES: Record<string, string> = {
-  'America/Nuuk': 'America/Godthab',
-  'Asia/Ho_Chi_Minh': 'Asia/Saigon',
-  'Asia/Kathmandu': 'Asia/Katmandu',
-  'Asia/Kolkata': 'Asia/Calcutta',
-  'Asia/Yangon': 'Asia/Rangoon',
-  'Europe/Kyiv': 'Europe/Kiev',
-  'Pacific/Kanton': 'Pacific/Enderbury',
-};
-
 function getOffsetMs(instant: Instant, timeZone: string): number {
-  const date = new Date(instant);
-  const formerName = FORMER_ZONE_NAMES[timeZone];
-  let offsetMinutes = tzOffset(timeZone, date);
-  if (Number.isNaN(offsetMinutes) && formerName) offsetMinutes = tzOffset(formerName, date);
+  const offsetMinutes = tzOffset(timeZone, new Date(instant));
   if (Number.isNaN(offsetMinutes)) throw new RangeError(`Unsupported timeZone "${timeZone}".`);
   return offsetMinutes * millisecondsInMinute;
 }
