@@ -24,6 +24,7 @@ service cloud.firestore {
     // A deleted user's ID token stays valid for up to an hour.
     function canWrite(restaurantId) {
       return isOwner(restaurantId)
+        && request.auth.token.firebase.sign_in_provider != 'anonymous'
         && exists(/databases/$(database)/documents/owners/$(restaurantId))
         && !exists(/databases/$(database)/documents/accountDeletions/$(restaurantId));
     }

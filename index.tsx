@@ -6,19 +6,25 @@ import { NativeDateTimePicker } from '@/src/components/form/native-date-time-pic
 import { startCrashReporter } from '@/src/services/crash-reporter';
 import { deviceFileExchange } from '@/src/services/file-exchange';
 import { createFirebaseServices } from '@/src/services/firebase';
-import { getFunctionsUrl, readFirebaseOptions } from '@/src/services/firebase-settings';
-import { createFunctionMediaStore } from '@/src/services/media-store';
+import { createFunctionMediaStore, uploadDeviceFile } from '@/src/services/media-store';
 import { deviceNetworkMonitor } from '@/src/services/network-monitor';
 import { geocoderPlaceSearch } from '@/src/services/place-search';
+import { getFunctionsUrl, readReleaseSettings } from '@/src/services/release-settings';
 import type { Services } from '@/src/services/services';
 
 const crashReporter = startCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN);
-const firebase = createFirebaseServices(initializeApp(readFirebaseOptions()));
+const { firebaseOptions, privacyPolicyUrl } = readReleaseSettings();
+const firebase = createFirebaseServices(initializeApp(firebaseOptions));
 
 const services: Services = {
   firebase,
   crashReporter,
-  mediaStore: createFunctionMediaStore(firebase, getFunctionsUrl(firebase.functions)),
+  mediaStore: createFunctionMediaStore(
+    firebase,
+    getFunctionsUrl(firebase.functions),
+    uploadDeviceFile,
+  ),
+  privacyPolicyUrl,
   placeSearch: geocoderPlaceSearch,
   networkMonitor: deviceNetworkMonitor,
   fileExchange: deviceFileExchange,

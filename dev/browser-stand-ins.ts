@@ -1,6 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
+import { ConnectionError, PhotoMissingError } from '@/src/lib/errors';
 import type { FileExchange } from '@/src/services/file-exchange';
+import type { FileUploader } from '@/src/services/media-store';
 import type { NetworkMonitor } from '@/src/services/network-monitor';
 
 export const browserNetworkMonitor: NetworkMonitor = {
@@ -12,6 +14,23 @@ export const browserNetworkMonitor: NetworkMonitor = {
     reportState();
     return () => controller.abort();
   },
+};
+
+/** Uses XMLHttpRequest, because `fetch` reports no upload progress. */
+export const uploadBrowserFile: FileUploader = async (localUri, url, headers, onProgress) => {
+  const file = await fetch(localUri).catch(() => {
+    throw new PhotoMissingError();
+  });
+  const body = await file.blob();
+  return new Promise((resolve, reject) => {
+    const request = new XMLHttpRequest();
+    request.open('POST', url);
+    for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
+    request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
+    request.onload = () => resolve({ status: request.status, body: request.responseText });
+    request.onerror = () => reject(new ConnectionError('POST uploadImage got no response.'));
+    request.send(body);
+  });
 };
 
 export const browserFileExchange: FileExchange = {

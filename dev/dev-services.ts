@@ -7,25 +7,35 @@ import firebaseConfig from '@/firebase.dev.json';
 import { NativeDateTimePicker } from '@/src/components/form/native-date-time-picker';
 import { deviceFileExchange } from '@/src/services/file-exchange';
 import { createFirebaseServices } from '@/src/services/firebase';
-import { createFunctionMediaStore } from '@/src/services/media-store';
+import { createFunctionMediaStore, uploadDeviceFile } from '@/src/services/media-store';
 import { deviceNetworkMonitor } from '@/src/services/network-monitor';
+import { geocoderPlaceSearch } from '@/src/services/place-search';
 import type { Services } from '@/src/services/services';
 
-import { browserFileExchange, browserNetworkMonitor } from './browser-stand-ins';
+import { browserFileExchange, browserNetworkMonitor, uploadBrowserFile } from './browser-stand-ins';
 import { connectEmulators, EMULATOR_APP_OPTIONS, getEmulatorFunctionsUrl } from './emulators';
-import { createFakeMediaStore } from './fakes/fake-media-store';
 import { fakePlaceSearch } from './fakes/fake-place-search';
 import { TextDateTimePicker } from './fakes/text-date-time-picker';
+import { DEMO_PRIVACY_POLICY_URL } from './settings';
+
+/** Android's emulator maps this address to 127.0.0.1 of the computer. */
+const ANDROID_HOST_LOOPBACK = '10.0.2.2';
 
 const app = initializeApp(EMULATOR_APP_OPTIONS);
 const sharedServices = {
-  placeSearch: fakePlaceSearch,
+  privacyPolicyUrl: DEMO_PRIVACY_POLICY_URL,
   crashReporter: { reportError: console.error },
 };
 
-function createPhoneServices(): Services {
-  // The emulators run on the computer that serves the bundle.
+/** Returns the address at which this device reaches the computer that serves the bundle. */
+function getEmulatorHost(): string {
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+  const isLoopback = ['127.0.0.1', 'localhost'].includes(hostname);
+  return isLoopback && Platform.OS === 'android' ? ANDROID_HOST_LOOPBACK : hostname;
+}
+
+function createPhoneServices(): Services {
+  const hostname = getEmulatorHost();
   const firebase = createFirebaseServices(app);
   connectEmulators(firebase, hostname, firebaseConfig.emulators);
   return {
@@ -34,7 +44,9 @@ function createPhoneServices(): Services {
     mediaStore: createFunctionMediaStore(
       firebase,
       getEmulatorFunctionsUrl(hostname, firebaseConfig.emulators),
+      uploadDeviceFile,
     ),
+    placeSearch: geocoderPlaceSearch,
     networkMonitor: deviceNetworkMonitor,
     fileExchange: deviceFileExchange,
     DateTimePicker: NativeDateTimePicker,
@@ -47,7 +59,12 @@ function createBrowserServices(): Services {
   return {
     ...sharedServices,
     firebase,
-    mediaStore: createFakeMediaStore(() => !navigator.onLine),
+    mediaStore: createFunctionMediaStore(
+      firebase,
+      getEmulatorFunctionsUrl(window.location.hostname, firebaseConfig.emulators),
+      uploadBrowserFile,
+    ),
+    placeSearch: fakePlaceSearch,
     networkMonitor: browserNetworkMonitor,
     fileExchange: browserFileExchange,
     DateTimePicker: TextDateTimePicker,

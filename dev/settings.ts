@@ -5,3 +5,5 @@ export const DEMO_LOGIN = { email: 'demo@example.com', password: 'platebell' };
 
 /** The dev push sender reports tokens with this prefix as failed. */
 export const INVALID_TOKEN_PREFIX = 'invalid-';
+
+export const DEMO_PRIVACY_POLICY_URL = 'https://example.com/privacy';

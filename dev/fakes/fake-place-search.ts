@@ -32,5 +32,5 @@ export const fakePlaceSearch: PlaceSearch = {
     );
     return sortByDistance(matches, origin);
   },
-  locateDevice: async () => DEVICE_PLACE,
+  locateDevice: async () => ({ status: 'located', place: DEVICE_PLACE }),
 };

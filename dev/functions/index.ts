@@ -15,6 +15,7 @@ const loggingPushSender: PushSender = {
 // The emulator ignores scheduled functions; dev/serve.ts runs the jobs on timers.
 export const {
   createOwner,
+  updateOwnerEmail,
   resolveTimeZone,
   getPushStatus,
   sendPush,

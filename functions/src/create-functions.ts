@@ -9,6 +9,7 @@ import type { Callables } from '@/src/types/callables';
 
 import { createOwner } from './accounts/create-owner';
 import { deleteAccount, deleteAccountImages } from './accounts/delete-account';
+import { updateOwnerEmail } from './accounts/update-owner-email';
 import { createCallable, documentIdSchema, emptyRequestSchema } from './callable';
 import { deleteUnusedImages } from './images/delete-images';
 import { handleGetImage } from './images/get-image';
@@ -43,6 +44,10 @@ export function createFunctions({
     createOwner: createCallable<'createOwner'>({
       schema: emptyRequestSchema,
       handle: ({ uid }) => createOwner(admin, uid, new Date()),
+    }),
+    updateOwnerEmail: createCallable<'updateOwnerEmail'>({
+      schema: emptyRequestSchema,
+      handle: ({ uid }) => updateOwnerEmail(admin, uid),
     }),
     resolveTimeZone: createCallable<'resolveTimeZone'>({
       options: { memory: '512MiB' },

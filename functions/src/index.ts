@@ -12,6 +12,7 @@ const pushSender = gatewayUrl
 
 export const {
   createOwner,
+  updateOwnerEmail,
   resolveTimeZone,
   getPushStatus,
   sendPush,

@@ -4,6 +4,7 @@ import type { RefusalReason } from '@/src/types/callables';
 
 const ERROR_CODES: Record<RefusalReason, FunctionsErrorCode> = {
   'account-deleted': 'permission-denied',
+  'password-account-required': 'permission-denied',
   'recent-sign-in-required': 'failed-precondition',
   'restaurant-not-published': 'failed-precondition',
   'promotion-not-found': 'not-found',

@@ -3,31 +3,39 @@ import {
   EmailAuthProvider,
   onAuthStateChanged,
   reauthenticateWithCredential,
+  reload,
+  sendEmailVerification,
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
+  updatePassword,
+  verifyBeforeUpdateEmail,
   type Auth,
   type Unsubscribe,
   type User,
 } from 'firebase/auth';
 
-import type { Credentials } from '@/src/lib/credentials';
+import type { Credentials, PasswordChange } from '@/src/lib/credentials';
 import { getErrorCode } from '@/src/lib/errors';
 import type { Account } from '@/src/storage/session-store';
 import type { Instant } from '@/src/types/time';
 
 import { runRequest } from './request';
 
+function createAccount({ uid, email, emailVerified }: User): Account {
+  return { uid, email: email ?? '', isEmailVerified: emailVerified };
+}
+
 export function subscribeToAccount(
   auth: Auth,
   listener: (account: Account | null) => void,
 ): Unsubscribe {
-  return onAuthStateChanged(auth, (user) =>
-    listener(user && { uid: user.uid, email: user.email ?? '' }),
-  );
+  return onAuthStateChanged(auth, (user) => listener(user && createAccount(user)));
 }
 
 export async function signUp(auth: Auth, { email, password }: Credentials): Promise<void> {
   await runRequest(() => createUserWithEmailAndPassword(auth, email, password));
+  // A failure does not fail the sign-up, because `EmailVerificationNotice` can send the link again.
+  sendVerificationLink(auth).catch(console.warn);
 }
 
 export async function signIn(auth: Auth, { email, password }: Credentials): Promise<void> {
@@ -65,4 +73,34 @@ export function confirmPassword(auth: Auth, password: string): Promise<void> {
       EmailAuthProvider.credential(user.email ?? '', password),
     );
   });
+}
+
+export function sendVerificationLink(auth: Auth): Promise<void> {
+  return runRequest(async () => sendEmailVerification(await getCurrentUser(auth)));
+}
+
+/** Reloads the Auth user, whose `emailVerified` changes outside the app. */
+export function fetchAccount(auth: Auth): Promise<Account> {
+  return runRequest(async () => {
+    const user = await getCurrentUser(auth);
+    await reload(user);
+    return createAccount(user);
+  });
+}
+
+/** The account keeps its address until the owner opens the link that this sends to `email`. */
+export async function requestEmailChange(
+  auth: Auth,
+  { email, password }: Credentials,
+): Promise<void> {
+  await confirmPassword(auth, password);
+  await runRequest(async () => verifyBeforeUpdateEmail(await getCurrentUser(auth), email));
+}
+
+export async function changePassword(
+  auth: Auth,
+  { password, newPassword }: PasswordChange,
+): Promise<void> {
+  await confirmPassword(auth, password);
+  await runRequest(async () => updatePassword(await getCurrentUser(auth), newPassword));
 }

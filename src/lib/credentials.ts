@@ -9,6 +9,11 @@ export interface Credentials {
   password: string;
 }
 
+export interface PasswordChange {
+  password: string;
+  newPassword: string;
+}
+
 export interface DeletionFormValues {
   confirmation: string;
   password: string;
@@ -20,6 +25,11 @@ const emailSchema = Joi.string().trim().lowercase().email({ tlds: false }).messa
 });
 const passwordSchema = Joi.string().messages({ 'string.empty': 'Enter your password' });
 
+const newPasswordSchema = Joi.string().min(MIN_PASSWORD_LENGTH).messages({
+  'string.empty': 'Choose a password',
+  'string.min': 'Use at least {#limit} characters',
+});
+
 export const signInSchema = Joi.object<Credentials>({
   email: emailSchema,
   password: passwordSchema,
@@ -27,11 +37,22 @@ export const signInSchema = Joi.object<Credentials>({
 
 export const signUpSchema = Joi.object<Credentials>({
   email: emailSchema,
-  password: Joi.string().min(MIN_PASSWORD_LENGTH).messages({
-    'string.empty': 'Choose a password',
-    'string.min': 'Use at least {#limit} characters',
-  }),
+  password: newPasswordSchema,
 });
+
+export const passwordChangeSchema = Joi.object<PasswordChange>({
+  password: passwordSchema,
+  newPassword: newPasswordSchema,
+});
+
+export function createEmailChangeSchema(currentEmail: string): Joi.ObjectSchema<Credentials> {
+  return Joi.object({
+    email: emailSchema
+      .invalid(currentEmail)
+      .messages({ 'any.invalid': 'This is already your e-mail' }),
+    password: passwordSchema,
+  });
+}
 
 export const passwordResetSchema = Joi.object<Pick<Credentials, 'email'>>({ email: emailSchema });
 

@@ -3,6 +3,7 @@ import {
   getErrorCode,
   RecordDeletedError,
   RefusalError,
+  ServerError,
   UserError,
 } from './errors';
 import { REFUSAL_MESSAGES } from './refusal-messages';
@@ -27,11 +28,17 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   'not-found': new RecordDeletedError().message,
 };
 
-export const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Try again.';
+const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Try again.';
 
 export function getErrorMessage(error: unknown): string {
   if (error instanceof UserError) return error.message;
   if (error instanceof ConnectionError) return 'No connection';
+  if (error instanceof ServerError) return 'Something went wrong on our side. Try again.';
   if (error instanceof RefusalError) return REFUSAL_MESSAGES[error.reason];
   return MESSAGES_BY_CODE[getErrorCode(error)] ?? UNEXPECTED_ERROR_MESSAGE;
+}
+
+/** Returns true if `error` indicates a defect in the app or the functions. */
+export function isUnexpectedError(error: unknown): boolean {
+  return error instanceof ServerError || getErrorMessage(error) === UNEXPECTED_ERROR_MESSAGE;
 }

@@ -21,6 +21,20 @@ export class ConnectionError extends Error {
   override name = 'ConnectionError';
 }
 
+/** A function returned HTTP 5xx. The outcome of the request is unknown. */
+export class ServerError extends Error {
+  override name = 'ServerError';
+}
+
+/** The operating system has purged the cache file of a photo that was not uploaded. */
+export class PhotoMissingError extends UserError {
+  override name = 'PhotoMissingError';
+
+  constructor() {
+    super('This photo is no longer on your phone. Choose it again.');
+  }
+}
+
 /** A function received the request and declined it. */
 export class RefusalError extends Error {
   override name = 'RefusalError';

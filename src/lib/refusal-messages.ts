@@ -11,6 +11,7 @@ import {
 /** The owner's wording of each refusal, whether the app foresees it or the server reports it. */
 export const REFUSAL_MESSAGES: Record<RefusalReason, string> = {
   'account-deleted': 'This account is being deleted.',
+  'password-account-required': 'Sign in with your e-mail and password.',
   'recent-sign-in-required': 'Enter your password to continue.',
   'restaurant-not-published': 'Publish your restaurant before you send a push.',
   'promotion-not-found': 'This promotion has been deleted.',

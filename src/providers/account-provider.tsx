@@ -1,4 +1,4 @@
-import { createContext, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { createContext, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 
 import { createDraftStore, type DraftState } from '@/src/storage/draft-store';
@@ -17,7 +17,8 @@ export function AccountProvider({
   account,
   children,
 }: PropsWithChildren<{ account: Account }>): ReactNode {
-  const [scope] = useState(() => ({ ...account, draftStore: createDraftStore(account.uid) }));
+  const [draftStore] = useState(() => createDraftStore(account.uid));
+  const scope = useMemo(() => ({ ...account, draftStore }), [account, draftStore]);
   const areDraftsLoaded = useStore(scope.draftStore, (state) => state.isLoaded);
   return <AccountContext value={scope}>{areDraftsLoaded && children}</AccountContext>;
 }

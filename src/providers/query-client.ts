@@ -1,17 +1,23 @@
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 
-import { getErrorMessage, UNEXPECTED_ERROR_MESSAGE } from '@/src/lib/error-messages';
+import { getErrorMessage, isUnexpectedError } from '@/src/lib/error-messages';
 import { ConnectionError } from '@/src/lib/errors';
+import type { CrashReporter } from '@/src/services/crash-reporter';
 import type { ConnectionState } from '@/src/storage/connection-store';
 import type { FeedbackActions } from '@/src/storage/feedback-store';
 
-/** A failed mutation shows a toast, unless its `meta` has `showsErrorInline`. */
+/**
+ * A failed mutation shows a toast unless `meta.showsErrorInline` is set. An unexpected error goes
+ * to `crashReporter` unless `meta.isErrorExpected` is set.
+ */
 export function createQueryClient(
   connectionStore: StoreApi<ConnectionState>,
   { showToast }: FeedbackActions,
+  crashReporter: CrashReporter,
 ): QueryClient {
-  function recordConnectionLoss(error: Error): void {
+  function handleError(error: Error, meta: Record<string, unknown> | undefined): void {
+    if (isUnexpectedError(error) && !meta?.isErrorExpected) crashReporter.reportError(error);
     if (error instanceof ConnectionError) connectionStore.setState({ isServerUnreachable: true });
   }
 
@@ -21,13 +27,11 @@ export function createQueryClient(
       queries: { networkMode: 'always', retry: false, gcTime: Infinity, structuralSharing: false },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
-    queryCache: new QueryCache({ onError: recordConnectionLoss }),
+    queryCache: new QueryCache({ onError: (error, query) => handleError(error, query.meta) }),
     mutationCache: new MutationCache({
       onError: (error, _variables, _onMutateResult, mutation) => {
-        recordConnectionLoss(error);
-        const message = getErrorMessage(error);
-        if (message === UNEXPECTED_ERROR_MESSAGE) console.error(error);
-        if (!mutation.meta?.showsErrorInline) showToast(message);
+        handleError(error, mutation.meta);
+        if (!mutation.meta?.showsErrorInline) showToast(getErrorMessage(error));
       },
     }),
   });

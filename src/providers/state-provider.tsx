@@ -12,6 +12,7 @@ import { createSessionStore, type SessionState } from '@/src/storage/session-sto
 
 import { createQueryClient } from './query-client';
 import { useRequiredContext } from './required-context';
+import { useServices } from './services-provider';
 
 interface Stores {
   sessionStore: StoreApi<SessionState>;
@@ -23,13 +24,14 @@ const StoresContext = createContext<Stores | null>(null);
 
 /** Holds the state that exists whether or not an owner is signed in. */
 export function StateProvider({ children }: PropsWithChildren): ReactNode {
+  const { crashReporter } = useServices();
   const [stores] = useState(() => ({
     sessionStore: createSessionStore(),
     connectionStore: createConnectionStore(),
     feedbackStore: createFeedbackStore(),
   }));
   const [queryClient] = useState(() =>
-    createQueryClient(stores.connectionStore, stores.feedbackStore.getState()),
+    createQueryClient(stores.connectionStore, stores.feedbackStore.getState(), crashReporter),
   );
 
   return (

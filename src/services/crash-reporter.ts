@@ -2,7 +2,7 @@ import * as Sentry from '@sentry/react-native';
 import { pick } from 'es-toolkit/object';
 
 export interface CrashReporter {
-  /** For render errors, which an error boundary hides from Sentry's global handler. */
+  /** Reports an error that an error boundary or react-query hides from Sentry's global handler. */
   reportError(error: unknown): void;
 }
 

@@ -1,10 +1,10 @@
 import { File } from 'expo-file-system';
 
-import { ConnectionError } from '@/src/lib/errors';
+import { ConnectionError, PhotoMissingError, ServerError } from '@/src/lib/errors';
 import { connectClient, disconnectClients, FUNCTIONS_URL } from '@/test/support/client';
 import { backend } from '@/test/support/shared-backend';
 
-import { createFunctionMediaStore } from './media-store';
+import { createFunctionMediaStore, uploadDeviceFile } from './media-store';
 
 jest.mock('expo-file-system', () => ({ File: jest.fn() }));
 
@@ -22,9 +22,13 @@ function createUploader(body) {
 }
 
 async function setUpStore(upload = createUploader(JPEG_BYTES)) {
-  File.mockImplementation(() => ({ upload }));
+  File.mockImplementation(() => ({ exists: true, upload }));
   const account = await backend.seedAccount();
-  const store = createFunctionMediaStore(await connectClient(account), FUNCTIONS_URL);
+  const store = createFunctionMediaStore(
+    await connectClient(account),
+    FUNCTIONS_URL,
+    uploadDeviceFile,
+  );
   const onProgress = jest.fn();
   return {
     account,
@@ -60,6 +64,19 @@ test('a broken transfer is a ConnectionError', async () => {
   const { uploadFile } = await setUpStore(() => Promise.reject(new Error('connection lost')));
 
   await expect(uploadFile()).rejects.toThrow(ConnectionError);
+});
+
+test('HTTP 500 rejects with ServerError', async () => {
+  const { uploadFile } = await setUpStore(async () => ({ status: 500, body: 'Internal error' }));
+
+  await expect(uploadFile()).rejects.toThrow(ServerError);
+});
+
+test('a missing local file rejects with PhotoMissingError', async () => {
+  const { uploadFile } = await setUpStore();
+  File.mockImplementation(() => ({ exists: false }));
+
+  await expect(uploadFile()).rejects.toThrow(PhotoMissingError);
 });
 
 test('deleteAll removes the uploaded files', async () => {

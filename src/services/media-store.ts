@@ -1,8 +1,8 @@
 import { debounce } from 'es-toolkit/function';
-import { File, type UploadResult } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { httpsCallable } from 'firebase/functions';
 
-import { ConnectionError, RefusalError } from '@/src/lib/errors';
+import { ConnectionError, PhotoMissingError, RefusalError, ServerError } from '@/src/lib/errors';
 
 import type { FirebaseServices } from './firebase';
 
@@ -16,21 +16,26 @@ export interface MediaStore {
   deleteAll(restaurantId: string): Promise<void>;
 }
 
+/** Sends the file at `localUri` as the body of a POST request. */
+export type FileUploader = (
+  localUri: string,
+  url: string,
+  headers: Record<string, string>,
+  onProgress: ProgressListener,
+) => Promise<{ status: number; body: string }>;
+
 /** A slow upload may take any time; only one that stops making progress is abandoned. */
 const STALL_TIMEOUT_MS = 30_000;
 
-async function postFile(
-  localUri: string,
-  url: string,
-  idToken: string,
-  onProgress: ProgressListener,
-): Promise<UploadResult> {
+export const uploadDeviceFile: FileUploader = async (localUri, url, headers, onProgress) => {
+  const file = new File(localUri);
+  if (!file.exists) throw new PhotoMissingError();
   const controller = new AbortController();
   const restartStallTimer = debounce(() => controller.abort(), STALL_TIMEOUT_MS);
   restartStallTimer();
   try {
-    return await new File(localUri).upload(url, {
-      headers: { Authorization: `Bearer ${idToken}`, 'Content-Type': 'application/octet-stream' },
+    return await file.upload(url, {
+      headers,
       // An iOS background session waits for a connection instead of failing.
       sessionType: 'foreground',
       signal: controller.signal,
@@ -40,25 +45,34 @@ async function postFile(
       },
     });
   } catch (error) {
-    throw new ConnectionError('The upload was interrupted.', { cause: error });
+    throw new ConnectionError(`POST uploadImage failed: aborted=${controller.signal.aborted}.`, {
+      cause: error,
+    });
   } finally {
     restartStallTimer.cancel();
   }
-}
+};
 
 /** Stores images through the functions under `functionsUrl`. */
 export function createFunctionMediaStore(
   { auth, functions }: FirebaseServices,
   functionsUrl: string,
+  uploadFile: FileUploader,
 ): MediaStore {
   return {
     async upload(localUri, path, onProgress) {
       const idToken = (await auth.currentUser?.getIdToken()) ?? '';
       const url = `${functionsUrl}/uploadImage?path=${encodeURIComponent(path)}`;
-      const { status, body } = await postFile(localUri, url, idToken, onProgress);
-      const { imageId, error } = status < 500 ? JSON.parse(body) : { imageId: null, error: null };
+      const headers = {
+        Authorization: `Bearer ${idToken}`,
+        'Content-Type': 'application/octet-stream',
+      };
+      const { status, body } = await uploadFile(localUri, url, headers, onProgress);
+      if (status >= 500) throw new ServerError(`uploadImage returned HTTP ${status}.`);
+
+      const { imageId, error } = JSON.parse(body);
       if (error?.details?.reason) throw new RefusalError(error.details.reason);
-      if (!imageId) throw new Error(`uploadImage answered with status ${status}.`);
+      if (!imageId) throw new Error(`uploadImage returned HTTP ${status} without imageId.`);
       return `${functionsUrl}/getImage/${imageId}`;
     },
 

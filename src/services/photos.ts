@@ -3,9 +3,9 @@ import * as ImagePicker from 'expo-image-picker';
 
 import { UserError } from '@/src/lib/errors';
 import { calculateOutputSize, findImageProblem, shouldKeepPng } from '@/src/lib/images';
-import type { ImagePurpose } from '@/src/types/image';
+import type { ImagePurpose, PhotoSource } from '@/src/types/image';
 
-export type PhotoSource = 'library' | 'camera';
+export type PickedPhoto = ImagePicker.ImagePickerAsset;
 
 const JPEG_QUALITY = 0.8;
 
@@ -27,17 +27,26 @@ async function convertPhoto(uri: string, format: SaveFormat): Promise<string> {
   return savedImage.uri;
 }
 
-/** Resolves to a local file that is ready to upload, or to null if the owner cancels. */
-export async function pickPhoto(
-  source: PhotoSource,
-  purpose: ImagePurpose,
-): Promise<string | null> {
+/** Resolves to undefined if the owner cancels. */
+export async function pickPhoto(source: PhotoSource): Promise<PickedPhoto | undefined> {
   const { assets } = await (source === 'camera'
     ? ImagePicker.launchCameraAsync({ mediaTypes: 'images' })
     : ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images' }));
-  if (!assets?.[0]) return null;
+  return assets?.[0];
+}
 
-  const { uri, mimeType = '', fileSize = 0 } = assets[0];
+/** Returns the result of a `pickPhoto` call during which Android terminated the app. */
+export async function recoverPhoto(): Promise<PickedPhoto | undefined> {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result && 'assets' in result ? result.assets?.[0] : undefined;
+}
+
+/** Validates and converts a photo, and resolves to the URI of a local file to upload. */
+export async function preparePhoto(
+  { uri, mimeType = '', fileSize = 0 }: PickedPhoto,
+  source: PhotoSource,
+  purpose: ImagePurpose,
+): Promise<string> {
   // The owner cannot choose a smaller file from the camera, and conversion shrinks it.
   const problem = findImageProblem(mimeType, source === 'camera' ? 0 : fileSize);
   if (problem) throw new UserError(problem);

@@ -26,5 +26,6 @@ export interface Services {
   networkMonitor: NetworkMonitor;
   fileExchange: FileExchange;
   crashReporter: CrashReporter;
+  privacyPolicyUrl: string;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

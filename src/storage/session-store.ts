@@ -5,6 +5,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 export interface Account {
   uid: string;
   email: string;
+  isEmailVerified: boolean;
 }
 
 export interface SessionState {

@@ -4,6 +4,7 @@ import type { Coordinates } from './restaurant';
 /** The contract between the app and the callable functions. The restaurant is the caller's own. */
 export interface Callables {
   createOwner: { request: null; response: unknown };
+  updateOwnerEmail: { request: null; response: unknown };
   resolveTimeZone: { request: Coordinates; response: { timeZone: string } };
   getPushStatus: { request: null; response: PushStatus };
   sendPush: { request: PushRequest; response: PushResult };
@@ -14,6 +15,7 @@ export interface Callables {
 /** Sent as `details.reason` with a function's refusal, so that the app can word it. */
 export type RefusalReason =
   | 'account-deleted'
+  | 'password-account-required'
   | 'recent-sign-in-required'
   | 'restaurant-not-published'
   | 'promotion-not-found'

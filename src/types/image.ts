@@ -6,3 +6,13 @@ export interface ImageValue {
 
 /** The second segment of an upload path, `{restaurantId}/{purpose}`. */
 export type ImagePurpose = 'logo' | 'cover' | 'menuItem' | 'offer' | 'event';
+
+export type PhotoSource = 'library' | 'camera';
+
+/** Identifies the form field that has the camera or the photo library open. */
+export interface PhotoRequest {
+  pathname: string;
+  params: Record<string, string>;
+  fieldName: string;
+  source: PhotoSource;
+}

@@ -1,3 +1,4 @@
+import { signInAnonymously } from 'firebase/auth';
 import { httpsCallable } from 'firebase/functions';
 
 import { createCredentials } from '@/test/support/backend';
@@ -105,4 +106,13 @@ test('createOwner leaves an existing owner unchanged', async () => {
   await callAs(account, 'createOwner');
 
   expect(await backend.getRecord('owners', account.uid)).toEqual(expected);
+});
+
+test('createOwner rejects an anonymous account', async () => {
+  const { auth, functions } = await connectClient();
+  await signInAnonymously(auth);
+
+  await expect(httpsCallable(functions, 'createOwner')(null)).rejects.toMatchObject({
+    details: { reason: 'password-account-required' },
+  });
 });

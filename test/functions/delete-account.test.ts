@@ -4,7 +4,7 @@ import { createOwner } from '@/functions/src/accounts/create-owner';
 import { deleteAccount, deleteAccountImages } from '@/functions/src/accounts/delete-account';
 import { saveImage } from '@/functions/src/images/image-storage';
 import { runStatusJob } from '@/functions/src/status-job';
-import { buildRecordsOfEveryKind, MINUTE_MS } from '@/test/support/builders';
+import { buildFollower, buildRecordsOfEveryKind, MINUTE_MS } from '@/test/support/builders';
 import { backend } from '@/test/support/isolated-backend';
 
 const now = new Date();
@@ -63,6 +63,16 @@ test('leaves nothing of the account', async () => {
   await deleteAccount(backend, caller, now);
 
   expect(await listRemains(caller)).toEqual([]);
+});
+
+test('deletes the follower records of the account at other restaurants', async () => {
+  const [caller, otherCaller] = [await seedCaller(), await seedCaller()];
+  const follower = buildFollower({ restaurantId: otherCaller.uid, dinerId: caller.uid });
+  await backend.addRecords(otherCaller, { followers: [follower] });
+
+  await deleteAccount(backend, caller, now);
+
+  expect(await backend.getRecord('followers', follower.id)).toBeUndefined();
 });
 
 test('leaves other restaurants untouched', async () => {

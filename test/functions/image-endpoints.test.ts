@@ -1,5 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
+import { signInAnonymously } from 'firebase/auth';
+
 import { MAX_IMAGE_BYTES, MAX_RESTAURANT_IMAGE_BYTES } from '@/src/lib/limits';
 import { connectClient, disconnectClients, FUNCTIONS_URL } from '@/test/support/client';
 import { backend } from '@/test/support/shared-backend';
@@ -81,4 +83,15 @@ test.each([
 
   expect(error).toMatchObject(expected);
   expect(await backend.listRecords('imageChunks', account)).toEqual([]);
+});
+
+test('uploadImage rejects an anonymous account', async () => {
+  const { user } = await signInAnonymously((await connectClient()).auth);
+
+  const { error } = await uploadImage({
+    idToken: await user.getIdToken(),
+    path: `${user.uid}/logo`,
+  });
+
+  expect(error.details).toEqual({ reason: 'password-account-required' });
 });

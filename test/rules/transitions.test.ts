@@ -10,6 +10,7 @@ import {
 } from '@/test/support/builders';
 import {
   backend,
+  getAnonymousFirestore,
   getFirestoreAs,
   isAllowed,
   OTHER_OWNER,
@@ -111,4 +112,10 @@ test('activating a happy hour requires the next happyHourRevision', async () => 
 
   expect(await isAllowed(saveWithRevision(0))).toBe(false);
   expect(await isAllowed(saveWithRevision(1))).toBe(true);
+});
+
+test('an anonymous account cannot write a restaurant, even with an owner record', async () => {
+  const reference = doc(getAnonymousFirestore(OWNER), 'restaurants', OWNER);
+
+  expect(await isAllowed(updateDoc(reference, { name: 'New name' }))).toBe(false);
 });

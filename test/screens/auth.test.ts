@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { DEMO_PROJECT_ID } from '@/dev/settings';
 import { launchApp, launchAsOwner } from '@/test/support/app';
 import { buildMenuItem } from '@/test/support/builders';
 import { fillField, fillFields, pressButton, pressTab } from '@/test/support/interactions';
@@ -74,10 +73,7 @@ test('a password reset sends a link to the typed e-mail', async () => {
   await pressButton('Send reset link');
   await screen.findByText(/a reset link is on its way/);
 
-  const response = await fetch(
-    `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/emulator/v1/projects/${DEMO_PROJECT_ID}/oobCodes`,
-  );
-  expect((await response.json()).oobCodes).toContainEqual(
+  expect(await backend.listAuthEmails()).toContainEqual(
     expect.objectContaining({ email, requestType: 'PASSWORD_RESET' }),
   );
 });

@@ -15,6 +15,7 @@ import {
 } from '@/test/support/interactions';
 import { backend } from '@/test/support/shared-backend';
 
+import { Platform, TextInput } from 'react-native';
 async function openItem(records) {
   const item = buildMenuItem();
   const { account } = await launchAsOwner('/menu', { menuItems: [item], ...records });
@@ -91,7 +92,13 @@ test('a price in a currency without decimals is stored and shown as typed', asyn
 test('the price field selects its content on focus', async () => {
   await openItem();
 
-  expect(await screen.findByLabelText('Price')).toHaveProp('selectTextOnFocus', true);
+  const priceInput = await screen.findByLabelText('Price');
+  const setSelection = (TextInput.prototype.setSelection = jest.fn());
+
+  fireEvent(priceInput, 'focus');
+
+  expect(priceInput).toHaveProp('selectTextOnFocus', true);
+  expect(setSelection.mock.calls).toEqual(Platform.select({ ios: [[0, 5]], android: [] }));
 });
 
 test('an ambiguous price gets an inline error, is kept as typed and is not saved', async () => {

@@ -1,8 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { launchAsOwner } from '@/test/support/app';
+import { PhotoMissingError } from '@/src/lib/errors';
+import { launchApp, launchAsOwner } from '@/test/support/app';
+import { expectRecord } from '@/test/support/assertions';
+import { buildMenuItem } from '@/test/support/builders';
 import {
+  deferNextCameraResult,
   denyLibraryAccessOnce,
   getSavedImage,
   setNextLibraryPhoto,
@@ -90,6 +94,29 @@ test('a photo removed during its upload stays removed', async () => {
   await pressButton('Save');
 
   expect(screen.queryByLabelText('Photo preview')).not.toBeOnTheScreen();
+});
+
+test('a purged photo file is replaced by a request to choose it again', async () => {
+  const mediaStore = { upload: jest.fn().mockRejectedValue(new PhotoMissingError()) };
+  await launchAsOwner('/menu/item', {}, { mediaStore });
+
+  await pressButton('Photo: Library');
+
+  expect(await screen.findByText(/no longer on your phone. Choose it again/)).toBeVisible();
+  expect(screen.queryByText('Retry')).not.toBeOnTheScreen();
+});
+
+test('a restart behind the camera reopens the editor with the photo', async () => {
+  const item = buildMenuItem();
+  await launchAsOwner(`/menu/item?id=${item.id}`, { menuItems: [item] });
+  deferNextCameraResult();
+  await pressButton('Photo: Camera');
+
+  await launchApp();
+  await screen.findByLabelText('Photo preview');
+  await pressButton('Save');
+
+  await expectRecord('menuItems', item.id, { imageUrl: expect.any(String) });
 });
 
 describe('with library access denied', () => {

@@ -11,7 +11,7 @@ import {
 } from '@/test/support/interactions';
 
 const deniedPlaceSearch = {
-  locateDevice: async () => null,
+  locateDevice: async () => ({ status: 'denied' }),
   searchPlaces: () => Promise.reject(new Error('Not authorized to use location services')),
 };
 
@@ -78,6 +78,16 @@ test('the current location fills in the address', async () => {
   await pressButton('Use my current location');
 
   expect(await screen.findByDisplayValue('12 Market Street, London')).toBeVisible();
+});
+
+test('an approximate location shows the reason', async () => {
+  await openLocationStep({
+    placeSearch: { locateDevice: async () => ({ status: 'approximate' }) },
+  });
+
+  await pressButton('Use my current location');
+
+  expect(await screen.findByText(/Turn on precise location/)).toBeVisible();
 });
 
 describe('with the location permission denied', () => {

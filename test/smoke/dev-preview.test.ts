@@ -87,6 +87,9 @@ test('a new owner gets from sign-up to the push composer', async () => {
   await pressControls('Send push to followers', 'Publish');
   await page.getByText('Nobody follows your restaurant yet').waitFor();
 
+  await page.goto(PREVIEW_URL);
+  await page.locator('img[src*="/getImage/"]').evaluate((logo) => logo.decode());
+
   assert.deepEqual(uncaughtErrors, []);
 });
 

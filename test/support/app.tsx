@@ -8,6 +8,7 @@ import { connectEmulators, EMULATOR_APP_OPTIONS } from '@/dev/emulators';
 import { createFakeMediaStore } from '@/dev/fakes/fake-media-store';
 import { fakePlaceSearch } from '@/dev/fakes/fake-place-search';
 import { TextDateTimePicker } from '@/dev/fakes/text-date-time-picker';
+import { DEMO_PRIVACY_POLICY_URL } from '@/dev/settings';
 import { AppRoot } from '@/src/components/app-root';
 import { createFirebaseServices } from '@/src/services/firebase';
 
@@ -57,6 +58,7 @@ export async function launchApp({
     networkMonitor: createFakeNetworkMonitor(),
     fileExchange: { pickFile: jest.fn(), shareCsv: jest.fn() },
     crashReporter: { reportError: jest.fn() },
+    privacyPolicyUrl: DEMO_PRIVACY_POLICY_URL,
     DateTimePicker: TextDateTimePicker,
     ...overrides,
   };

@@ -56,9 +56,11 @@ export function connectBackend(projectId = DEMO_PROJECT_ID) {
     /** `restaurant` overrides the default restaurant's fields; null leaves the owner without one. */
     async seedAccount({ restaurant = {}, ...recordsByCollection } = {}) {
       const credentials = createCredentials();
-      const { uid } = await auth.createUser(credentials);
+      const { uid } = await auth.createUser({ ...credentials, emailVerified: true });
       await writeRecords(db, {
-        owners: [buildOwner({ id: uid, restaurantId: restaurant && uid })],
+        owners: [
+          buildOwner({ id: uid, email: credentials.email, restaurantId: restaurant && uid }),
+        ],
         restaurants: restaurant ? [buildRestaurant({ id: uid, ...restaurant })] : [],
       });
       seededUids.push(uid);
@@ -82,6 +84,14 @@ export function connectBackend(projectId = DEMO_PROJECT_ID) {
 
     /** Makes the rules refuse the account's writes, as they do during its deletion. */
     blockWrites: ({ uid }) => db.collection('accountDeletions').doc(uid).set({}),
+
+    /** Lists the verification and password reset messages that the Auth emulator has generated. */
+    async listAuthEmails() {
+      const response = await fetch(
+        `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/emulator/v1/projects/${projectId}/oobCodes`,
+      );
+      return (await response.json()).oobCodes;
+    },
 
     async deleteSeededMenus() {
       const batch = db.batch();

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { noop } from 'es-toolkit/function';
+
 // Stand-ins for expo-image-picker and expo-image-manipulator.
 
 const DEFAULT_PHOTO = { mimeType: 'image/jpeg', fileSize: 2_000_000, width: 4032, height: 3024 };
@@ -27,6 +29,7 @@ export const imagePickerModule = {
   requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: true })),
   launchCameraAsync: jest.fn(async () => createPickerResult()),
   launchImageLibraryAsync: jest.fn(async () => createPickerResult()),
+  getPendingResultAsync: jest.fn(async () => null),
 };
 
 export const imageManipulatorModule = {
@@ -37,6 +40,12 @@ export const imageManipulatorModule = {
 /** `decodedSize` is the photo's size after its EXIF rotation. */
 export function setNextLibraryPhoto(photo) {
   imagePickerModule.launchImageLibraryAsync.mockResolvedValueOnce(createPickerResult(photo));
+}
+
+/** Makes the next camera result available only through `getPendingResultAsync`. */
+export function deferNextCameraResult() {
+  imagePickerModule.launchCameraAsync.mockReturnValueOnce(new Promise(noop));
+  imagePickerModule.getPendingResultAsync.mockResolvedValueOnce(createPickerResult());
 }
 
 export function denyLibraryAccessOnce() {

@@ -51,6 +51,12 @@ export const getFirestoreAs = memoize((uid) =>
   ).firestore(),
 );
 
+export function getAnonymousFirestore(uid) {
+  return environment
+    .authenticatedContext(uid, { firebase: { sign_in_provider: 'anonymous' } })
+    .firestore();
+}
+
 export function setRecordAs(uid, collectionName, record, id = record.id) {
   return setDoc(doc(getFirestoreAs(uid), collectionName, id), encodeInstants(record));
 }

@@ -1,4 +1,5 @@
 import { subMinutes } from 'date-fns/subMinutes';
+import { chunk } from 'es-toolkit/array';
 import type { Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
@@ -25,6 +26,7 @@ const RESTAURANT_COLLECTIONS = [
   'pushLogs',
 ];
 
+const READS_PER_BATCH = 1000;
 /** A younger marker probably belongs to a call that is still running. */
 const INTERRUPTED_AFTER_MINUTES = 2;
 
@@ -44,12 +46,25 @@ async function markForDeletion(
   });
 }
 
+/** A follower has its diner's uid only in its id, so this checks `{restaurantId}_{uid}` of every restaurant. */
+async function deleteOwnFollowerRecords(db: Firestore, uid: string): Promise<void> {
+  const restaurants = await db.collection('restaurants').select().get();
+  const references = restaurants.docs.map(({ id }) =>
+    db.collection('followers').doc(`${id}_${uid}`),
+  );
+  for (const referenceBatch of chunk(references, READS_PER_BATCH)) {
+    const followers = await db.getAll(...referenceBatch);
+    await Promise.all(followers.filter(({ exists }) => exists).map(({ ref }) => ref.delete()));
+  }
+}
+
 /** Each step is idempotent, so a deletion that was interrupted anywhere can run again. */
 async function completeDeletion({ db, auth }: AdminServices, uid: string): Promise<void> {
   await deleteAllImages(db, uid);
   await Promise.all(
     RESTAURANT_COLLECTIONS.map((name) => deleteDocuments(queryByRestaurant(db, name, uid))),
   );
+  await deleteOwnFollowerRecords(db, uid);
   // Atomic, so that another device never sees an owner without a restaurant and opens the setup.
   await db
     .batch()

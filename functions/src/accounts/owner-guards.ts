@@ -1,3 +1,4 @@
+import type { DecodedIdToken } from 'firebase-admin/auth';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
@@ -20,4 +21,10 @@ export async function assertActiveOwner(
 export function assertOwnRestaurant(uid: string, restaurantId: string): void {
   if (restaurantId === uid) return;
   throw new HttpsError('permission-denied', `restaurantId "${restaurantId}" is not the caller's.`);
+}
+
+/** Diners sign in to the same Firebase project, usually anonymously, and must not act as owners. */
+export function assertPasswordSignIn(token: DecodedIdToken): void {
+  if (token.firebase.sign_in_provider === 'password') return;
+  throw createRefusal('password-account-required');
 }

@@ -2,7 +2,7 @@ import type { Response } from 'express';
 import type { Auth } from 'firebase-admin/auth';
 import { HttpsError, type Request } from 'firebase-functions/https';
 
-import { assertOwnRestaurant } from '@/functions/src/accounts/owner-guards';
+import { assertOwnRestaurant, assertPasswordSignIn } from '@/functions/src/accounts/owner-guards';
 import type { AdminServices } from '@/functions/src/admin';
 import { createRefusal } from '@/functions/src/refusal';
 import { MAX_IMAGE_BYTES } from '@/src/lib/limits';
@@ -18,11 +18,11 @@ const PATH_PATTERN = /^([\w-]+)\/(?:logo|cover|menuItem|offer|event)$/;
 
 async function authenticateCaller(auth: Auth, request: Request): Promise<string> {
   const idToken = request.get('Authorization')?.replace(/^Bearer /, '') ?? '';
-  try {
-    return (await auth.verifyIdToken(idToken)).uid;
-  } catch {
+  const token = await auth.verifyIdToken(idToken).catch(() => {
     throw new HttpsError('unauthenticated', 'The Authorization header has no valid ID token.');
-  }
+  });
+  assertPasswordSignIn(token);
+  return token.uid;
 }
 
 function assertOwnPath(path: unknown, uid: string): void {

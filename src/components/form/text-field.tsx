@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useImperativeHandle, useRef, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { AppText } from '@/src/components/ui/app-text';
@@ -31,6 +31,16 @@ export function TextField({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController<Record<string, string>>({ name });
+  const inputRef = useRef<NativeTextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current);
+
+  // On iOS, `selectTextOnFocus` applies to `focus()` but not to a tap (react-native#41988).
+  function selectText(): void {
+    if (inputProps.selectTextOnFocus && Platform.OS === 'ios') {
+      inputRef.current?.setSelection(0, value.length);
+    }
+  }
+
   const counter = counterLimit !== undefined && (
     <AppText variant="detail" color={value.length > counterLimit ? colors.error : undefined}>
       {`${value.length}/${counterLimit}`}
@@ -45,7 +55,7 @@ export function TextField({
       error={fieldState.error?.message}
     >
       <TextInput
-        ref={ref}
+        ref={inputRef}
         mode="outlined"
         dense
         aria-label={label}
@@ -54,6 +64,7 @@ export function TextField({
           onChange(text);
           onChangeText?.(text);
         }}
+        onFocus={selectText}
         onBlur={onBlur}
         error={fieldState.invalid}
         outlineColor={colors.track}

@@ -18,6 +18,7 @@ import { PROMOTION_KINDS } from '@/src/lib/promotions/kinds';
 import { commonStyles, spacing } from '@/src/theme';
 
 import { Agenda } from './agenda';
+import { EmailVerificationNotice } from './email-verification-notice';
 import { HEADER_OVERLAP } from './home-header';
 import { Prompts } from './prompts';
 import { Shortcuts } from './shortcuts';
@@ -50,6 +51,7 @@ export function HomeContent({ catalog }: { catalog: Catalog }): ReactNode {
       </CountTileRow>
       <DraftRestaurantNotice />
       <Prompts catalog={catalog} />
+      <EmailVerificationNotice />
       <SectionHeading title="Create" />
       <Shortcuts />
       <Agenda

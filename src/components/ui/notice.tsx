@@ -6,6 +6,7 @@ import { commonStyles, radius, spacing, tones } from '@/src/theme';
 import { AnnouncedText } from './announced-text';
 import { ButtonRow } from './button';
 import { Icon } from './icon';
+import { IconButton } from './icon-button';
 
 const ICONS = {
   brand: 'information-circle-outline',
@@ -17,16 +18,22 @@ const ICONS = {
 interface NoticeProps extends PropsWithChildren {
   message: string;
   tone?: keyof typeof ICONS;
+  onDismiss?(): void;
 }
 
 /** `children` are its buttons. */
-export function Notice({ message, tone = 'brand', children }: NoticeProps): ReactNode {
+export function Notice({ message, tone = 'brand', onDismiss, children }: NoticeProps): ReactNode {
   const { color, backgroundColor } = tones[tone];
   return (
     <View style={[styles.notice, { backgroundColor }]}>
       <View style={styles.message}>
         <Icon name={ICONS[tone]} size={22} color={color} />
         <AnnouncedText style={commonStyles.fill}>{message}</AnnouncedText>
+        {onDismiss && (
+          <View style={styles.dismissButton}>
+            <IconButton icon="close" label="Dismiss" onPress={onDismiss} />
+          </View>
+        )}
       </View>
       {Boolean(children) && <ButtonRow>{children}</ButtonRow>}
     </View>
@@ -36,4 +43,5 @@ export function Notice({ message, tone = 'brand', children }: NoticeProps): Reac
 const styles = StyleSheet.create({
   notice: { borderRadius: radius.control, padding: spacing.md, gap: spacing.sm },
   message: { flexDirection: 'row', gap: spacing.sm },
+  dismissButton: { margin: -10 },
 });

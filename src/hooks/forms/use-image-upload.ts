@@ -1,14 +1,22 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useLocalSearchParams, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 
 import { normalizeError } from '@/src/api/request';
 import { getErrorMessage } from '@/src/lib/error-messages';
+import { PhotoMissingError } from '@/src/lib/errors';
 import { useAccount } from '@/src/providers/account-provider';
 import { useServices } from '@/src/providers/services-provider';
 import { useIsOffline } from '@/src/providers/state-provider';
-import { pickPhoto, requestPhotoPermission, type PhotoSource } from '@/src/services/photos';
-import type { ImagePurpose, ImageValue } from '@/src/types/image';
+import {
+  pickPhoto,
+  preparePhoto,
+  recoverPhoto,
+  requestPhotoPermission,
+  type PickedPhoto,
+} from '@/src/services/photos';
+import type { ImagePurpose, ImageValue, PhotoSource } from '@/src/types/image';
 
 export interface ImageUpload {
   /** From 0 to 1 while a photo is being prepared or uploaded, otherwise undefined. */
@@ -23,9 +31,11 @@ export interface ImageUpload {
 /** Picks and uploads the photo of the form field `name`. */
 export function useImageUpload(name: string, purpose: ImagePurpose): ImageUpload {
   const { mediaStore } = useServices();
-  const { uid } = useAccount();
+  const { uid, draftStore } = useAccount();
+  const pathname = usePathname();
+  const params = useLocalSearchParams<Record<string, string>>();
   const isOffline = useIsOffline();
-  const { getValues, setValue } = useFormContext<Record<string, ImageValue | null>>();
+  const { getValues, setValue, resetField } = useFormContext<Record<string, ImageValue | null>>();
   const [progress, setProgress] = useState(0);
   const [deniedSource, setDeniedSource] = useState<PhotoSource>();
 
@@ -41,27 +51,46 @@ export function useImageUpload(name: string, purpose: ImagePurpose): ImageUpload
       // The owner may have removed or replaced the photo meanwhile.
       if (getValues(name)?.uri === localUri) setValue(name, { uri: url, isUploaded: true });
     },
+    onError: (error) => {
+      if (error instanceof PhotoMissingError) resetField(name);
+    },
   });
+
+  async function requestPhoto(source: PhotoSource): Promise<PickedPhoto | undefined> {
+    const isGranted = await requestPhotoPermission(source);
+    setDeniedSource(isGranted ? undefined : source);
+    if (!isGranted) return undefined;
+    draftStore.setState({ photoRequest: { pathname, params, fieldName: name, source } });
+    return pickPhoto(source);
+  }
 
   const pick = useMutation({
     meta: { showsErrorInline: true },
-    mutationFn: async (source: PhotoSource) => {
+    mutationFn: async ({ source, isRecovery }: { source: PhotoSource; isRecovery?: boolean }) => {
       setProgress(0);
-      const isGranted = await requestPhotoPermission(source);
-      setDeniedSource(isGranted ? undefined : source);
-      const localUri = isGranted ? await pickPhoto(source, purpose) : null;
-      if (!localUri) return;
+      const photo = await (isRecovery ? recoverPhoto() : requestPhoto(source)).finally(() =>
+        draftStore.setState({ photoRequest: null }),
+      );
+      if (!photo) return;
+      const localUri = await preparePhoto(photo, source, purpose);
       setValue(name, { uri: localUri, isUploaded: false });
       if (!isOffline) upload.mutate(localUri);
     },
   });
+
+  const resumePhotoRequest = useEffectEvent(() => {
+    const { photoRequest } = draftStore.getState();
+    if (photoRequest?.fieldName !== name) return;
+    pick.mutate({ source: photoRequest.source, isRecovery: true });
+  });
+  useEffect(() => resumePhotoRequest(), []);
 
   const error = pick.error ?? upload.error;
   return {
     progress: pick.isPending || upload.isPending ? progress : undefined,
     errorMessage: error ? getErrorMessage(error) : undefined,
     deniedSource,
-    choosePhoto: pick.mutate,
+    choosePhoto: (source) => pick.mutate({ source }),
     uploadPhoto: upload.mutate,
     removePhoto() {
       pick.reset();

@@ -10,6 +10,14 @@ const MIN_QUERY_LENGTH = 3;
 
 const MANUAL_ENTRY_HINT = 'Type your address below instead.';
 
+const LOCATION_ERROR_MESSAGES = {
+  denied: `Location access is off. ${MANUAL_ENTRY_HINT}`,
+  approximate:
+    'Platebell only has your approximate location. Turn on precise location in Settings, or search for your address.',
+  inaccurate:
+    'The location signal is too weak here. Try again near a window, or search for your address.',
+};
+
 interface PlaceSuggestions {
   places: Place[];
   isSearching: boolean;
@@ -25,11 +33,11 @@ export function usePlaceSuggestions(
 ): PlaceSuggestions {
   const { placeSearch } = useServices();
   const location = useMutation({
-    meta: { showsErrorInline: true },
+    meta: { showsErrorInline: true, isErrorExpected: true },
     mutationFn: () => placeSearch.locateDevice(),
-    onSuccess: (place) => place && onLocated(place),
+    onSuccess: (result) => result.status === 'located' && onLocated(result.place),
   });
-  const origin = location.data ?? null;
+  const origin = location.data?.status === 'located' ? location.data.place : null;
 
   const query = searchText.trim();
   const hasQuery = query.length >= MIN_QUERY_LENGTH;
@@ -38,6 +46,7 @@ export function usePlaceSuggestions(
     queryFn: () => placeSearch.searchPlaces(query, origin),
     enabled: useDelayedValue(query, SEARCH_DEBOUNCE_MS) === query && hasQuery,
     gcTime: 0,
+    meta: { isErrorExpected: true },
   });
 
   function findProblem(): string | undefined {
@@ -48,7 +57,10 @@ export function usePlaceSuggestions(
       return 'Nothing found. Add the town or postcode, or type your address below.';
     }
     if (hasQuery) return undefined;
-    if (location.data === null) return `Location access is off. ${MANUAL_ENTRY_HINT}`;
+    if (location.data && location.data.status !== 'located') {
+      return LOCATION_ERROR_MESSAGES[location.data.status];
+    }
+    if (origin?.address === '') return 'We found your position. Now type your address below.';
     return location.isError ? `Your location could not be found. ${MANUAL_ENTRY_HINT}` : undefined;
   }
 

@@ -11,6 +11,7 @@ import {
 import { useFirebase } from '@/src/providers/services-provider';
 
 import { useConnectionMonitor } from './use-connection-monitor';
+import { useEmailSync } from './use-email-sync';
 import { useList, useListSubscription } from './use-list';
 
 /** The ID token outlives the account, so Firebase Auth would not notice for up to an hour. */
@@ -36,5 +37,6 @@ export function useAccountSync(): void {
   useListSubscription(categoryList);
   useListSubscription(menuItemList);
   useConnectionMonitor();
+  useEmailSync();
   useSignOutOnDeletion();
 }

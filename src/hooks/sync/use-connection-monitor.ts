@@ -1,4 +1,3 @@
-import { debounce } from 'es-toolkit/function';
 import { useEffect } from 'react';
 
 import { probeServer, reconnectStream, subscribeToStreamLoss } from '@/src/api/connection';
@@ -6,7 +5,8 @@ import { useAccount } from '@/src/providers/account-provider';
 import { useServices } from '@/src/providers/services-provider';
 import { useStores } from '@/src/providers/state-provider';
 
-const PROBE_INTERVAL_MS = 2000;
+const FIRST_PROBE_DELAY_MS = 1000;
+const MAX_PROBE_DELAY_MS = 16_000;
 
 /** Detects a lost connection, and probes until the server answers again. */
 export function useConnectionMonitor(): void {
@@ -18,10 +18,16 @@ export function useConnectionMonitor(): void {
   useEffect(() => {
     let isStopped = false;
     let isProbing = false;
-    const scheduleCheck = debounce(checkServer, PROBE_INTERVAL_MS);
+    let probeDelayMs = FIRST_PROBE_DELAY_MS;
+    let probeTimer: ReturnType<typeof setTimeout> | undefined;
+
+    function scheduleCheck(): void {
+      clearTimeout(probeTimer);
+      probeTimer = setTimeout(checkServer, probeDelayMs);
+    }
 
     async function checkServer(): Promise<void> {
-      if (isProbing) return;
+      if (isProbing || connectionStore.getState().isDeviceOffline) return;
       isProbing = true;
       const isReachable = await probeServer(firestore, uid);
       if (isStopped) return;
@@ -29,6 +35,9 @@ export function useConnectionMonitor(): void {
       const wasUnreachable = connectionStore.getState().isServerUnreachable;
       connectionStore.setState({ isServerUnreachable: !isReachable });
       isProbing = false;
+      probeDelayMs = isReachable
+        ? FIRST_PROBE_DELAY_MS
+        : Math.min(probeDelayMs * 2, MAX_PROBE_DELAY_MS);
       if (!isReachable) scheduleCheck();
       else if (wasUnreachable) await reconnectStream(firestore);
     }
@@ -36,6 +45,7 @@ export function useConnectionMonitor(): void {
     const unsubscribers = [
       networkMonitor.subscribe((isConnected) => {
         connectionStore.setState({ isDeviceOffline: !isConnected });
+        probeDelayMs = FIRST_PROBE_DELAY_MS;
         void checkServer();
       }),
       subscribeToStreamLoss(firestore, uid, checkServer),
@@ -45,7 +55,7 @@ export function useConnectionMonitor(): void {
     ];
     return () => {
       isStopped = true;
-      scheduleCheck.cancel();
+      clearTimeout(probeTimer);
       for (const unsubscribe of unsubscribers) unsubscribe();
       connectionStore.setState(connectionStore.getInitialState());
     };

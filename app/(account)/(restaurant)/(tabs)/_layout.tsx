@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/src/components/ui/icon';
+import { usePhotoRecovery } from '@/src/hooks/forms/use-photo-recovery';
 import { colors, fonts, sizes } from '@/src/theme';
 
 const TABS = [
@@ -15,6 +16,7 @@ const TABS = [
 
 export default function TabsLayout(): ReactNode {
   const insets = useSafeAreaInsets();
+  usePhotoRecovery();
   return (
     <Tabs
       screenOptions={{

@@ -1,4 +1,4 @@
-import { readFirebaseOptions } from './firebase-settings';
+import { readReleaseSettings } from './release-settings';
 
 test('a missing setting is named', () => {
   Object.assign(process.env, {
@@ -7,5 +7,7 @@ test('a missing setting is named', () => {
     EXPO_PUBLIC_FIREBASE_APP_ID: 'app',
   });
 
-  expect(readFirebaseOptions).toThrow('variables: EXPO_PUBLIC_FIREBASE_PROJECT_ID.');
+  expect(readReleaseSettings).toThrow(
+    'variables: EXPO_PUBLIC_FIREBASE_PROJECT_ID, EXPO_PUBLIC_PRIVACY_POLICY_URL.',
+  );
 });
