@@ -46,7 +46,19 @@ export function formatUtcDate(now, dayOffset) {
 export const priceArbitrary = fc.integer({ min: 0, max: 9_999_999_999 });
 
 export const moneyArbitrary = fc.record({
-  currency: fc.constantFrom('USD', 'EUR', 'GBP', 'CHF', 'INR', 'SEK', 'CLP', 'JPY', 'KWD'),
+  currency: fc.constantFrom(
+    'USD',
+    'EUR',
+    'GBP',
+    'CHF',
+    'INR',
+    'SEK',
+    'CLP',
+    'JPY',
+    'KWD',
+    'IDR',
+    'XCG',
+  ),
   locale: fc.constantFrom(
     'en-US',
     'en-IN',
@@ -57,5 +69,10 @@ export const moneyArbitrary = fc.record({
     'sv-SE',
     'ja-JP',
     'ar-KW',
+    'bn-IN',
+    'mr-IN',
+    'my-MM',
+    'fa-IR',
+    'id-ID',
   ),
 });

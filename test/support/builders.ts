@@ -180,3 +180,18 @@ export function findZoneAtHour(localHour) {
   // The sign in these names is inverted.
   return `Etc/GMT${hoursEast > 0 ? '-' : '+'}${Math.abs(hoursEast)}`;
 }
+
+export const DISPLAY_SETTINGS = {
+  currency: 'USD',
+  locale: 'en-US',
+  timeZone: 'Europe/London',
+  uses24HourClock: true,
+};
+
+export function buildFormContext(items = []) {
+  return {
+    display: DISPLAY_SETTINGS,
+    itemsById: new Map(items.map((item) => [item.id, item])),
+    restaurantAddress: '12 Market Street, London',
+  };
+}

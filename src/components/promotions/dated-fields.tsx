@@ -8,7 +8,7 @@ import { TextField } from '@/src/components/form/text-field';
 import { Card } from '@/src/components/ui/card';
 import { MAX_LENGTH } from '@/src/lib/limits';
 import type { DatedFormValues } from '@/src/lib/promotions/forms/dated-form';
-import { keepEndAfterStart } from '@/src/lib/time/calendar';
+import { shiftRangeEnd } from '@/src/lib/time/calendar';
 import { formatTimeZone } from '@/src/lib/time/format';
 import { useDisplaySettings } from '@/src/providers/restaurant-provider';
 import type { LocalDateTime } from '@/src/types/time';
@@ -26,7 +26,7 @@ export function DateRangeCard(): ReactNode {
   } = useController<DatedFormValues, 'end'>({ name: 'end' });
 
   function changeStart(newStart: LocalDateTime): void {
-    setEnd(keepEndAfterStart({ start, end }, newStart));
+    setEnd(shiftRangeEnd({ start, end }, newStart));
     setStart(newStart);
   }
 

@@ -2,7 +2,7 @@ import { memoize } from 'es-toolkit/function';
 
 import type { MoneySettings } from '@/src/types/display';
 
-import { getCurrencyExponent } from './currency';
+import { countFractionDigits, getCurrencyExponent } from './currency';
 
 export function getMoneyCacheKey({ currency, locale }: MoneySettings): string {
   return `${currency} ${locale}`;
@@ -10,16 +10,14 @@ export function getMoneyCacheKey({ currency, locale }: MoneySettings): string {
 
 // Constructing a NumberFormat takes milliseconds on a phone.
 const getPriceFormat = memoize(
-  ({ currency, locale }: MoneySettings) => {
-    const exponent = getCurrencyExponent(currency);
-    return new Intl.NumberFormat(locale, {
+  ({ currency, locale, digitCount }: MoneySettings & { digitCount: number }) =>
+    new Intl.NumberFormat(locale, {
       style: 'currency',
       currency,
-      minimumFractionDigits: exponent,
-      maximumFractionDigits: exponent,
-    });
-  },
-  { getCacheKey: getMoneyCacheKey },
+      minimumFractionDigits: digitCount,
+      maximumFractionDigits: digitCount,
+    }),
+  { getCacheKey: (settings) => `${getMoneyCacheKey(settings)} ${settings.digitCount}` },
 );
 
 /** Read from formatted samples, because Hermes on iOS has no `formatToParts`. */
@@ -28,26 +26,31 @@ export const getSeparators = memoize((locale: string) => ({
   group: /[.,]/.exec((1_000_000).toLocaleString(locale))?.[0] ?? ' ',
 }));
 
-export function formatPrice(priceCents: number, money: MoneySettings): string {
-  return getPriceFormat(money).format(priceCents / 10 ** getCurrencyExponent(money.currency));
+export function formatPrice(priceCents: number, { currency, locale }: MoneySettings): string {
+  const digitCount = countFractionDigits(priceCents, currency);
+  return getPriceFormat({ currency, locale, digitCount }).format(
+    priceCents / 10 ** getCurrencyExponent(currency),
+  );
 }
 
 /** The price as a text field holds it: no symbol and no grouping. */
 export function formatPriceInput(priceCents: number, { currency, locale }: MoneySettings): string {
   const exponent = getCurrencyExponent(currency);
-  const decimalText = (priceCents / 10 ** exponent).toFixed(exponent);
+  const decimalText = (priceCents / 10 ** exponent).toFixed(
+    countFractionDigits(priceCents, currency),
+  );
   return decimalText.replace('.', getSeparators(locale).decimal);
 }
 
-export function extractSymbol(formattedPrice: string): string {
-  return formattedPrice.replace(/\p{Nd}([.,٫]\p{Nd}+)?|[\s\p{Cf}]/gu, '');
-}
-
 export function getCurrencySymbol(money: MoneySettings): string {
-  return extractSymbol(formatPrice(0, money));
+  return formatPrice(0, money).replace(/\p{Nd}([.,٫]\p{Nd}+)?|[\s\p{Cf}]/gu, '');
 }
 
 /** A sample for error messages, such as "12.50". */
 export function formatExamplePrice(money: MoneySettings): string {
-  return formatPriceInput(1250, money);
+  const hasFraction = countFractionDigits(0, money.currency) > 0;
+  return formatPriceInput(
+    hasFraction ? 1250 : 1250 * 10 ** getCurrencyExponent(money.currency),
+    money,
+  );
 }

@@ -25,6 +25,10 @@ test.each([
   ['Rs. 1,25,000', 'INR', 'en-IN', 12500000],
   ['S/.25', 'PEN', 'es-PE', 2500],
   ['Rs.50', 'INR', 'en-IN', 5000],
+  ['१२०', 'INR', 'hi-IN', 12000],
+  ['১২০', 'INR', 'bn-IN', 12000],
+  ['120/-', 'INR', 'en-IN', 12000],
+  ['๑๒๐', 'THB', 'th-TH', 12000],
   ['$12.50', 'CAD', 'en-US', 1250],
   ['$120', 'TWD', 'en-US', 12000],
   ['฿120', 'THB', 'en-US', 12000],
@@ -46,6 +50,8 @@ test.each([
   ['1,250', 'EUR', 'de-DE'],
   ['1.250', 'EUR', 'fr-FR'],
   ['1,250', 'KWD', 'en-KW'],
+  ['1. 250', 'KWD', 'en-KW'],
+  ['KWD.750', 'KWD', 'en-KW'],
 ])('refuses the ambiguous %p in %s and %s', (text, currency, locale) => {
   expect(parsePrice(text, currency, locale)).toBeNull();
 });
@@ -58,6 +64,8 @@ test.each([
   '$6/$7',
   '6-7',
   '6 7',
+  '28, 110',
+  '.....12',
   '€5',
   '5k',
   '5%',
@@ -77,6 +85,13 @@ test('refuses a fraction in a currency without decimals', () => {
 
 test('a currency without decimals is shown without them', () => {
   expect(formatPrice(8500, { currency: 'CLP', locale: 'es-CL' })).toBe('$8.500');
+});
+
+test.each([
+  [2_500_000, 'Rp\u00a025.000'],
+  [2_500_050, 'Rp\u00a025.000,50'],
+])('formats %d IDR, whose minor unit is out of use, as %p', (priceCents, expected) => {
+  expect(formatPrice(priceCents, { currency: 'IDR', locale: 'id-ID' })).toBe(expected);
 });
 
 test.each([formatPrice, formatPriceInput])('reads back whatever %p writes', (format) => {

@@ -6,8 +6,11 @@ import { getCurrencyExponent } from './currency';
 import { isCurrencySymbol } from './currency-symbols';
 import { getSeparators } from './format-price';
 
+const MAX_PRICE_TEXT_LENGTH = 60;
 /** A leading point is a decimal point in "$.99", and part of the mark in "Rs.50" and "S/.25". */
 const NUMBER_PATTERN = /(?:\d|(?<![\p{L}/₹])[.,](?=\d))(?:[\d.,' ]*\d)?/u;
+/** After any other letters, as in "KWD.750", the point could also be a decimal point. */
+const ABBREVIATED_SYMBOL_PATTERN = /^(bs|fr|gs|kr|rp|rs)\./i;
 /** Groups of three, or Indian groups of two before the last three, with one separator. */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
 
@@ -15,7 +18,10 @@ const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}
 function extractNumber(text: string, money: MoneySettings): string | null {
   const normalizedText = normalizeDigits(text)
     .replaceAll('’', "'")
-    .replace(/(?<=\d)[.,][-–]*(?!\d)/, ''); // "12,-" and "12." are whole amounts.
+    .replace(/(?<=\d)([.,][-–]*|\/[-=])(?=\D*$)/, ''); // "12,-", "12." and "120/-" are integers.
+  const hasAmbiguousPoint =
+    /\p{L}\.\d/u.test(normalizedText) && !ABBREVIATED_SYMBOL_PATTERN.test(normalizedText);
+  if (hasAmbiguousPoint) return null;
   const numberText = NUMBER_PATTERN.exec(normalizedText)?.[0];
   if (numberText === undefined) return null;
   const currencySymbol = normalizedText.replace(numberText, '').trim();
@@ -39,6 +45,7 @@ function classifySeparator(
 
 /** Returns the price in minor units, or null if `text` is invalid or ambiguous. */
 export function parsePrice(text: string, currency: string, locale: string): number | null {
+  if (text.length > MAX_PRICE_TEXT_LENGTH) return null;
   const numberText = extractNumber(text, { currency, locale });
   if (numberText === null) return null;
   const separatorRole = classifySeparator(numberText, { currency, locale });

@@ -12,6 +12,9 @@ test.each([
   expect(parseCoordinates(text)).toEqual({ lat: 51.5, lng: -0.125 });
 });
 
-test.each(['', '51.5', '51,5', '91.0, 0.0', '0.0, 181.0', 'London'])('refuses %p', (text) => {
-  expect(parseCoordinates(text)).toBeNull();
-});
+test.each(['', '51.5', '51,5', '91.0, 0.0', '0.0, 181.0', `51°99'N 0°7'W`, 'London'])(
+  'refuses %p',
+  (text) => {
+    expect(parseCoordinates(text)).toBeNull();
+  },
+);

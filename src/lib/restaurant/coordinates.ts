@@ -6,6 +6,7 @@ const ANGLE = String.raw`([\d.]+)°? ?(?:([\d.]+)['′’] ?)?(?:([\d.]+)(?:"|�
 const COMPASS_PAIR = new RegExp(`^${ANGLE}([NS])[,; ]*${ANGLE}([EW])$`);
 
 function convertCompassAngle([degrees, minutes = '0', seconds = '0', direction]: string[]): number {
+  if (Number(minutes) >= 60 || Number(seconds) >= 60) return NaN;
   const sign = direction === 'S' || direction === 'W' ? -1 : 1;
   return sign * (Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600);
 }

@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
 import Joi from 'joi';
 
 import { createImageValue, imageSchema } from '@/src/lib/images';
@@ -26,6 +27,8 @@ export interface ProfileFormValues {
 }
 
 const FALLBACK_CURRENCY = 'USD';
+/** Matches a number without separators, with an optional extension such as "x12". */
+const PHONE_PATTERN = /^\+?\d{5,15}((,?(x|ext|extension)|[#,;]+)\d{1,6})?$/i;
 
 export function createEmptyProfileValues(localeCurrency: string | null): ProfileFormValues {
   const currencyOption = CURRENCY_OPTIONS.find(({ value }) => value === localeCurrency);
@@ -60,9 +63,9 @@ export function createProfileValues(restaurant: Restaurant): ProfileFormValues {
 }
 
 export function buildProfileFields(values: ProfileFormValues): ProfileFields {
-  const { coordinates, logo, cover, openingHours, ...textFields } = values;
+  const { coordinates, logo, cover, openingHours } = values;
   return {
-    ...textFields,
+    ...pick(values, ['name', 'cuisineTags', 'phone', 'currency', 'address', 'placeId']),
     openingHours: sortBy(openingHours, ['weekday', 'open']),
     ...(parseCoordinates(coordinates) ?? { lat: null, lng: null }),
     logoUrl: logo?.uri ?? null,
@@ -77,7 +80,7 @@ function findNameProblem(name: string): string | undefined {
 
 function findPhoneProblem(phone: string): string | undefined {
   const compactPhone = normalizeDigits(phone).replace(/[\s()./\p{Pd}]/gu, '');
-  return /^\+?\d{5,15}$/.test(compactPhone) ? undefined : 'Enter a phone number diners can call';
+  return PHONE_PATTERN.test(compactPhone) ? undefined : 'Enter a phone number diners can call';
 }
 
 /** A published restaurant (`isPublished`) must keep its coordinates and an image. */

@@ -27,8 +27,8 @@ export function getMinuteOfDay(time: LocalTime): number {
   return Number(time.slice(0, 2)) * minutesInHour + Number(time.slice(3));
 }
 
-/** Returns `end` unchanged unless `newStart` reaches it; then the range keeps its duration. */
-export function keepEndAfterStart(
+/** Returns the end that gives a range starting at `newStart` the duration of `start` to `end`. */
+export function shiftRangeEnd(
   { start, end }: { start: LocalDateTime; end: LocalDateTime },
   newStart: LocalDateTime,
 ): LocalDateTime {
@@ -36,7 +36,7 @@ export function keepEndAfterStart(
   const endMs = convertToInstant(end, 'UTC');
   const newStartMs = convertToInstant(newStart, 'UTC');
   const durationMs = endMs - convertToInstant(start, 'UTC');
-  if (newStartMs < endMs || durationMs <= 0) return end;
+  if (durationMs <= 0) return end;
   return convertToLocal(newStartMs + durationMs, 'UTC');
 }
 

@@ -1,4 +1,4 @@
-import { formatInstant, formatTime, formatWeekdays } from './format';
+import { formatInstant, formatTime, formatTimeZone, formatWeekdays } from './format';
 
 test.each([
   [[1, 2, 3, 4, 5], 'Mon–Fri'],
@@ -27,4 +27,12 @@ test.each([
   const display = { timeZone: 'Asia/Kolkata', uses24HourClock: true };
 
   expect(formatInstant(Date.parse(isoText), new Date('2027-05-01T06:00Z'), display)).toBe(expected);
+});
+
+test.each([
+  ['America/New_York', 'New York time'],
+  ['Etc/GMT+4', 'GMT−4'],
+  ['Etc/GMT-10', 'GMT+10'],
+])('formats the time zone %p as %p', (timeZone, expected) => {
+  expect(formatTimeZone(timeZone)).toBe(expected);
 });

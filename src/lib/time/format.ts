@@ -53,12 +53,15 @@ export function formatFullDate(date: LocalDate): string {
   return format(parseISO(date), 'EEE d MMM yyyy');
 }
 
-/** For example "today", "Fri 15 Jan" and, in another year, "Mon 3 Jan 2028". */
-export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
-  const relativeName = RELATIVE_DAY_NAMES.get(countDaysBetween(today, date));
-  if (relativeName) return relativeName;
+/** For example "Fri 15 Jan" and, in a year other than that of `today`, "Mon 3 Jan 2028". */
+export function formatAbsoluteDate(date: LocalDate, today: LocalDate): string {
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
   return isCurrentYear ? format(parseISO(date), 'EEE d MMM') : formatFullDate(date);
+}
+
+/** For example "today" and "Fri 15 Jan". */
+export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
+  return RELATIVE_DAY_NAMES.get(countDaysBetween(today, date)) ?? formatAbsoluteDate(date, today);
 }
 
 /** For example "tomorrow at 18:00". */
@@ -68,7 +71,10 @@ export function formatInstant(instant: Instant, now: Date, display: DisplaySetti
   return `${formatRelativeDate(date, today)} at ${formatTime(time, display)}`;
 }
 
-/** For example "New York time". */
+/** For example "New York time" and "GMT−4". */
 export function formatTimeZone(timeZone: string): string {
+  // The sign in a name such as "Etc/GMT+4" is the opposite of its offset.
+  const [, sign, hours] = /^Etc\/GMT([+-])(\d+)$/.exec(timeZone) ?? [];
+  if (hours) return `GMT${sign === '+' ? '−' : '+'}${hours}`;
   return `${timeZone.split('/').at(-1)?.replaceAll('_', ' ')} time`;
 }

@@ -20,11 +20,11 @@ export function findPercentProblem(text: string): string | undefined {
   return findWholeNumberProblem(text, MAX_HAPPY_HOUR_PERCENT);
 }
 
-/** The most frequent percent, as text. Empty if every item has a special price. */
+/** Returns the most frequent percent, or the first of several, or '' if no item has a percent. */
 export function findSharedPercent(items: HappyHourItem[]): string {
   const percents = items.flatMap(({ discountPercent }) => discountPercent ?? []);
-  const counts = Object.entries(countBy(percents, String));
-  return maxBy(counts, ([, count]) => count)?.[0] ?? '';
+  const counts = countBy(percents, String);
+  return maxBy(percents, (percent) => counts[percent] ?? 0)?.toString() ?? '';
 }
 
 export function createEntry(

@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import Joi from 'joi';
 
 import { FieldError } from '@/src/lib/errors';
@@ -108,9 +109,11 @@ function buildFields(
   { sharedPercent, entries, ...values }: HappyHourFormValues,
   { display, itemsById }: PromotionFormContext,
 ): PromotionFields<'happyHour'> {
+  // Shared entries come first, because `findSharedPercent` resolves a tie by the stored order.
+  const sortedEntries = partition(entries, ({ mode }) => mode === 'shared').flat();
   return {
     ...values,
-    items: entries
+    items: sortedEntries
       .filter(({ itemId }) => itemsById.has(itemId))
       .map((entry) => buildHappyHourItem(entry, sharedPercent, display)),
     endsAt: calculateEndsAt(values, display.timeZone),
