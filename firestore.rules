@@ -55,8 +55,10 @@ service cloud.firestore {
 
     // Values
 
-    function hasExactKeys(record, keys) {
-      return record.size() == keys.size() && record.keys().hasAll(keys);
+    // `optionalKeys` are the fields that format 1 lacks.
+    function hasKeys(record, requiredKeys, optionalKeys) {
+      return record.keys().hasAll(requiredKeys)
+        && record.keys().hasOnly(requiredKeys.concat(optionalKeys));
     }
 
     function isText(value, minLength, maxLength) {
@@ -69,6 +71,10 @@ service cloud.firestore {
 
     function isList(value, maxSize) {
       return value is list && value.size() <= maxSize;
+    }
+
+    function isTextList(value, maxSize, maxEntryLength) {
+      return isList(value, maxSize) && value.join('').size() <= maxSize * maxEntryLength;
     }
 
     function isOptionalUrl(value) {
@@ -136,15 +142,16 @@ service cloud.firestore {
       }
 
       function isValidRestaurant(restaurant) {
-        return hasExactKeys(restaurant, [
+        return hasKeys(restaurant, [
             'id', 'ownerId', 'name', 'cuisineTags', 'phone', 'address', 'lat', 'lng', 'placeId',
             'logoUrl', 'coverUrl', 'openingHours', 'status', 'timeZone', 'currency',
             'happyHourRevision', 'updatedAt'
-          ])
+          ], ['revision'])
+          && restaurant.get('revision', 0) is int
           && restaurant.id == id
           && restaurant.ownerId == id
           && isText(restaurant.name, 2, 80)
-          && isList(restaurant.cuisineTags, 10)
+          && isTextList(restaurant.cuisineTags, 10, 30)
           && isText(restaurant.phone, 0, 30)
           && isText(restaurant.address, 1, 200)
           && (restaurant.placeId == null || isText(restaurant.placeId, 1, 2048))
@@ -165,7 +172,7 @@ service cloud.firestore {
 
     match /menuCategories/{id} {
       function isValidCategory(category) {
-        return hasExactKeys(category, ['id', 'restaurantId', 'name', 'sortOrder'])
+        return hasKeys(category, ['id', 'restaurantId', 'name', 'sortOrder'], [])
           && isText(category.name, 1, 40)
           && isSortOrder(category.sortOrder);
       }
@@ -178,10 +185,10 @@ service cloud.firestore {
 
     match /menuItems/{id} {
       function isValidItem(item) {
-        return hasExactKeys(item, [
+        return hasKeys(item, [
             'id', 'restaurantId', 'categoryId', 'name', 'description', 'priceCents', 'currency',
             'imageUrl', 'dietaryTags', 'available', 'availableAt', 'sortOrder', 'updatedAt'
-          ])
+          ], [])
           && isText(item.categoryId, 1, 128)
           && isText(item.name, 1, 80)
           && isText(item.description, 0, 300)
@@ -190,7 +197,7 @@ service cloud.firestore {
             ? get(getRestaurantPath(item.restaurantId)).data.currency
             : resource.data.currency)
           && isOptionalUrl(item.imageUrl)
-          && isList(item.dietaryTags, 10)
+          && isTextList(item.dietaryTags, 10, 30)
           && item.available is bool
           && (item.availableAt == null || (item.availableAt is timestamp && !item.available))
           && isSortOrder(item.sortOrder)
@@ -213,15 +220,24 @@ service cloud.firestore {
               || (offer.discountType == 'amount' && isInteger(offer.discountValue, 1, 9999999999)));
       }
 
+      // Apps written for format 1 take empty `itemIds` to mean the whole menu.
+      function hasValidScope(offer) {
+        return !('scope' in offer)
+          || (offer.scope == 'menu' && offer.itemIds.size() == 0)
+          || (offer.scope == 'items' && offer.itemIds.size() > 0)
+          || (offer.scope in ['items', null] && offer.status == 'draft');
+      }
+
       function isValidOffer(offer) {
-        return hasExactKeys(offer, [
+        return hasKeys(offer, [
             'id', 'restaurantId', 'title', 'description', 'imageUrl', 'discountType',
             'discountValue', 'discountText', 'itemIds', 'startsAt', 'endsAt', 'terms', 'status',
             'pushedAt'
-          ])
+          ], ['scope'])
           && isValidDatedPromotion(offer)
           && hasValidDiscount(offer)
-          && isList(offer.itemIds, 200)
+          && isTextList(offer.itemIds, 200, 128)
+          && hasValidScope(offer)
           && isText(offer.terms, 0, 300)
           && offer.status in ['draft', 'scheduled', 'active', 'expired', 'archived'];
       }
@@ -235,10 +251,10 @@ service cloud.firestore {
 
     match /events/{id} {
       function isValidEvent(event) {
-        return hasExactKeys(event, [
+        return hasKeys(event, [
             'id', 'restaurantId', 'title', 'category', 'description', 'imageUrl', 'startsAt',
             'endsAt', 'venue', 'capacity', 'status', 'pushedAt'
-          ])
+          ], [])
           && isValidDatedPromotion(event)
           && event.category in ['sale', 'opening', 'workshop', 'gathering', 'other']
           && isText(event.venue, 1, 200)
@@ -273,10 +289,10 @@ service cloud.firestore {
       }
 
       function isValidHappyHour(happyHour) {
-        return hasExactKeys(happyHour, [
+        return hasKeys(happyHour, [
             'id', 'restaurantId', 'title', 'weekdays', 'startTime', 'endTime', 'validFrom',
             'validUntil', 'items', 'status', 'endsAt', 'pushedAt'
-          ])
+          ], [])
           && isValidPromotion(happyHour)
           && hasValidSchedule(happyHour)
           && isList(happyHour.items, 200)
@@ -312,7 +328,7 @@ service cloud.firestore {
       }
 
       function isValidFollower(follower) {
-        return hasExactKeys(follower, ['id', 'restaurantId', 'pushToken', 'createdAt'])
+        return hasKeys(follower, ['id', 'restaurantId', 'pushToken', 'createdAt'], [])
           && follower.id == id
           && isText(follower.pushToken, 1, 1024)
           && follower.createdAt is timestamp;
@@ -328,6 +344,7 @@ service cloud.firestore {
     }
 
     match /pushLogs/{id} {
+      allow get: if isMissingDocument();
       allow read: if ownsStoredRecord();
     }
   }

@@ -11,6 +11,7 @@ import { deviceNetworkMonitor } from '@/src/services/network-monitor';
 import { geocoderPlaceSearch } from '@/src/services/place-search';
 import { getFunctionsUrl, readReleaseSettings } from '@/src/services/release-settings';
 import type { Services } from '@/src/services/services';
+import { DEFAULT_TIMEOUTS } from '@/src/services/timeouts';
 
 const crashReporter = startCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN);
 const { firebaseOptions, privacyPolicyUrl } = readReleaseSettings();
@@ -25,6 +26,7 @@ const services: Services = {
     uploadDeviceFile,
   ),
   privacyPolicyUrl,
+  timeouts: DEFAULT_TIMEOUTS,
   placeSearch: geocoderPlaceSearch,
   networkMonitor: deviceNetworkMonitor,
   fileExchange: deviceFileExchange,

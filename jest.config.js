@@ -40,7 +40,7 @@ function createPhoneProject(platform, screenTestNames) {
 
 module.exports = {
   // The first test of a run also waits for Babel to transform the app.
-  testTimeout: 240_000,
+  testTimeout: 60_000,
   // Parallel workers would disturb each other's listeners in the Firestore emulator.
   maxWorkers: 1,
   workerIdleMemoryLimit: '1500MB',

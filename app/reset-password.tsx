@@ -5,27 +5,26 @@ import { requestPasswordReset } from '@/src/api/auth';
 import { AuthScreen } from '@/src/components/auth/auth-screen';
 import { EmailField } from '@/src/components/form/credential-fields';
 import { useValidatedForm } from '@/src/hooks/forms/use-validated-form';
+import { useExclusiveMutation } from '@/src/hooks/use-exclusive-mutation';
 import { passwordResetSchema } from '@/src/lib/credentials';
-import { useFirebase } from '@/src/providers/services-provider';
+import { useAuthClient } from '@/src/providers/services-provider';
 import { useFeedback } from '@/src/providers/state-provider';
 
 export default function ResetPasswordRoute(): ReactNode {
   const router = useRouter();
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
-  const { auth } = useFirebase();
+  const client = useAuthClient();
   const { showToast } = useFeedback();
-  const { form, pendingAction, submitForm } = useValidatedForm(
-    { email },
-    () => passwordResetSchema,
-  );
-
-  function submitEmail(): void {
-    submitForm('reset', async (values) => {
-      await requestPasswordReset(auth, values.email);
-      showToast(`If ${values.email} has an account, a reset link is on its way.`);
+  const form = useValidatedForm(() => passwordResetSchema, { defaultValues: { email } });
+  const resetMutation = useExclusiveMutation({
+    mutationKey: ['resetPassword'],
+    mutationFn: (typedEmail: string) => requestPasswordReset(client, typedEmail),
+    onSuccess(_result, typedEmail) {
+      showToast(`If ${typedEmail} has an account, a reset link is on its way.`);
       router.dismissTo('/welcome');
-    });
-  }
+    },
+  });
+  const submitEmail = form.handleSubmit((values) => resetMutation.mutate(values.email));
 
   return (
     <AuthScreen
@@ -33,7 +32,7 @@ export default function ResetPasswordRoute(): ReactNode {
       message="We will e-mail you a link for choosing a new one."
       form={form}
       submitLabel="Send reset link"
-      isSubmitting={pendingAction !== undefined}
+      isSubmitting={resetMutation.isPending}
       onSubmit={submitEmail}
     >
       <EmailField returnKeyType="send" onSubmitEditing={submitEmail} />

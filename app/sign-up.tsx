@@ -7,20 +7,21 @@ import { AuthScreen } from '@/src/components/auth/auth-screen';
 import { EmailField, PasswordField } from '@/src/components/form/credential-fields';
 import { Button } from '@/src/components/ui/button';
 import { useValidatedForm } from '@/src/hooks/forms/use-validated-form';
-import { signUpSchema } from '@/src/lib/credentials';
+import { useExclusiveMutation } from '@/src/hooks/use-exclusive-mutation';
+import { signUpSchema, type Credentials } from '@/src/lib/credentials';
 import { MIN_PASSWORD_LENGTH } from '@/src/lib/limits';
-import { useFirebase, useServices } from '@/src/providers/services-provider';
+import { useAuthClient, useServices } from '@/src/providers/services-provider';
 
 export default function SignUpRoute(): ReactNode {
   const { email = '' } = useLocalSearchParams<{ email?: string }>();
-  const { auth } = useFirebase();
+  const client = useAuthClient();
   const { privacyPolicyUrl } = useServices();
-  const { form, pendingAction, submitForm } = useValidatedForm(
-    { email, password: '' },
-    () => signUpSchema,
-  );
-  const submitCredentials = (): void =>
-    submitForm('signUp', (credentials) => signUp(auth, credentials));
+  const form = useValidatedForm(() => signUpSchema, { defaultValues: { email, password: '' } });
+  const signUpMutation = useExclusiveMutation({
+    mutationKey: ['signUp'],
+    mutationFn: (credentials: Credentials) => signUp(client, credentials),
+  });
+  const submitCredentials = form.handleSubmit((values) => signUpMutation.mutate(values));
 
   return (
     <AuthScreen
@@ -28,7 +29,7 @@ export default function SignUpRoute(): ReactNode {
       message="Next, you set up your restaurant in three short steps."
       form={form}
       submitLabel="Sign up"
-      isSubmitting={pendingAction !== undefined}
+      isSubmitting={signUpMutation.isPending}
       onSubmit={submitCredentials}
     >
       <EmailField

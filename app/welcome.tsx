@@ -8,18 +8,19 @@ import { EmailField, PasswordField } from '@/src/components/form/credential-fiel
 import { Button } from '@/src/components/ui/button';
 import { Card } from '@/src/components/ui/card';
 import { useValidatedForm } from '@/src/hooks/forms/use-validated-form';
-import { signInSchema } from '@/src/lib/credentials';
-import { useFirebase } from '@/src/providers/services-provider';
+import { useExclusiveMutation } from '@/src/hooks/use-exclusive-mutation';
+import { signInSchema, type Credentials } from '@/src/lib/credentials';
+import { useAuthClient } from '@/src/providers/services-provider';
 
 export default function WelcomeRoute(): ReactNode {
   const router = useRouter();
-  const { auth } = useFirebase();
-  const { form, pendingAction, submitForm } = useValidatedForm(
-    { email: '', password: '' },
-    () => signInSchema,
-  );
-  const submitCredentials = (): void =>
-    submitForm('signIn', (credentials) => signIn(auth, credentials));
+  const client = useAuthClient();
+  const form = useValidatedForm(() => signInSchema, { defaultValues: { email: '', password: '' } });
+  const signInMutation = useExclusiveMutation({
+    mutationKey: ['signIn'],
+    mutationFn: (credentials: Credentials) => signIn(client, credentials),
+  });
+  const submitCredentials = form.handleSubmit((values) => signInMutation.mutate(values));
   const openWithEmail = (pathname: string): void =>
     router.navigate({ pathname, params: { email: form.getValues('email') } });
 
@@ -30,7 +31,7 @@ export default function WelcomeRoute(): ReactNode {
       form={form}
       isTopLevel
       submitLabel="Sign in"
-      isSubmitting={pendingAction !== undefined}
+      isSubmitting={signInMutation.isPending}
       onSubmit={submitCredentials}
     >
       <EmailField

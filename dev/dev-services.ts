@@ -11,6 +11,7 @@ import { createFunctionMediaStore, uploadDeviceFile } from '@/src/services/media
 import { deviceNetworkMonitor } from '@/src/services/network-monitor';
 import { geocoderPlaceSearch } from '@/src/services/place-search';
 import type { Services } from '@/src/services/services';
+import { DEFAULT_TIMEOUTS } from '@/src/services/timeouts';
 
 import { browserFileExchange, browserNetworkMonitor, uploadBrowserFile } from './browser-stand-ins';
 import { connectEmulators, EMULATOR_APP_OPTIONS, getEmulatorFunctionsUrl } from './emulators';
@@ -24,6 +25,7 @@ const ANDROID_HOST_LOOPBACK = '10.0.2.2';
 const app = initializeApp(EMULATOR_APP_OPTIONS);
 const sharedServices = {
   privacyPolicyUrl: DEMO_PRIVACY_POLICY_URL,
+  timeouts: DEFAULT_TIMEOUTS,
   crashReporter: { reportError: console.error },
 };
 

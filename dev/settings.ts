@@ -7,3 +7,6 @@ export const DEMO_LOGIN = { email: 'demo@example.com', password: 'platebell' };
 export const INVALID_TOKEN_PREFIX = 'invalid-';
 
 export const DEMO_PRIVACY_POLICY_URL = 'https://example.com/privacy';
+
+/** The dev push sender rejects a batch that contains this token, as an unavailable gateway does. */
+export const REJECTED_TOKEN = 'rejected';

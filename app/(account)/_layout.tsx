@@ -1,13 +1,13 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { restaurantList } from '@/src/api/lists';
 import { LoadingScreen } from '@/src/components/layout/loading-state';
 import { STACK_OPTIONS } from '@/src/components/layout/stack-options';
+import { DeletionProgressScreen } from '@/src/components/profile/deletion-progress-screen';
 import { IconButton } from '@/src/components/ui/icon-button';
 import { useSignOut } from '@/src/hooks/profile/use-sign-out';
+import { useOptionalRestaurant, useOwner } from '@/src/hooks/queries/account';
 import { useAccountSync } from '@/src/hooks/sync/use-account-sync';
-import { useList } from '@/src/hooks/sync/use-list';
 import { useLastDefined } from '@/src/hooks/use-last-defined';
 import { AccountProvider } from '@/src/providers/account-provider';
 import { useIsOffline, useSessionAccount } from '@/src/providers/state-provider';
@@ -16,11 +16,13 @@ function AccountStack(): ReactNode {
   useAccountSync();
   const signOut = useSignOut();
   const isOffline = useIsOffline();
-  const restaurants = useList(restaurantList);
-  // A restaurant disappears only with its account, which leads to Welcome and not to the setup.
-  const hasRestaurant = useLastDefined(restaurants?.[0]) !== undefined;
+  const owner = useLastDefined(useOwner() ?? undefined);
+  const restaurant = useOptionalRestaurant();
+  // `restaurant` becomes null again only when the account is deleted, which must not open the setup.
+  const hasRestaurant = useLastDefined(restaurant ?? undefined) !== undefined;
 
-  if (!restaurants) {
+  if (owner?.isBeingDeleted) return <DeletionProgressScreen />;
+  if (restaurant === undefined) {
     return (
       <LoadingScreen
         title="Platebell"

@@ -1,8 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { requestEmailChange } from '@/src/api/auth';
 import { EmailField, PasswordField } from '@/src/components/form/credential-fields';
+import { WriteButton } from '@/src/components/form/write-buttons';
 import { Screen } from '@/src/components/layout/screen';
 import { ScrollContent } from '@/src/components/layout/scroll-content';
 import { AppText } from '@/src/components/ui/app-text';
@@ -10,35 +11,30 @@ import { Button } from '@/src/components/ui/button';
 import { EmptyState } from '@/src/components/ui/empty-state';
 import { useValidatedForm } from '@/src/hooks/forms/use-validated-form';
 import { useAccountBack } from '@/src/hooks/profile/use-account-back';
-import { createEmailChangeSchema } from '@/src/lib/credentials';
-import { useAccount } from '@/src/providers/account-provider';
-import { useFirebase } from '@/src/providers/services-provider';
-import { useIsOffline } from '@/src/providers/state-provider';
+import { useExclusiveMutation } from '@/src/hooks/use-exclusive-mutation';
+import { createEmailChangeSchema, type Credentials } from '@/src/lib/credentials';
+import { useAccount, useApiClient } from '@/src/providers/account-provider';
 
 export default function ChangeEmailRoute(): ReactNode {
-  const { auth } = useFirebase();
+  const client = useApiClient();
   const account = useAccount();
   const goBack = useAccountBack();
-  const isOffline = useIsOffline();
-  const [requestedEmail, setRequestedEmail] = useState<string>();
-  const { form, pendingAction, submitForm } = useValidatedForm({ email: '', password: '' }, () =>
-    createEmailChangeSchema(account.email),
-  );
-
-  function submitChange(): void {
-    submitForm('changeEmail', async (credentials) => {
-      await requestEmailChange(auth, credentials);
-      setRequestedEmail(credentials.email);
-    });
-  }
+  const form = useValidatedForm(() => createEmailChangeSchema(account.email), {
+    defaultValues: { email: '', password: '' },
+  });
+  const changeMutation = useExclusiveMutation({
+    mutationKey: ['changeEmail'],
+    mutationFn: (credentials: Credentials) => requestEmailChange(client, credentials),
+  });
+  const submitChange = form.handleSubmit((values) => changeMutation.mutate(values));
 
   return (
     <Screen title="Change e-mail" onBack={goBack}>
-      {requestedEmail ? (
+      {changeMutation.isSuccess ? (
         <EmptyState
           icon="mail-unread-outline"
           title="Check your inbox"
-          message={`Open the link sent to ${requestedEmail}, then sign in again with that address. No link arrives if it already has an account.`}
+          message={`Open the link sent to ${changeMutation.variables.email}, then sign in again with that address. No link arrives if it already has an account.`}
         >
           <Button label="Done" onPress={goBack} />
         </EmptyState>
@@ -46,10 +42,9 @@ export default function ChangeEmailRoute(): ReactNode {
         <FormProvider {...form}>
           <ScrollContent
             footer={
-              <Button
+              <WriteButton
                 label="Send confirmation link"
-                isLoading={pendingAction !== undefined}
-                isDisabled={isOffline}
+                isLoading={changeMutation.isPending}
                 onPress={submitChange}
               />
             }

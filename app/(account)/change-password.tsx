@@ -3,43 +3,41 @@ import { FormProvider } from 'react-hook-form';
 
 import { changePassword } from '@/src/api/auth';
 import { PasswordField } from '@/src/components/form/credential-fields';
+import { WriteButton } from '@/src/components/form/write-buttons';
 import { Screen } from '@/src/components/layout/screen';
 import { ScrollContent } from '@/src/components/layout/scroll-content';
-import { Button } from '@/src/components/ui/button';
 import { useValidatedForm } from '@/src/hooks/forms/use-validated-form';
 import { useAccountBack } from '@/src/hooks/profile/use-account-back';
-import { passwordChangeSchema } from '@/src/lib/credentials';
+import { useExclusiveMutation } from '@/src/hooks/use-exclusive-mutation';
+import { passwordChangeSchema, type PasswordChange } from '@/src/lib/credentials';
 import { MIN_PASSWORD_LENGTH } from '@/src/lib/limits';
-import { useFirebase } from '@/src/providers/services-provider';
-import { useFeedback, useIsOffline } from '@/src/providers/state-provider';
+import { useApiClient } from '@/src/providers/account-provider';
+import { useFeedback } from '@/src/providers/state-provider';
 
 export default function ChangePasswordRoute(): ReactNode {
-  const { auth } = useFirebase();
+  const client = useApiClient();
   const { showToast } = useFeedback();
   const goBack = useAccountBack();
-  const isOffline = useIsOffline();
-  const { form, pendingAction, submitForm } = useValidatedForm(
-    { password: '', newPassword: '' },
-    () => passwordChangeSchema,
+  const form = useValidatedForm(() => passwordChangeSchema, {
+    defaultValues: { password: '', newPassword: '' },
+  });
+  const changeMutation = useExclusiveMutation({
+    mutationKey: ['changePassword'],
+    mutationFn: (passwordChange: PasswordChange) => changePassword(client, passwordChange),
+    onSuccess: () => showToast('Password changed'),
+  });
+  const submitChange = form.handleSubmit((values) =>
+    changeMutation.mutate(values, { onSuccess: goBack }),
   );
-
-  function submitChange(): void {
-    submitForm('changePassword', async (passwordChange) => {
-      await changePassword(auth, passwordChange);
-      showToast('Password changed');
-      goBack();
-    });
-  }
 
   return (
     <Screen title="Change password" onBack={goBack}>
       <FormProvider {...form}>
         <ScrollContent
           footer={
-            <Button
+            <WriteButton
               label="Save password"
-              isLoading={pendingAction !== undefined}
-              isDisabled={isOffline}
+              isLoading={changeMutation.isPending}
               onPress={submitChange}
             />
           }

@@ -3,16 +3,14 @@ import { FormProvider } from 'react-hook-form';
 
 import { PasswordField } from '@/src/components/form/credential-fields';
 import { TextField } from '@/src/components/form/text-field';
+import { WriteButton } from '@/src/components/form/write-buttons';
 import { Screen } from '@/src/components/layout/screen';
 import { ScrollContent } from '@/src/components/layout/scroll-content';
-import { Button } from '@/src/components/ui/button';
 import { Notice } from '@/src/components/ui/notice';
 import { useAccountBack } from '@/src/hooks/profile/use-account-back';
 import { useAccountDeletion } from '@/src/hooks/profile/use-account-deletion';
-import { useIsOffline } from '@/src/providers/state-provider';
 
 export default function DeleteAccountRoute(): ReactNode {
-  const isOffline = useIsOffline();
   const { form, isPasswordRequired, isDeleting, submitDeletion } = useAccountDeletion();
   const goBack = useAccountBack();
   return (
@@ -20,11 +18,10 @@ export default function DeleteAccountRoute(): ReactNode {
       <FormProvider {...form}>
         <ScrollContent
           footer={
-            <Button
+            <WriteButton
               label="Delete everything"
               variant="destructive"
               isLoading={isDeleting}
-              isDisabled={isOffline}
               onPress={submitDeletion}
             />
           }

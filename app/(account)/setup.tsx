@@ -2,7 +2,8 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EditorScreen, SubmitButton } from '@/src/components/form/editor-screen';
+import { EditorScreen } from '@/src/components/form/editor-screen';
+import { SubmitButton } from '@/src/components/form/write-buttons';
 import { ProfileFields } from '@/src/components/profile/profile-fields';
 import { Button } from '@/src/components/ui/button';
 import { IconButton } from '@/src/components/ui/icon-button';
@@ -14,7 +15,7 @@ import { commonStyles, spacing } from '@/src/theme';
 
 export default function SetupRoute(): ReactNode {
   const router = useRouter();
-  const { editor, stepIndex, isLastStep, showPreviousStep, completeStep } = useProfileSetup();
+  const { editor, stepIndex, isLastStep, showPreviousStep, showNextStep } = useProfileSetup();
   const stepNumber = stepIndex + 1;
   useAndroidBack(stepIndex > 0 ? showPreviousStep : undefined);
 
@@ -43,9 +44,9 @@ export default function SetupRoute(): ReactNode {
       }
       footer={
         isLastStep ? (
-          <SubmitButton label="Save" actionName="save" onPress={completeStep} />
+          <SubmitButton label="Save" isLoading={editor.isSaving} onPress={editor.submitForm} />
         ) : (
-          <Button label="Next" onPress={completeStep} />
+          <Button key={stepIndex} label="Next" onPress={showNextStep} />
         )
       }
     >

@@ -1,12 +1,14 @@
 import * as logger from 'firebase-functions/logger';
 
-import { INVALID_TOKEN_PREFIX } from '@/dev/settings';
+import { INVALID_TOKEN_PREFIX, REJECTED_TOKEN } from '@/dev/settings';
 import { createFunctions } from '@/functions/src/create-functions';
-import type { PushSender } from '@/functions/src/pushes/push-sender';
+import { PushRejectedError, type PushSender } from '@/functions/src/pushes/push-sender';
 
 const loggingPushSender: PushSender = {
   async send(tokens, title, body) {
     logger.info(`Push to ${tokens.length} followers: ${title} | ${body}`);
+    if (tokens.includes(REJECTED_TOKEN))
+      throw new PushRejectedError(`tokens includes "${REJECTED_TOKEN}".`);
     const failed = tokens.filter((token) => token.startsWith(INVALID_TOKEN_PREFIX)).length;
     return { sent: tokens.length - failed, failed };
   },
@@ -21,6 +23,7 @@ export const {
   sendPush,
   uploadImage,
   getImage,
+  startAccountDeletion,
   deleteAccountImages,
   deleteAccount,
 } = createFunctions({ pushSender: loggingPushSender });

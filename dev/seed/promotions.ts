@@ -30,6 +30,7 @@ export function buildDemoOffers(restaurant: Restaurant, now: Date): Offer[] {
     endDay: number,
     fields: Partial<Offer>,
   ): Offer => ({
+    kind: 'offer',
     id: kebabCase(title),
     restaurantId: restaurant.id,
     title,
@@ -38,6 +39,7 @@ export function buildDemoOffers(restaurant: Restaurant, now: Date): Offer[] {
     discountType: 'percent',
     discountValue: 20,
     discountText: null,
+    scope: fields.itemIds ? 'items' : 'menu',
     itemIds: [],
     ...getRange([startDay, '12:00'], [endDay, '22:00']),
     terms: 'Dine-in only.',
@@ -71,6 +73,7 @@ export function buildDemoEvents(restaurant: Restaurant, now: Date): RestaurantEv
     day: number,
     fields: Partial<RestaurantEvent>,
   ): RestaurantEvent => ({
+    kind: 'event',
     id: kebabCase(title),
     restaurantId: restaurant.id,
     title,
@@ -109,6 +112,7 @@ export function buildDemoHappyHours(
   const today = convertToLocal(now, timeZone).date;
   function buildHappyHour(title: string, fields: Partial<HappyHour>): HappyHour {
     const happyHour: HappyHour = {
+      kind: 'happyHour',
       id: kebabCase(title),
       restaurantId,
       title,

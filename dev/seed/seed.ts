@@ -38,6 +38,7 @@ function buildDemoRestaurant(now: Date): Restaurant {
     status: 'published',
     timeZone: 'Europe/London',
     currency: 'GBP',
+    revision: 0,
     happyHourRevision: 0,
     updatedAt: now.getTime(),
   };
@@ -51,6 +52,7 @@ export async function seedDemoRestaurant({ db, auth }: AdminServices, now: Date)
     id: DEMO_UID,
     authUid: DEMO_UID,
     email: DEMO_LOGIN.email,
+    isBeingDeleted: false,
     createdAt,
     restaurantId: DEMO_UID,
   };
@@ -67,8 +69,10 @@ export async function seedDemoRestaurant({ db, auth }: AdminServices, now: Date)
     sourceId: 'mezze-week',
     title: 'Mezze week is here',
     body: '20% off our favourite small plates, all week.',
+    status: 'sent',
     sentCount: 239,
     failedCount: 2,
+    unconfirmedCount: 0,
     sentAt: subDays(now, 2).getTime(),
   };
 

@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit/array';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { encodeInstants } from '@/src/lib/instant-fields';
+import { encodeRecord } from '@/src/lib/records/encoding';
 
 // Batches, not a BulkWriter: the emulator runs every listener's query again after each commit.
 const WRITES_PER_COMMIT = 500;
@@ -15,7 +15,7 @@ export async function writeRecords(
     for (const batchRecords of chunk(records, WRITES_PER_COMMIT)) {
       const batch = db.batch();
       for (const record of batchRecords) {
-        batch.set(db.collection(collectionName).doc(record.id), encodeInstants(record));
+        batch.set(db.collection(collectionName).doc(record.id), encodeRecord(record));
       }
       await batch.commit();
     }

@@ -4,18 +4,30 @@ import type {
   Firestore,
   Query,
   QueryDocumentSnapshot,
+  QuerySnapshot,
 } from 'firebase-admin/firestore';
 
-import { decodeInstants } from '@/src/lib/instant-fields';
+import { decodeRecord } from '@/src/lib/records/decoders';
+import type { CollectionName, RecordByCollection } from '@/src/types/records';
 
 export interface AdminServices {
   db: Firestore;
   auth: Auth;
 }
 
-export function readRecord<TRecord>(snapshot: DocumentSnapshot): TRecord | undefined {
+export function readRecord<TName extends CollectionName>(
+  collectionName: TName,
+  snapshot: DocumentSnapshot,
+): RecordByCollection[TName] | undefined {
   const fields = snapshot.data();
-  return fields && decodeInstants<TRecord>(fields);
+  return fields && decodeRecord(collectionName, fields);
+}
+
+export function readRecords<TName extends CollectionName>(
+  collectionName: TName,
+  { docs }: QuerySnapshot,
+): RecordByCollection[TName][] {
+  return docs.map((snapshot) => decodeRecord(collectionName, snapshot.data()));
 }
 
 export function queryByRestaurant(

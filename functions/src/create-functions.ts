@@ -5,10 +5,15 @@ import { onRequest, type HttpsFunction } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import Joi from 'joi';
 
+import { SEND_PUSH_TIMEOUT_SECONDS } from '@/src/lib/pushes/push-log';
 import type { Callables } from '@/src/types/callables';
 
 import { createOwner } from './accounts/create-owner';
-import { deleteAccount, deleteAccountImages } from './accounts/delete-account';
+import {
+  deleteAccount,
+  deleteAccountImages,
+  startAccountDeletion,
+} from './accounts/delete-account';
 import { updateOwnerEmail } from './accounts/update-owner-email';
 import { createCallable, documentIdSchema, emptyRequestSchema } from './callable';
 import { deleteUnusedImages } from './images/delete-images';
@@ -60,7 +65,12 @@ export function createFunctions({
     }),
     sendPush: createCallable<'sendPush'>({
       // Each call holds its restaurant's tokens in memory.
-      options: { ...LONG_RUNNING, concurrency: 4, secrets: pushSecretNames },
+      options: {
+        memory: '512MiB',
+        timeoutSeconds: SEND_PUSH_TIMEOUT_SECONDS,
+        concurrency: 4,
+        secrets: pushSecretNames,
+      },
       schema: pushRequestSchema,
       handle: ({ uid }, request) => sendPush({ db, pushSender }, uid, request, new Date()),
     }),
@@ -71,6 +81,10 @@ export function createFunctions({
     getImage: onRequest({ memory: '512MiB', concurrency: 20 }, (request, response) =>
       handleGetImage(db, request, response),
     ),
+    startAccountDeletion: createCallable<'startAccountDeletion'>({
+      schema: emptyRequestSchema,
+      handle: (caller) => startAccountDeletion(db, caller, new Date()),
+    }),
     deleteAccountImages: createCallable<'deleteAccountImages'>({
       options: LONG_RUNNING,
       schema: Joi.object({ restaurantId: documentIdSchema }),

@@ -18,6 +18,7 @@ export const {
   sendPush,
   uploadImage,
   getImage,
+  startAccountDeletion,
   deleteAccountImages,
   deleteAccount,
   runStatusJob,

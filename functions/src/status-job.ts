@@ -1,12 +1,12 @@
 import { GrpcStatus, type BulkWriter, type Firestore, type Query } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
-import { decodeInstants } from '@/src/lib/instant-fields';
 import { getPromotionStatus } from '@/src/lib/promotions/status';
-import type { Promotion } from '@/src/types/promotion';
+import { decodeRecord } from '@/src/lib/records/decoders';
 
 import { finishInterruptedDeletions } from './accounts/delete-account';
 import { streamDocuments, type AdminServices } from './admin';
+import { finishInterruptedPushes } from './pushes/finish-push';
 
 /** A record with `status` is due once the instant in `dueField` has passed. */
 const STATUS_TRANSITIONS = [
@@ -16,7 +16,7 @@ const STATUS_TRANSITIONS = [
   { collectionName: 'events', status: 'live', dueField: 'endsAt' },
   { collectionName: 'happyHours', status: 'active', dueField: 'endsAt' },
   { collectionName: 'happyHours', status: 'paused', dueField: 'endsAt' },
-];
+] as const;
 
 function logUpdateFailure(error: FirebaseFirestore.BulkWriterError): void {
   // The owner edited the record after it was read. If it is still due, the next run updates it.
@@ -42,7 +42,7 @@ export async function updateDueRecords(db: Firestore, now: Date): Promise<void> 
     queueUpdates(
       writer,
       db.collection(collectionName).where('status', '==', status).where(dueField, '<=', now),
-      (fields) => ({ status: getPromotionStatus(decodeInstants<Promotion>(fields), now) }),
+      (fields) => ({ status: getPromotionStatus(decodeRecord(collectionName, fields), now) }),
     ),
   );
   const restockScan = queueUpdates(
@@ -63,5 +63,6 @@ export async function updateDueRecords(db: Firestore, now: Date): Promise<void> 
 
 export async function runStatusJob(admin: AdminServices, now: Date): Promise<void> {
   await updateDueRecords(admin.db, now);
+  await finishInterruptedPushes(admin.db, now);
   await finishInterruptedDeletions(admin, now);
 }

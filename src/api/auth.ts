@@ -19,10 +19,22 @@ import { getErrorCode } from '@/src/lib/errors';
 import type { Account } from '@/src/storage/session-store';
 import type { Instant } from '@/src/types/time';
 
-import { runRequest } from './request';
+import type { AuthClient } from './client';
+import { runRequest, throwUnknownOutcome } from './request';
 
 function createAccount({ uid, email, emailVerified }: User): Account {
   return { uid, email: email ?? '', isEmailVerified: emailVerified };
+}
+
+function runUserRequest<TResult>(
+  { auth, timeouts }: AuthClient,
+  request: (user: User) => Promise<TResult>,
+): Promise<TResult> {
+  return runRequest(async () => {
+    await auth.authStateReady();
+    if (!auth.currentUser) throw new Error('auth.currentUser is null.');
+    return request(auth.currentUser);
+  }, timeouts.requestMs);
 }
 
 export function subscribeToAccount(
@@ -32,57 +44,54 @@ export function subscribeToAccount(
   return onAuthStateChanged(auth, (user) => listener(user && createAccount(user)));
 }
 
-export async function signUp(auth: Auth, { email, password }: Credentials): Promise<void> {
-  await runRequest(() => createUserWithEmailAndPassword(auth, email, password));
+export async function signUp(client: AuthClient, { email, password }: Credentials): Promise<void> {
+  await runRequest(
+    () => createUserWithEmailAndPassword(client.auth, email, password),
+    client.timeouts.requestMs,
+  ).catch(throwUnknownOutcome);
   // A failure does not fail the sign-up, because `EmailVerificationNotice` can send the link again.
-  sendVerificationLink(auth).catch(console.warn);
+  sendVerificationLink(client).catch(console.warn);
 }
 
-export async function signIn(auth: Auth, { email, password }: Credentials): Promise<void> {
-  await runRequest(() => signInWithEmailAndPassword(auth, email, password));
+export async function signIn(
+  { auth, timeouts }: AuthClient,
+  { email, password }: Credentials,
+): Promise<void> {
+  await runRequest(() => signInWithEmailAndPassword(auth, email, password), timeouts.requestMs);
 }
 
-/** Resolves for an unknown `email` too, so that the app does not reveal who has an account. */
-export async function requestPasswordReset(auth: Auth, email: string): Promise<void> {
+/** Resolves for an unknown `email` too, so that the app does not disclose who has an account. */
+export async function requestPasswordReset(
+  { auth, timeouts }: AuthClient,
+  email: string,
+): Promise<void> {
   try {
-    await runRequest(() => sendPasswordResetEmail(auth, email));
+    await runRequest(() => sendPasswordResetEmail(auth, email), timeouts.requestMs);
   } catch (error) {
     if (getErrorCode(error) !== 'auth/user-not-found') throw error;
   }
 }
 
-async function getCurrentUser(auth: Auth): Promise<User> {
-  await auth.authStateReady();
-  if (!auth.currentUser) throw new Error('auth.currentUser is null.');
-  return auth.currentUser;
+/** Returns the `auth_time` of the ID token, at which the password was last entered on this device. */
+export function getSignInInstant(client: AuthClient): Promise<Instant> {
+  return runUserRequest(client, async (user) =>
+    Date.parse((await user.getIdTokenResult()).authTime),
+  );
 }
 
-/** When the password was last entered on this device. */
-export function getSignInInstant(auth: Auth): Promise<Instant> {
-  return runRequest(async () => {
-    const user = await getCurrentUser(auth);
-    return Date.parse((await user.getIdTokenResult()).authTime);
-  });
+export async function reauthenticateUser(client: AuthClient, password: string): Promise<void> {
+  await runUserRequest(client, (user) =>
+    reauthenticateWithCredential(user, EmailAuthProvider.credential(user.email ?? '', password)),
+  );
 }
 
-export function confirmPassword(auth: Auth, password: string): Promise<void> {
-  return runRequest(async () => {
-    const user = await getCurrentUser(auth);
-    await reauthenticateWithCredential(
-      user,
-      EmailAuthProvider.credential(user.email ?? '', password),
-    );
-  });
-}
-
-export function sendVerificationLink(auth: Auth): Promise<void> {
-  return runRequest(async () => sendEmailVerification(await getCurrentUser(auth)));
+export function sendVerificationLink(client: AuthClient): Promise<void> {
+  return runUserRequest(client, sendEmailVerification);
 }
 
 /** Reloads the Auth user, whose `emailVerified` changes outside the app. */
-export function fetchAccount(auth: Auth): Promise<Account> {
-  return runRequest(async () => {
-    const user = await getCurrentUser(auth);
+export function fetchAccount(client: AuthClient): Promise<Account> {
+  return runUserRequest(client, async (user) => {
     await reload(user);
     return createAccount(user);
   });
@@ -90,17 +99,21 @@ export function fetchAccount(auth: Auth): Promise<Account> {
 
 /** The account keeps its address until the owner opens the link that this sends to `email`. */
 export async function requestEmailChange(
-  auth: Auth,
+  client: AuthClient,
   { email, password }: Credentials,
 ): Promise<void> {
-  await confirmPassword(auth, password);
-  await runRequest(async () => verifyBeforeUpdateEmail(await getCurrentUser(auth), email));
+  await reauthenticateUser(client, password);
+  await runUserRequest(client, (user) => verifyBeforeUpdateEmail(user, email)).catch(
+    throwUnknownOutcome,
+  );
 }
 
 export async function changePassword(
-  auth: Auth,
+  client: AuthClient,
   { password, newPassword }: PasswordChange,
 ): Promise<void> {
-  await confirmPassword(auth, password);
-  await runRequest(async () => updatePassword(await getCurrentUser(auth), newPassword));
+  await reauthenticateUser(client, password);
+  await runUserRequest(client, (user) => updatePassword(user, newPassword)).catch(
+    throwUnknownOutcome,
+  );
 }

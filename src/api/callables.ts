@@ -1,20 +1,21 @@
-import { httpsCallable, type Functions } from 'firebase/functions';
+import { httpsCallable } from 'firebase/functions';
 
 import type { Callables } from '@/src/types/callables';
 
-import { LONG_REQUEST_TIMEOUT_MS, runRequest } from './request';
+import type { AuthClient } from './client';
+import { runRequest } from './request';
 
-/** Allows for a function's cold start. */
-const CALL_TIMEOUT_MS = 20_000;
 const LONG_RUNNING_NAMES: (keyof Callables)[] = ['sendPush', 'deleteAccount'];
 
 export async function callFunction<TName extends keyof Callables>(
-  functions: Functions,
+  { functions, timeouts }: AuthClient,
   name: TName,
   request: Callables[TName]['request'],
 ): Promise<Callables[TName]['response']> {
   const callable = httpsCallable<typeof request, Callables[TName]['response']>(functions, name);
-  const timeoutMs = LONG_RUNNING_NAMES.includes(name) ? LONG_REQUEST_TIMEOUT_MS : CALL_TIMEOUT_MS;
+  const timeoutMs = LONG_RUNNING_NAMES.includes(name)
+    ? timeouts.longRequestMs
+    : timeouts.callableMs;
   const { data } = await runRequest(() => callable(request), timeoutMs);
   return data;
 }

@@ -11,36 +11,38 @@ import {
 
 import { ConnectionError } from '@/src/lib/errors';
 
+import type { ApiClient } from './client';
 import { getReference, queryByRestaurant } from './references';
 import { runRequest } from './request';
 
-const PROBE_TIMEOUT_MS = 6000;
-
-/** Resolves to whether the server answered. A refusal is an answer. */
-export async function probeServer(firestore: Firestore, uid: string): Promise<boolean> {
-  // Unlike getDoc and getDocs, a count is never served from the cache or by a listener.
-  const query = queryByRestaurant(firestore, 'menuCategories', uid, limit(1));
+/** Resolves to false on `ConnectionError`, and to true on any response, including `permission-denied`. */
+export async function probeServer({
+  firestore,
+  restaurantId,
+  timeouts,
+}: ApiClient): Promise<boolean> {
+  // Unlike `getDoc` and `getDocs`, a count is never served from the cache or by a listener.
+  const query = queryByRestaurant(firestore, 'menuCategories', restaurantId, limit(1));
   try {
-    await runRequest(() => getCountFromServer(query), PROBE_TIMEOUT_MS);
+    await runRequest(() => getCountFromServer(query), timeouts.probeMs);
     return true;
   } catch (error) {
     return !(error instanceof ConnectionError);
   }
 }
 
-/** Calls `onLoss` each time Firestore's listeners lose their connection. */
-export function subscribeToStreamLoss(
-  firestore: Firestore,
-  uid: string,
-  onLoss: () => void,
+/** Calls `onDisconnect` each time Firestore's listeners lose their connection. */
+export function subscribeToStreamDisconnect(
+  { firestore, restaurantId }: ApiClient,
+  onDisconnect: () => void,
 ): Unsubscribe {
   return onSnapshot(
-    getReference(firestore, 'owners', uid),
+    getReference(firestore, 'owners', restaurantId),
     { includeMetadataChanges: true },
     ({ metadata }) => {
-      if (metadata.fromCache) onLoss();
+      if (metadata.fromCache) onDisconnect();
     },
-    noop, // The listener of `ownerList` reports errors of this document.
+    noop, // `useOwner` reports the errors of this document.
   );
 }
 

@@ -1,52 +1,56 @@
-import {
-  onSnapshot,
-  type DocumentReference,
-  type Query,
-  type Unsubscribe,
-} from 'firebase/firestore';
+import { onSnapshot, type QueryConstraint, type Unsubscribe } from 'firebase/firestore';
 
-import { decodeInstants } from '@/src/lib/instant-fields';
+import { decodeRecord } from '@/src/lib/records/decoders';
+import type { CollectionName, RecordByCollection } from '@/src/types/records';
 
-// Snapshots from Firestore's cache are not delivered: offline they are empty or partial, and would
-// replace the persisted list. Metadata changes reveal when the server has confirmed one.
+import type { ApiClient } from './client';
+import { getReference, queryByRestaurant } from './references';
+
+// Snapshots with `fromCache` are not delivered, because offline they are empty or partial and
+// would replace the offline copy. `includeMetadataChanges` reports when `fromCache` becomes false.
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
-export interface ListObserver<TRecord> {
-  onRecords(records: TRecord[]): void;
+export interface Observer<TData> {
+  onData(data: TData): void;
   onError(error: Error): void;
 }
 
-/** Unchanged records keep their identity, so that memoized rows do not re-render. */
-export function subscribeToQuery<TRecord>(
-  query: Query,
-  { onRecords, onError }: ListObserver<TRecord>,
+/** An unchanged record keeps its object identity, so that its memoized row does not re-render. */
+export function subscribeToRecords<TName extends CollectionName>(
+  { firestore, restaurantId }: ApiClient,
+  collectionName: TName,
+  constraints: QueryConstraint[],
+  { onData, onError }: Observer<RecordByCollection[TName][]>,
 ): Unsubscribe {
-  const records: TRecord[] = [];
+  const records: RecordByCollection[TName][] = [];
   return onSnapshot(
-    query,
+    queryByRestaurant(firestore, collectionName, restaurantId, ...constraints),
     LISTEN_OPTIONS,
     (snapshot) => {
       for (const { type, doc, oldIndex, newIndex } of snapshot.docChanges()) {
         if (type !== 'added') records.splice(oldIndex, 1);
-        if (type !== 'removed') records.splice(newIndex, 0, decodeInstants(doc.data()));
+        if (type !== 'removed')
+          records.splice(newIndex, 0, decodeRecord(collectionName, doc.data()));
       }
-      if (!snapshot.metadata.fromCache) onRecords([...records]);
+      if (!snapshot.metadata.fromCache) onData([...records]);
     },
     onError,
   );
 }
 
-/** Delivers a list of one record, or an empty list if the document does not exist. */
-export function subscribeToDocument<TRecord>(
-  reference: DocumentReference,
-  { onRecords, onError }: ListObserver<TRecord>,
+/** Delivers null if the document does not exist. */
+export function subscribeToRecord<TName extends CollectionName>(
+  { firestore }: ApiClient,
+  collectionName: TName,
+  id: string,
+  { onData, onError }: Observer<RecordByCollection[TName] | null>,
 ): Unsubscribe {
   return onSnapshot(
-    reference,
+    getReference(firestore, collectionName, id),
     LISTEN_OPTIONS,
     (snapshot) => {
       if (snapshot.metadata.fromCache) return;
-      onRecords(snapshot.exists() ? [decodeInstants(snapshot.data())] : []);
+      onData(snapshot.exists() ? decodeRecord(collectionName, snapshot.data()) : null);
     },
     onError,
   );

@@ -1,65 +1,150 @@
-import type { Firestore, Unsubscribe } from 'firebase/firestore';
+import { limit, orderBy, where, type Unsubscribe } from 'firebase/firestore';
 
-import { pickChangedFields } from '@/src/lib/changed-fields';
-import { getPromotionKind, isHappyHour, PROMOTION_COLLECTIONS } from '@/src/lib/promotions/kinds';
-import { mergePromotionEdit, type PromotionEdit } from '@/src/lib/promotions/merge-edit';
-import type { ClockSettings } from '@/src/types/display';
-import type { Promotion, PromotionKind } from '@/src/types/promotion';
+import { OverlapError, RecordDeletedError, UserError } from '@/src/lib/errors';
+import { applyPromotionEdit, type PromotionEdit } from '@/src/lib/promotions/apply-edit';
+import { findOverlappingHappyHour } from '@/src/lib/promotions/happy-hour-schedule';
+import {
+  hasValidItems,
+  isItemPromotion,
+  listLinkedItemIds,
+  removeMissingItems,
+} from '@/src/lib/promotions/item-links';
+import {
+  FINISHED_STATUSES,
+  PROMOTION_COLLECTIONS,
+  UNFINISHED_STATUSES,
+} from '@/src/lib/promotions/kinds';
+import { hasEnded, isAdvertised } from '@/src/lib/promotions/status';
+import { assertSettingsUnchanged } from '@/src/lib/records/conflicts';
+import type { HappyHour, Offer, Promotion, PromotionKind } from '@/src/types/promotion';
+import type { Restaurant } from '@/src/types/restaurant';
 
-import { guardAgainstOverlap } from './happy-hours';
-import { subscribeToDocument, type ListObserver } from './listeners';
-import { getReference } from './references';
-import { commitWrites } from './transaction';
+import type { ApiClient } from './client';
+import { subscribeToRecords, type Observer } from './listeners';
+import { readMenuItems } from './menu/items';
+import { commitRestaurantWrites } from './transactions/commit-writes';
+import type { RecordTransaction } from './transactions/record-transaction';
 
 const WITHDRAWN_STATUSES = { offer: 'archived', event: 'cancelled', happyHour: 'paused' } as const;
 
-export function subscribeToPromotion(
-  firestore: Firestore,
+export function subscribeToUnfinishedPromotions(
+  client: ApiClient,
   kind: PromotionKind,
-  id: string,
-  observer: ListObserver<Promotion>,
+  observer: Observer<Promotion[]>,
 ): Unsubscribe {
-  return subscribeToDocument(getReference(firestore, PROMOTION_COLLECTIONS[kind], id), observer);
-}
-
-export function savePromotion(
-  firestore: Firestore,
-  edit: PromotionEdit,
-  clock: ClockSettings,
-): Promise<void> {
-  const collectionName = PROMOTION_COLLECTIONS[edit.kind];
-  return commitWrites(firestore, async (transaction) => {
-    const stored = await transaction.get(collectionName, edit.id);
-    const promotion = mergePromotionEdit(stored, edit, new Date());
-    if (isHappyHour(promotion)) await guardAgainstOverlap(firestore, transaction, promotion, clock);
-
-    if (stored) transaction.update(collectionName, edit.id, pickChangedFields(stored, promotion));
-    else transaction.set(collectionName, promotion);
-  });
-}
-
-export function saveDuplicate(firestore: Firestore, duplicate: Promotion): Promise<void> {
-  const collectionName = PROMOTION_COLLECTIONS[getPromotionKind(duplicate)];
-  return commitWrites(firestore, (transaction) => transaction.set(collectionName, duplicate));
-}
-
-/** Archives an offer, cancels an event or pauses a happy hour. */
-export function withdrawPromotion(
-  firestore: Firestore,
-  kind: PromotionKind,
-  id: string,
-): Promise<void> {
-  return commitWrites(firestore, (transaction) =>
-    transaction.update(PROMOTION_COLLECTIONS[kind], id, { status: WITHDRAWN_STATUSES[kind] }),
+  return subscribeToRecords(
+    client,
+    PROMOTION_COLLECTIONS[kind],
+    [where('status', 'in', UNFINISHED_STATUSES[kind])],
+    observer,
   );
 }
 
-export function deletePromotion(
-  firestore: Firestore,
+export function subscribeToFinishedPromotions(
+  client: ApiClient,
   kind: PromotionKind,
-  id: string,
+  maxCount: number,
+  observer: Observer<Promotion[]>,
+): Unsubscribe {
+  const constraints = [
+    where('status', 'in', FINISHED_STATUSES[kind]),
+    orderBy('endsAt', 'desc'),
+    limit(maxCount),
+  ];
+  return subscribeToRecords(client, PROMOTION_COLLECTIONS[kind], constraints, observer);
+}
+
+export async function readUnfinishedPromotions(
+  transaction: RecordTransaction,
+  kinds: PromotionKind[],
+): Promise<Promotion[]> {
+  const promotionLists = await Promise.all(
+    kinds.map((kind) =>
+      transaction.query(
+        PROMOTION_COLLECTIONS[kind],
+        where('status', 'in', UNFINISHED_STATUSES[kind]),
+      ),
+    ),
+  );
+  return promotionLists.flat();
+}
+
+/** Returns `promotion` without deleted items, or throws if the stored items make it invalid. */
+async function checkLinkedItems(
+  transaction: RecordTransaction,
+  promotion: Offer | HappyHour,
+): Promise<Promotion> {
+  const itemsById = await readMenuItems(transaction, listLinkedItemIds(promotion));
+  if (hasValidItems(promotion, itemsById)) return removeMissingItems(promotion, itemsById);
+  throw new UserError(
+    'One of its items has just been repriced or deleted. Check it and try again.',
+  );
+}
+
+async function assertNoOverlap(
+  transaction: RecordTransaction,
+  happyHour: HappyHour,
+  now: Date,
 ): Promise<void> {
-  return commitWrites(firestore, (transaction) =>
+  const activeHappyHours = await transaction.query('happyHours', where('status', '==', 'active'));
+  const overlappingHappyHour = findOverlappingHappyHour(
+    happyHour,
+    activeHappyHours.filter((activeHappyHour) => !hasEnded(activeHappyHour, now)),
+  );
+  if (overlappingHappyHour) throw new OverlapError(overlappingHappyHour);
+}
+
+/** `settings` are those with which the form converted its prices and times. */
+export function savePromotion(
+  client: ApiClient,
+  edit: PromotionEdit,
+  settings: Pick<Restaurant, 'currency' | 'timeZone'>,
+): Promise<void> {
+  const collectionName = PROMOTION_COLLECTIONS[edit.fields.kind];
+  return commitRestaurantWrites(client, async (transaction, restaurant) => {
+    const now = new Date();
+    assertSettingsUnchanged(restaurant, settings);
+    const storedPromotion = await transaction.get(collectionName, edit.id);
+    let promotion = applyPromotionEdit(storedPromotion, edit, restaurant.id, now);
+
+    if (isItemPromotion(promotion) && isAdvertised(promotion, now)) {
+      promotion = await checkLinkedItems(transaction, promotion);
+    }
+    if (promotion.kind === 'happyHour' && promotion.status === 'active') {
+      await assertNoOverlap(transaction, promotion, now);
+    }
+
+    if (storedPromotion)
+      transaction.updateChangedFields(collectionName, storedPromotion, promotion);
+    else transaction.set(collectionName, promotion);
+    if (promotion.kind === 'happyHour') {
+      transaction.update('restaurants', restaurant.id, {
+        happyHourRevision: restaurant.happyHourRevision + 1,
+      });
+    }
+  });
+}
+
+export function saveDuplicate(client: ApiClient, duplicate: Promotion): Promise<void> {
+  return commitRestaurantWrites(client, async (transaction) =>
+    transaction.set(PROMOTION_COLLECTIONS[duplicate.kind], duplicate),
+  );
+}
+
+/** Archives an offer, cancels an event or pauses a happy hour. */
+export function withdrawPromotion(client: ApiClient, { kind, id }: Promotion): Promise<void> {
+  const collectionName = PROMOTION_COLLECTIONS[kind];
+  return commitRestaurantWrites(client, async (transaction) => {
+    const storedPromotion = await transaction.get(collectionName, id);
+    if (!storedPromotion) throw new RecordDeletedError();
+    transaction.updateChangedFields(collectionName, storedPromotion, {
+      status: WITHDRAWN_STATUSES[kind],
+    });
+  });
+}
+
+export function deletePromotion(client: ApiClient, { kind, id }: Promotion): Promise<void> {
+  return commitRestaurantWrites(client, async (transaction) =>
     transaction.delete(PROMOTION_COLLECTIONS[kind], id),
   );
 }

@@ -2,12 +2,17 @@ import { TimeoutError } from 'es-toolkit/error';
 import { withTimeout } from 'es-toolkit/promise';
 import { FunctionsError } from 'firebase/functions';
 
-import { ConnectionError, getErrorCode, RefusalError, ServerError } from '@/src/lib/errors';
+import {
+  ConnectionError,
+  getErrorCode,
+  RefusalError,
+  ServerError,
+  UnknownOutcomeError,
+  UserError,
+} from '@/src/lib/errors';
 import type { RefusalReason } from '@/src/types/callables';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
-/** For work that grows with the size of the restaurant. */
-export const LONG_REQUEST_TIMEOUT_MS = 60_000;
+import type { ApiClient } from './client';
 
 const TRANSPORT_ERROR_CODES = ['auth/network-request-failed', 'unavailable', 'deadline-exceeded'];
 
@@ -34,11 +39,35 @@ export function normalizeError(error: unknown): unknown {
 /** The timeout is needed because the SDKs wait indefinitely on a silently stalled connection. */
 export async function runRequest<TResult>(
   request: () => Promise<TResult>,
-  timeoutMs = REQUEST_TIMEOUT_MS,
+  timeoutMs: number,
 ): Promise<TResult> {
   try {
     return await withTimeout(request, timeoutMs);
   } catch (error) {
     throw normalizeError(error);
+  }
+}
+
+/** Use this as the `catch` handler of a request that changes data and cannot be checked afterwards. */
+export function throwUnknownOutcome(error: unknown): never {
+  throw error instanceof ConnectionError
+    ? new UnknownOutcomeError(error.message, { cause: error })
+    : error;
+}
+
+/** Runs `checkOutcome` after each reconnection, until it ends without a `ConnectionError`. */
+export async function checkOutcomeOnReconnection(
+  client: ApiClient,
+  checkOutcome: () => Promise<void>,
+): Promise<void> {
+  await client.waitForReconnection();
+  if (client.auth.currentUser?.uid !== client.restaurantId) {
+    throw new UserError('You signed out before your last change could be confirmed.');
+  }
+  try {
+    await checkOutcome();
+  } catch (error) {
+    if (!(error instanceof ConnectionError)) throw error;
+    await checkOutcomeOnReconnection(client, checkOutcome);
   }
 }

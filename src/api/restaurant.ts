@@ -1,68 +1,89 @@
-import type { Firestore } from 'firebase/firestore';
-
-import { RecordDeletedError } from '@/src/lib/errors';
-import { calculateEndsAt } from '@/src/lib/promotions/happy-hour-schedule';
+import { FieldError, UserError } from '@/src/lib/errors';
+import { PROMOTION_COLLECTIONS, PROMOTION_KINDS } from '@/src/lib/promotions/kinds';
+import { relocatePromotion } from '@/src/lib/promotions/relocation';
+import { applyCurrentStatus } from '@/src/lib/promotions/status';
+import { areFieldsEqual, assertNoConflict } from '@/src/lib/records/conflicts';
+import { describeLockedCurrency, hasStoredAmounts } from '@/src/lib/restaurant/currency-lock';
 import { listMissingRequirements } from '@/src/lib/restaurant/publishing';
-import type { FirebaseServices } from '@/src/services/firebase';
-import type { ProfileFields, Restaurant } from '@/src/types/restaurant';
+import type { Coordinates, ProfileFields, Restaurant } from '@/src/types/restaurant';
 
 import { callFunction } from './callables';
-import { fetchHappyHours } from './happy-hours';
-import { commitWrites } from './transaction';
+import type { ApiClient } from './client';
+import { readUnfinishedPromotions } from './promotions';
+import { commitRestaurantWrites, commitWrites } from './transactions/commit-writes';
 
 type ZonedProfileFields = ProfileFields & Pick<Restaurant, 'timeZone'>;
+
+interface ProfileEdit {
+  fields: ZonedProfileFields;
+  baseRestaurant: Restaurant | undefined;
+  shouldOverwrite: boolean;
+  /** If this is true, offers and events keep their local times and move to the new address. */
+  shouldRelocatePromotions: boolean;
+}
 
 function getRestaurantStatus(fields: ProfileFields): Restaurant['status'] {
   return listMissingRequirements(fields).length === 0 ? 'published' : 'draft';
 }
 
-/** Undefined if `fields` has no coordinates. */
 export async function resolveTimeZone(
-  { functions }: FirebaseServices,
-  { lat, lng }: ProfileFields,
-): Promise<string | undefined> {
-  if (lat === null || lng === null) return undefined;
-  const { timeZone } = await callFunction(functions, 'resolveTimeZone', { lat, lng });
+  client: ApiClient,
+  { lat, lng }: Coordinates,
+): Promise<string> {
+  const { timeZone } = await callFunction(client, 'resolveTimeZone', { lat, lng });
   return timeZone;
 }
 
-export function createRestaurant(
-  firestore: Firestore,
-  uid: string,
-  fields: ZonedProfileFields,
-): Promise<void> {
-  return commitWrites(firestore, (transaction) => {
-    const status = getRestaurantStatus(fields);
+export function createRestaurant(client: ApiClient, fields: ZonedProfileFields): Promise<void> {
+  const id = client.restaurantId;
+  return commitWrites(client, async (transaction) => {
+    if (await transaction.get('restaurants', id))
+      throw new UserError('Your restaurant is already set up.');
     transaction.set('restaurants', {
       ...fields,
-      id: uid,
-      ownerId: uid,
-      status,
+      id,
+      ownerId: id,
+      status: getRestaurantStatus(fields),
+      revision: 0,
       happyHourRevision: 0,
     });
-    transaction.update('owners', uid, { restaurantId: uid });
+    transaction.update('owners', id, { restaurantId: id });
   });
 }
 
-/** Publishes a draft restaurant as soon as it lacks nothing. */
+/** A draft restaurant becomes published when `fields` meet all requirements. */
 export function updateRestaurant(
-  firestore: Firestore,
-  uid: string,
-  changes: Partial<ZonedProfileFields>,
+  client: ApiClient,
+  { fields, baseRestaurant, shouldOverwrite, shouldRelocatePromotions }: ProfileEdit,
 ): Promise<void> {
-  return commitWrites(firestore, async (transaction) => {
-    const stored = await transaction.get('restaurants', uid);
-    if (!stored) throw new RecordDeletedError();
-    const status = getRestaurantStatus({ ...stored, ...changes });
-    transaction.update('restaurants', uid, { ...changes, status });
+  return commitRestaurantWrites(client, async (transaction, restaurant) => {
+    if (!shouldOverwrite) assertNoConflict(restaurant, baseRestaurant, fields);
+    transaction.updateChangedFields('restaurants', restaurant, {
+      ...fields,
+      status: getRestaurantStatus(fields),
+    });
 
-    // Happy hours keep their wall-clock times, so the instants at which they end move with the zone.
-    if (!changes.timeZone) return;
-    for (const happyHour of await fetchHappyHours(firestore, uid)) {
-      if (happyHour.endsAt === null) continue;
-      transaction.update('happyHours', happyHour.id, {
-        endsAt: calculateEndsAt(happyHour, changes.timeZone),
-      });
+    if (fields.currency !== restaurant.currency) {
+      const [items, offers] = await Promise.all([
+        transaction.query('menuItems'),
+        readUnfinishedPromotions(transaction, ['offer']),
+      ]);
+      if (hasStoredAmounts(items, offers))
+        throw new FieldError('currency', describeLockedCurrency(restaurant.currency));
+    }
+
+    if (areFieldsEqual(restaurant, fields, ['address', 'timeZone'])) return;
+    const kinds = shouldRelocatePromotions ? PROMOTION_KINDS : ['happyHour' as const];
+    for (const promotion of await readUnfinishedPromotions(transaction, kinds)) {
+      const relocatedPromotion = applyCurrentStatus(
+        relocatePromotion(promotion, restaurant, fields),
+        new Date(),
+      );
+      transaction.updateChangedFields(
+        PROMOTION_COLLECTIONS[promotion.kind],
+        promotion,
+        relocatedPromotion,
+      );
     }
   });
 }

@@ -6,7 +6,7 @@ const changedValues = {
   name: 'Soup',
   image: { uri: 'https://images.example.com/1', isUploaded: true },
 };
-const draft = { changedValues, recordId: 'item-1', createdAt: 0 };
+const draft = { values: changedValues, recordId: 'item-1', createdAt: 0 };
 
 test('a recent draft keeps its image', () => {
   expect(getRestorableValues(draft, new Date(28 * DAY_MS))).toEqual(changedValues);

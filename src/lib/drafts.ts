@@ -6,21 +6,38 @@ import type { Instant } from '@/src/types/time';
 import { isImageValue } from './images';
 import { UNUSED_IMAGE_RETENTION_DAYS } from './limits';
 
-/** The unsaved state of a form. */
+/** A draft is the unsaved state of a form. */
 export interface FormDraft {
-  /** Only the fields that the owner changed, so restoring keeps another device's other edits. */
-  changedValues: Record<string, unknown>;
-  /** The id that the form saves under, so a retry after a restart makes no duplicate. */
+  /** A draft from an earlier format can lack fields, which then take the values of `baseRecord`. */
+  values: Record<string, unknown>;
+  /** This is the record that the form started from. A new record and a format 1 draft have none. */
+  baseRecord?: unknown;
+  /** A new record is saved under this id, so a retry after a restart creates no duplicate. */
   recordId: string;
-  /** No image in the draft was uploaded before this. */
+  /** This is true from the start of a save until the app knows its outcome. */
+  isSubmitted: boolean;
   createdAt: Instant;
 }
 
-// The last day is a margin for the time between restoring a draft and saving it.
+export interface Format1Draft extends Pick<FormDraft, 'recordId' | 'createdAt'> {
+  changedValues: Record<string, unknown>;
+}
+
+/** This is one day less than the retention, which allows for the time until the draft is saved. */
 const MAX_DRAFT_IMAGE_AGE_MS = (UNUSED_IMAGE_RETENTION_DAYS - 1) * millisecondsInDay;
 
-/** Leaves out images that the daily job may have deleted. */
+export function migrateFormat1Draft({
+  changedValues,
+  recordId,
+  createdAt,
+}: Format1Draft): FormDraft {
+  const values = { ...changedValues };
+  if (Array.isArray(values.itemIds)) values.scope = values.itemIds.length > 0 ? 'items' : null;
+  return { values, recordId, createdAt, isSubmitted: false };
+}
+
+/** Omits images that `deleteUnusedImages` may have deleted. */
 export function getRestorableValues(draft: FormDraft, now: Date): Record<string, unknown> {
   const areImagesStored = now.getTime() - draft.createdAt < MAX_DRAFT_IMAGE_AGE_MS;
-  return areImagesStored ? draft.changedValues : omitBy(draft.changedValues, isImageValue);
+  return areImagesStored ? draft.values : omitBy(draft.values, isImageValue);
 }

@@ -4,6 +4,7 @@ import {
   RecordDeletedError,
   RefusalError,
   ServerError,
+  UnknownOutcomeError,
   UserError,
 } from './errors';
 import { REFUSAL_MESSAGES } from './refusal-messages';
@@ -28,10 +29,12 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   'not-found': new RecordDeletedError().message,
 };
 
+export const UNKNOWN_OUTCOME_MESSAGE = 'No connection. That may have gone through.';
 const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Try again.';
 
 export function getErrorMessage(error: unknown): string {
   if (error instanceof UserError) return error.message;
+  if (error instanceof UnknownOutcomeError) return UNKNOWN_OUTCOME_MESSAGE;
   if (error instanceof ConnectionError) return 'No connection';
   if (error instanceof ServerError) return 'Something went wrong on our side. Try again.';
   if (error instanceof RefusalError) return REFUSAL_MESSAGES[error.reason];

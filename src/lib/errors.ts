@@ -1,4 +1,5 @@
 import type { RefusalReason } from '@/src/types/callables';
+import type { HappyHour } from '@/src/types/promotion';
 
 /** An expected failure whose `message` is written for the owner and is shown as it is. */
 export class UserError extends Error {
@@ -16,9 +17,14 @@ export class FieldError extends UserError {
   }
 }
 
-/** A transport failure or a timeout. The outcome of the request is unknown. */
+/** A request failed in transport or timed out. */
 export class ConnectionError extends Error {
   override name = 'ConnectionError';
+}
+
+/** A request that changes data was sent and got no response, so it may have taken effect. */
+export class UnknownOutcomeError extends ConnectionError {
+  override name = 'UnknownOutcomeError';
 }
 
 /** A function returned HTTP 5xx. The outcome of the request is unknown. */
@@ -43,6 +49,24 @@ export class RefusalError extends Error {
   constructor(reason: RefusalReason) {
     super(`The server refused the request with reason "${reason}".`);
     this.reason = reason;
+  }
+}
+
+export class ConflictError extends UserError {
+  override name = 'ConflictError';
+
+  constructor() {
+    super('This has changed in the meantime. Check it and try again.');
+  }
+}
+
+export class OverlapError extends Error {
+  override name = 'OverlapError';
+  readonly overlappingHappyHour: HappyHour;
+
+  constructor(overlappingHappyHour: HappyHour) {
+    super(`The schedule overlaps happyHours/${overlappingHappyHour.id}.`);
+    this.overlappingHappyHour = overlappingHappyHour;
   }
 }
 

@@ -4,8 +4,9 @@ import type { StoreApi } from 'zustand';
 import { getErrorMessage, isUnexpectedError } from '@/src/lib/error-messages';
 import { ConnectionError } from '@/src/lib/errors';
 import type { CrashReporter } from '@/src/services/crash-reporter';
-import type { ConnectionState } from '@/src/storage/connection-store';
-import type { FeedbackActions } from '@/src/storage/feedback-store';
+
+import type { ConnectionState } from './connection-store';
+import type { FeedbackActions } from './feedback-store';
 
 /**
  * A failed mutation shows a toast unless `meta.showsErrorInline` is set. An unexpected error goes
@@ -24,7 +25,7 @@ export function createQueryClient(
   return new QueryClient({
     // The default networkMode would pause a mutation while offline and run it on reconnection.
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false, gcTime: Infinity, structuralSharing: false },
+      queries: { networkMode: 'always', retry: false, gcTime: 0, structuralSharing: false },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
     queryCache: new QueryCache({ onError: (error, query) => handleError(error, query.meta) }),

@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-import type { FirebaseServices } from '@/src/services/firebase';
+import type { AuthClient } from '@/src/api/client';
 import type { Services } from '@/src/services/services';
 
 import { useRequiredContext } from './required-context';
@@ -11,6 +11,7 @@ export function useServices(): Services {
   return useRequiredContext(ServicesContext, 'ServicesContext');
 }
 
-export function useFirebase(): FirebaseServices {
-  return useServices().firebase;
+export function useAuthClient(): AuthClient {
+  const { firebase, timeouts } = useServices();
+  return { ...firebase, timeouts };
 }

@@ -2,14 +2,10 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 
-import { createConnectionStore, type ConnectionState } from '@/src/storage/connection-store';
-import {
-  createFeedbackStore,
-  type FeedbackActions,
-  type FeedbackState,
-} from '@/src/storage/feedback-store';
 import { createSessionStore, type SessionState } from '@/src/storage/session-store';
 
+import { createConnectionStore, type ConnectionState } from './connection-store';
+import { createFeedbackStore, type FeedbackActions, type FeedbackState } from './feedback-store';
 import { createQueryClient } from './query-client';
 import { useRequiredContext } from './required-context';
 import { useServices } from './services-provider';

@@ -12,7 +12,6 @@ export type ProgressListener = (fraction: number) => void;
 export interface MediaStore {
   /** `path` is `{restaurantId}/{purpose}`. Resolves to the image's URL. */
   upload(localUri: string, path: string, onProgress: ProgressListener): Promise<string>;
-  /** The first stage of account deletion. */
   deleteAll(restaurantId: string): Promise<void>;
 }
 

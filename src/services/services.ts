@@ -6,6 +6,7 @@ import type { FirebaseServices } from './firebase';
 import type { MediaStore } from './media-store';
 import type { NetworkMonitor } from './network-monitor';
 import type { PlaceSearch } from './place-search';
+import type { Timeouts } from './timeouts';
 
 /** The picker is open while it is mounted. */
 export interface DateTimePickerProps {
@@ -27,5 +28,6 @@ export interface Services {
   fileExchange: FileExchange;
   crashReporter: CrashReporter;
   privacyPolicyUrl: string;
+  timeouts: Timeouts;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

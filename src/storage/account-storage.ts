@@ -1,5 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+/** A stored value with no version, or with zustand's default of 0, is in format 1. */
+export const STORAGE_VERSION = 2;
+
 const ACCOUNT_KEY_PREFIX = 'account/';
 
 export function getAccountKey(uid: string, name: string): string {

@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { omit, pick } from 'es-toolkit/object';
+import { mapValues, omit, pick } from 'es-toolkit/object';
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import type { FormDraft } from '@/src/lib/drafts';
+import { migrateFormat1Draft, type Format1Draft, type FormDraft } from '@/src/lib/drafts';
 import type { PhotoRequest } from '@/src/types/image';
 
-import { getAccountKey } from './account-storage';
+import { getAccountKey, STORAGE_VERSION } from './account-storage';
 
 export interface DraftState {
   isLoaded: boolean;
@@ -35,6 +35,15 @@ export function createDraftStore(uid: string): StoreApi<DraftState> {
       {
         name: getAccountKey(uid, 'drafts'),
         storage: createJSONStorage(() => AsyncStorage),
+        version: STORAGE_VERSION,
+        migrate: (format1State) => ({
+          drafts: mapValues(
+            (format1State as { drafts: Record<string, Format1Draft> }).drafts,
+            migrateFormat1Draft,
+          ),
+          photoRequest: null,
+          dismissedEmail: null,
+        }),
         partialize: (state) => pick(state, ['drafts', 'photoRequest', 'dismissedEmail']),
         onRehydrateStorage: () => () => store.setState({ isLoaded: true }),
       },

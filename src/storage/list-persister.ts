@@ -1,19 +1,29 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { chunk } from 'es-toolkit/array';
 
-// `key` holds the chunk count and `key/0`, `key/1`, … the records, because Android cannot read a
-// value over about 2 MB.
+import type { DocumentFields } from '@/src/lib/records/encoding';
+
+import { STORAGE_VERSION } from './account-storage';
+
+// `key` holds a `ListHeader`, and `key/0`, `key/1`, … hold the records, because Android cannot
+// read a value over about 2 MB.
 const RECORDS_PER_CHUNK = 50;
 
-export async function loadList<TRecord>(key: string): Promise<TRecord[] | undefined> {
-  const chunkCount = await AsyncStorage.getItem(key);
-  if (chunkCount === null) return undefined;
+interface ListHeader {
+  version: number;
+  chunkCount: number;
+}
+
+export async function loadList(key: string): Promise<DocumentFields[] | undefined> {
+  const headerJson = await AsyncStorage.getItem(key);
+  if (headerJson === null) return undefined;
+  // In format 1, the header is the chunk count alone.
+  const header: ListHeader | number = JSON.parse(headerJson);
+  const chunkCount = typeof header === 'number' ? header : header.chunkCount;
   const chunks = await Promise.all(
-    Array.from({ length: Number(chunkCount) }, (_, index) =>
-      AsyncStorage.getItem(`${key}/${index}`),
-    ),
+    Array.from({ length: chunkCount }, (_, index) => AsyncStorage.getItem(`${key}/${index}`)),
   );
-  return chunks.flatMap((json): TRecord[] => JSON.parse(json ?? '[]'));
+  return chunks.flatMap((json): DocumentFields[] => JSON.parse(json ?? '[]'));
 }
 
 function hasSameRecords(first: unknown[], second: unknown[] = []): boolean {
@@ -31,9 +41,10 @@ export function createListWriter(key: string): (records: unknown[]) => Promise<v
         ? []
         : [[`${key}/${index}`, JSON.stringify(chunkRecords)]],
     );
+    const header: ListHeader = { version: STORAGE_VERSION, chunkCount: chunks.length };
     storedChunks = chunks;
     try {
-      await AsyncStorage.multiSet([...changedEntries, [key, String(chunks.length)]]);
+      await AsyncStorage.multiSet([...changedEntries, [key, JSON.stringify(header)]]);
     } catch (error) {
       storedChunks = [];
       throw error;

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+import { STORAGE_VERSION } from './account-storage';
+
 export interface Account {
   uid: string;
   email: string;
@@ -22,6 +24,12 @@ export function createSessionStore(): StoreApi<SessionState> {
     persist((): SessionState => ({ account: undefined }), {
       name: 'session',
       storage: createJSONStorage(() => AsyncStorage),
+      version: STORAGE_VERSION,
+      // Format 1 lacks `isEmailVerified`; true hides the notice until Firebase Auth reports the value.
+      migrate: (format1State) => {
+        const { account } = format1State as SessionState;
+        return { account: account && { ...account, isEmailVerified: true } };
+      },
       // If Firebase Auth has already answered, its answer wins.
       merge: (stored, current) =>
         current.account === undefined && stored ? (stored as SessionState) : current,

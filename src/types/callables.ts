@@ -8,6 +8,7 @@ export interface Callables {
   resolveTimeZone: { request: Coordinates; response: { timeZone: string } };
   getPushStatus: { request: null; response: PushStatus };
   sendPush: { request: PushRequest; response: PushResult };
+  startAccountDeletion: { request: null; response: unknown };
   deleteAccountImages: { request: { restaurantId: string }; response: unknown };
   deleteAccount: { request: null; response: unknown };
 }

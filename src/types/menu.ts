@@ -37,6 +37,8 @@ export type NewMenuItem = Omit<MenuItem, 'updatedAt'>;
 export interface MenuItemUpdate {
   id: string;
   changes: Partial<MenuItemFields & Pick<MenuItem, 'sortOrder' | 'availableAt'>>;
+  /** If this is set, the update fails when the stored item differs from it in a field of `changes`. */
+  baseItem?: MenuItem;
 }
 
 export interface OrderUpdate {
@@ -49,7 +51,13 @@ export interface Menu {
   items: MenuItem[];
 }
 
-/** What the item editor writes: a new item or an update, with the category that it creates. */
-export type ItemSave = { newCategory: MenuCategory | undefined } & (
-  { newItem: NewMenuItem } | { update: MenuItemUpdate }
-);
+/** `commitMenuChange` applies all of these writes or none. */
+export interface MenuChange {
+  newCategories?: MenuCategory[];
+  deletedCategoryIds?: string[];
+  newItems?: NewMenuItem[];
+  itemUpdates?: MenuItemUpdate[];
+  deletedItemIds?: string[];
+  /** This replaces another device's version of the items, where the default is a `ConflictError`. */
+  shouldOverwrite?: boolean;
+}

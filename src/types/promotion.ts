@@ -3,7 +3,11 @@ import type { Instant, LocalDate, LocalTime } from './time';
 export type DiscountType = 'percent' | 'amount' | 'text';
 export type OfferStatus = 'draft' | 'scheduled' | 'active' | 'expired' | 'archived';
 
+export type OfferScope = 'menu' | 'items';
+
 export interface Offer {
+  /** The decoders add `kind` to each promotion; it is not stored. */
+  kind: 'offer';
   id: string;
   restaurantId: string;
   title: string;
@@ -14,7 +18,9 @@ export interface Offer {
   discountValue: number | null;
   /** Null unless `discountType` is `text`. */
   discountText: string | null;
-  /** Empty when the offer applies to the whole menu. */
+  /** This is null only in a draft whose owner has not chosen yet. */
+  scope: OfferScope | null;
+  /** This is empty unless `scope` is `items`. */
   itemIds: string[];
   startsAt: Instant;
   endsAt: Instant;
@@ -27,6 +33,7 @@ export type EventCategory = 'sale' | 'opening' | 'workshop' | 'gathering' | 'oth
 export type EventStatus = 'draft' | 'upcoming' | 'live' | 'ended' | 'cancelled';
 
 export interface RestaurantEvent {
+  kind: 'event';
   id: string;
   restaurantId: string;
   title: string;
@@ -51,6 +58,7 @@ export interface HappyHourItem {
 }
 
 export interface HappyHour {
+  kind: 'happyHour';
   id: string;
   restaurantId: string;
   title: string;
@@ -77,7 +85,11 @@ export type PromotionKind = keyof PromotionByKind;
 export type Promotion = PromotionByKind[PromotionKind];
 export type PromotionStatus = Promotion['status'];
 
-/** The fields that an editor sets. */
+type ManagedFieldName = 'id' | 'restaurantId' | 'status' | 'pushedAt';
+
+/** These are the fields that an editor sets. */
 export type PromotionFields<TKind extends PromotionKind = PromotionKind> = {
-  [Kind in TKind]: Omit<PromotionByKind[Kind], 'id' | 'restaurantId' | 'status' | 'pushedAt'>;
+  offer: Omit<Offer, ManagedFieldName>;
+  event: Omit<RestaurantEvent, ManagedFieldName>;
+  happyHour: Omit<HappyHour, ManagedFieldName>;
 }[TKind];

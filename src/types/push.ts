@@ -1,6 +1,9 @@
 import type { PromotionKind } from './promotion';
 import type { Instant } from './time';
 
+/** `rejected` means that the push certainly reached nobody, and `interrupted` that its function stopped. */
+export type PushLogStatus = 'sending' | 'sent' | 'rejected' | 'interrupted';
+
 export interface PushLog {
   id: string;
   restaurantId: string;
@@ -8,11 +11,16 @@ export interface PushLog {
   sourceId: string;
   title: string;
   body: string;
-  /** Both counts are 0 until delivery has finished. */
+  status: PushLogStatus;
+  /** The counts grow while `status` is `sending`. */
   sentCount: number;
   failedCount: number;
+  /** This part of `failedCount` got no valid response from the gateway, and may have arrived. */
+  unconfirmedCount: number;
   sentAt: Instant;
 }
+
+export type DeliveryCounts = Pick<PushLog, 'sentCount' | 'failedCount' | 'unconfirmedCount'>;
 
 export type PushMessage = Pick<PushLog, 'title' | 'body'>;
 

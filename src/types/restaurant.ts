@@ -11,6 +11,8 @@ export interface Owner {
   email: string;
   createdAt: Instant;
   restaurantId: string | null;
+  /** The server sets this when the deletion of the account starts. */
+  isBeingDeleted: boolean;
 }
 
 /** A period with `close` before `open` runs past midnight and belongs to the starting weekday. */
@@ -42,13 +44,25 @@ export interface Restaurant {
   timeZone: string;
   /** ISO 4217 code. */
   currency: string;
-  /** Incremented by each happy-hour save, so that concurrent saves conflict. */
+  /** `commitRestaurantWrites` increments this, so that concurrent transactions conflict. */
+  revision: number;
+  /** The security rules require an increment of this with each save of an active happy hour. */
   happyHourRevision: number;
   updatedAt: Instant;
 }
 
 /** The fields that the profile form sets. */
-export type ProfileFields = Omit<
+export type ProfileFields = Pick<
   Restaurant,
-  'id' | 'ownerId' | 'status' | 'timeZone' | 'happyHourRevision' | 'updatedAt'
+  | 'name'
+  | 'cuisineTags'
+  | 'phone'
+  | 'currency'
+  | 'address'
+  | 'lat'
+  | 'lng'
+  | 'placeId'
+  | 'logoUrl'
+  | 'coverUrl'
+  | 'openingHours'
 >;

@@ -16,3 +16,8 @@ export interface InstantRange {
   startsAt: Instant;
   endsAt: Instant;
 }
+
+export interface LocalRange {
+  start: LocalDateTime;
+  end: LocalDateTime;
+}

@@ -1,111 +1,230 @@
+import { randomUUID } from 'node:crypto';
+
+import { countBy } from 'es-toolkit/array';
+import { noop } from 'es-toolkit/function';
 import { range } from 'es-toolkit/math';
 import { omit } from 'es-toolkit/object';
 
-import { updateMenuItems } from '@/src/api/menu-items';
+import { commitMenuChange } from '@/src/api/menu/commit-menu-change';
+import { importMenu } from '@/src/api/menu/import-menu';
 import { deletePromotion, savePromotion } from '@/src/api/promotions';
-import { RecordDeletedError } from '@/src/lib/errors';
-import { buildHappyHour, buildMenuItem, buildOffer } from '@/test/support/builders';
+import { updateRestaurant } from '@/src/api/restaurant';
+import { planImport } from '@/src/lib/menu-csv/import-plan';
+import { parseMenuCsv } from '@/src/lib/menu-csv/parse-menu-csv';
+import { createPriceMenuChange } from '@/src/lib/menu/bulk-prices';
+import { buildProfileFields, createProfileValues } from '@/src/lib/restaurant/profile-form';
+import {
+  buildCategory,
+  buildHappyHour,
+  buildHappyHourItem,
+  buildMenuItem,
+  buildOffer,
+  buildPriceContext,
+  buildRestaurant,
+} from '@/test/support/builders';
 import { connectClient, disconnectClients } from '@/test/support/client';
+import { setUpNetworkProxy } from '@/test/support/network-proxy';
 import { backend } from '@/test/support/shared-backend';
+
+const proxy = setUpNetworkProxy();
 
 afterEach(disconnectClients);
 
-function saveAs({ firestore, auth }, kind, promotion, editOptions) {
+/**
+ * Completes `runSecondWrite` between the reads and the commit of `runFirstWrite`, on another
+ * client. Returns the error of `runFirstWrite`, if there is one.
+ */
+async function interleaveWrites(records, runFirstWrite, runSecondWrite) {
+  const account = await backend.seedAccount(records);
+  const [firstClient, secondClient] = [
+    await connectClient(account, proxy.ports),
+    await connectClient(account),
+  ];
+
+  const delayedCommit = proxy.delayNextCommit();
+  const firstResult = runFirstWrite(firstClient).catch((error) => error);
+  const forwardCommit = await delayedCommit;
+  await runSecondWrite(secondClient);
+  forwardCommit();
+  return { account, error: await firstResult };
+}
+
+function publishPromotion(promotion) {
   const fields = omit(promotion, ['id', 'restaurantId', 'status', 'pushedAt']);
-  const edit = {
-    kind,
-    id: promotion.id,
-    restaurantId: auth.currentUser.uid,
-    fields,
-    ...editOptions,
-  };
-  return savePromotion(firestore, edit, { uses24HourClock: true });
+  return (client) =>
+    savePromotion(client, { id: promotion.id, fields, shouldPublish: true }, { currency: 'USD' });
 }
 
-async function publishFromTwoDevices(happyHours) {
-  const account = await backend.seedAccount();
-  const clients = [await connectClient(account), await connectClient(account)];
-  const results = await Promise.allSettled(
-    clients.map((client, index) =>
-      saveAs(client, 'happyHour', happyHours[index], { shouldPublish: true }),
-    ),
-  );
-  return {
-    errors: results.flatMap(({ reason }) => reason ?? []),
-    stored: await backend.listRecords('happyHours', account),
-  };
+function changePrice(item, priceCents) {
+  return (client) =>
+    commitMenuChange(client, {
+      itemUpdates: [{ id: item.id, changes: { priceCents }, baseItem: item }],
+    });
 }
 
-test.each(range(5))(
-  'of two overlapping happy hours saved at once, one is refused by name: run %d',
-  async () => {
-    const { errors, stored } = await publishFromTwoDevices([
-      buildHappyHour({ title: 'First' }),
-      buildHappyHour({ title: 'Second' }),
-    ]);
+function deleteItem({ id }) {
+  return (client) => commitMenuChange(client, { deletedItemIds: [id] });
+}
 
-    expect(stored).toHaveLength(1);
-    expect(errors).toMatchObject([
-      { message: `Overlaps “${stored[0].title}” (Mon–Fri 15:00–17:00)` },
-    ]);
-  },
-);
+function addItem(client) {
+  return commitMenuChange(client, {
+    newItems: [buildMenuItem({ restaurantId: client.restaurantId })],
+  });
+}
 
-test('two happy hours that do not overlap are both saved at once', async () => {
-  const { stored } = await publishFromTwoDevices([
-    buildHappyHour({ weekdays: [1] }),
-    buildHappyHour({ weekdays: [2] }),
-  ]);
+function changeCurrencyToYen(client) {
+  const baseRestaurant = buildRestaurant();
+  const fields = {
+    ...buildProfileFields(createProfileValues(baseRestaurant)),
+    currency: 'JPY',
+    timeZone: baseRestaurant.timeZone,
+  };
+  return updateRestaurant(client, { fields, baseRestaurant });
+}
 
-  expect(stored).toHaveLength(2);
-});
+function buildAmountOffer(item) {
+  return buildOffer({ discountType: 'amount', discountValue: 1000, itemIds: [item.id] });
+}
 
-describe('an edit from a device that has not seen a change', () => {
-  async function setUpEdit() {
-    const offer = buildOffer();
-    const client = await connectClient(await backend.seedAccount({ offers: [offer] }));
-    const saveEdit = () =>
-      saveAs(client, 'offer', { ...offer, title: 'New title' }, { originalFields: offer });
-    return { offer, client, saveEdit };
+describe('two happy hours', () => {
+  function publishHappyHours(secondWeekdays) {
+    const item = buildMenuItem();
+    const items = [buildHappyHourItem(item)];
+    return interleaveWrites(
+      { menuItems: [item] },
+      publishPromotion(buildHappyHour({ items, weekdays: [1] })),
+      publishPromotion(buildHappyHour({ items, weekdays: secondWeekdays, title: 'Second' })),
+    );
   }
 
-  test('keeps that change', async () => {
-    const { offer, saveEdit } = await setUpEdit();
-    await backend.updateRecord('offers', offer.id, { terms: 'Dine-in only', status: 'archived' });
-
-    await saveEdit();
-
-    expect(await backend.getRecord('offers', offer.id)).toMatchObject({
-      title: 'New title',
-      terms: 'Dine-in only',
-      status: 'archived',
+  test('that overlap reject the later commit with OverlapError', async () => {
+    expect((await publishHappyHours([1])).error).toMatchObject({
+      overlappingHappyHour: { title: 'Second' },
     });
   });
 
-  test('does not recreate a deleted record', async () => {
-    const { offer, saveEdit } = await setUpEdit();
-    await backend.deleteRecord('offers', offer.id);
+  test('that do not overlap are both stored', async () => {
+    const { account } = await publishHappyHours([2]);
 
-    await expect(saveEdit()).rejects.toThrow(RecordDeletedError);
+    expect(await backend.listRecords('happyHours', account)).toHaveLength(2);
   });
 });
 
-test('deleting a record that is already gone succeeds', async () => {
-  const { firestore } = await connectClient(await backend.seedAccount());
+test('a price cut is rejected after an amount offer on the item is published', async () => {
+  const item = buildMenuItem();
 
-  await expect(deletePromotion(firestore, 'offer', 'deleted-offer')).resolves.toBeUndefined();
+  const { error } = await interleaveWrites(
+    { menuItems: [item] },
+    changePrice(item, 900),
+    publishPromotion(buildAmountOffer(item)),
+  );
+
+  expect(error.message).toContain('too low for “Lunch deal”');
 });
 
-test('a full menu is repriced in one transaction', async () => {
-  const menuItems = range(2000).map(() => buildMenuItem());
-  const account = await backend.seedAccount({ menuItems });
-  const { firestore } = await connectClient(account);
+test.each([
+  ['its price is cut', (item) => changePrice(item, 900)],
+  ['it is deleted', deleteItem],
+])(
+  'publishing an amount offer on an item is rejected after %s',
+  async (_description, createWrite) => {
+    const item = buildMenuItem();
 
-  await updateMenuItems(
-    firestore,
-    menuItems.map(({ id }) => ({ id, changes: { priceCents: 1 } })),
+    const { error } = await interleaveWrites(
+      { menuItems: [item] },
+      publishPromotion(buildAmountOffer(item)),
+      createWrite(item),
+    );
+
+    expect(error.message).toContain('repriced or deleted');
+  },
+);
+
+test('a deletion unlinks an offer that is published before its commit', async () => {
+  const item = buildMenuItem();
+  const offer = buildOffer({ itemIds: [item.id] });
+
+  await interleaveWrites({ menuItems: [item] }, deleteItem(item), publishPromotion(offer));
+
+  expect(await backend.getRecord('offers', offer.id)).toMatchObject({
+    status: 'draft',
+    scope: 'items',
+    itemIds: [],
+  });
+});
+
+test('adding the first item is rejected after a currency change', async () => {
+  expect((await interleaveWrites({}, addItem, changeCurrencyToYen)).error.message).toContain(
+    'currency',
+  );
+});
+
+test('a currency change is rejected after the first item is added', async () => {
+  expect((await interleaveWrites({}, changeCurrencyToYen, addItem)).error).toMatchObject({
+    fieldName: 'currency',
+  });
+});
+
+test.each([
+  ['a new category', []],
+  ['an existing category', [buildCategory({ name: 'Mains' })]],
+])(
+  'the same import into %s on two clients stores each item once',
+  async (_description, categories) => {
+    function importSheet(client) {
+      const importTarget = {
+        restaurantId: client.restaurantId,
+        importId: randomUUID(),
+        menu: { categories, items: [] },
+      };
+      const parsedMenu = parseMenuCsv('Category,Name,Price\nMains,Soup,6', 'USD', 'en-US');
+      return importMenu(client, planImport(parsedMenu, importTarget, buildPriceContext([])), noop);
+    }
+
+    const { account } = await interleaveWrites(
+      { menuCategories: categories },
+      importSheet,
+      importSheet,
+    );
+
+    expect(await backend.listRecords('menuItems', account)).toHaveLength(1);
+  },
+);
+
+test('a delayed price save does not overwrite a later one', async () => {
+  const item = buildMenuItem();
+
+  await interleaveWrites({ menuItems: [item] }, changePrice(item, 1400), changePrice(item, 1500));
+
+  expect(await backend.getRecord('menuItems', item.id)).toMatchObject({ priceCents: 1500 });
+});
+
+test('a bulk change that conflicts in its last item changes no item', async () => {
+  const menuItems = range(600).map(() => buildMenuItem());
+  const change = createPriceMenuChange(menuItems.map((item) => ({ item, newPriceCents: 2000 })));
+
+  const { account } = await interleaveWrites(
+    { menuItems },
+    (client) => commitMenuChange(client, change),
+    changePrice(menuItems.at(-1), 1500),
   );
 
   const storedItems = await backend.listRecords('menuItems', account);
-  expect(storedItems.filter(({ priceCents }) => priceCents === 1)).toHaveLength(2000);
+  expect(countBy(storedItems, ({ priceCents }) => priceCents)).toEqual({ 1250: 599, 1500: 1 });
+});
+
+test('deleting a missing record succeeds', async () => {
+  const client = await connectClient(await backend.seedAccount());
+
+  await expect(deletePromotion(client, buildOffer())).resolves.toBeUndefined();
+});
+
+test('deleting an item leaves a finished offer unchanged', async () => {
+  const item = buildMenuItem();
+  const offer = buildOffer({ status: 'archived', itemIds: [item.id] });
+  const account = await backend.seedAccount({ menuItems: [item], offers: [offer] });
+
+  await deleteItem(item)(await connectClient(account));
+
+  expect(await backend.getRecord('offers', offer.id)).toMatchObject({ itemIds: [item.id] });
 });

@@ -1,7 +1,12 @@
+import { without } from 'es-toolkit/array';
 import { BulkWriter } from 'firebase-admin/firestore';
 
 import { createOwner } from '@/functions/src/accounts/create-owner';
-import { deleteAccount, deleteAccountImages } from '@/functions/src/accounts/delete-account';
+import {
+  deleteAccount,
+  deleteAccountImages,
+  startAccountDeletion,
+} from '@/functions/src/accounts/delete-account';
 import { saveImage } from '@/functions/src/images/image-storage';
 import { runStatusJob } from '@/functions/src/status-job';
 import { buildFollower, buildRecordsOfEveryKind, MINUTE_MS } from '@/test/support/builders';
@@ -135,13 +140,13 @@ describe.each([
 test('the restaurant is unpublished as soon as the deletion starts', async () => {
   const caller = await seedCaller();
 
-  await deleteAccountImages(backend.db, caller, caller.uid, now);
+  await startAccountDeletion(backend.db, caller, now);
 
   expect(await backend.getRecord('restaurants', caller.uid)).toMatchObject({ status: 'draft' });
 });
 
 describe.each([
-  ['during', (caller) => deleteAccountImages(backend.db, caller, caller.uid, now)],
+  ['during', (caller) => startAccountDeletion(backend.db, caller, now)],
   ['after', (caller) => deleteAccount(backend, caller, now)],
 ])('%s the deletion', (_phase, runDeletion) => {
   test.each([
@@ -155,4 +160,13 @@ describe.each([
       details: { reason: 'account-deleted' },
     });
   });
+});
+
+test('deleteAccountImages deletes only the images', async () => {
+  const caller = await seedCaller();
+  const expected = without(await listRemains(caller), 'images', 'imageChunks');
+
+  await deleteAccountImages(backend.db, caller, caller.uid, now);
+
+  expect(await listRemains(caller)).toEqual(expected);
 });

@@ -1,7 +1,15 @@
 import { Query } from 'firebase-admin/firestore';
 
+import { finishInterruptedPushes } from '@/functions/src/pushes/finish-push';
 import { updateDueRecords } from '@/functions/src/status-job';
-import { buildEvent, buildHappyHour, buildMenuItem, buildOffer } from '@/test/support/builders';
+import {
+  buildEvent,
+  buildHappyHour,
+  buildMenuItem,
+  buildOffer,
+  buildPushLog,
+  MINUTE_MS,
+} from '@/test/support/builders';
 import { backend } from '@/test/support/isolated-backend';
 
 jest.mock('firebase-functions/logger');
@@ -32,7 +40,7 @@ test.each([
   ['events', buildEvent({ ...CURRENT, status: 'upcoming' }), 'live'],
   ['events', buildEvent({ ...PAST, status: 'live' }), 'ended'],
   ['events', buildEvent({ ...PAST, status: 'cancelled' }), 'cancelled'],
-  ['happyHours', buildHappyHour({ endsAt: 2000, status: 'active' }), 'ended'],
+  ['happyHours', buildHappyHour({ endsAt: 2000, status: 'active', items: [null] }), 'ended'],
   ['happyHours', buildHappyHour({ endsAt: 2000, status: 'paused' }), 'ended'],
   ['happyHours', buildHappyHour({ endsAt: 9000, status: 'paused' }), 'paused'],
   ['happyHours', buildHappyHour({ endsAt: null, status: 'active' }), 'active'],
@@ -78,3 +86,18 @@ test('a record that cannot be written does not stop the rest', async () => {
 
   expect(await backend.getRecord('offers', offers[1].id)).toMatchObject({ status: 'expired' });
 });
+
+test.each([
+  [10, 'interrupted'],
+  [9, 'sending'],
+])(
+  'a log that has been sending for %d minutes gets the status %p',
+  async (ageMinutes, expected) => {
+    const log = buildPushLog({ status: 'sending' });
+    await backend.seedAccount({ pushLogs: [log] });
+
+    await finishInterruptedPushes(backend.db, new Date(log.sentAt + ageMinutes * MINUTE_MS));
+
+    expect(await backend.getRecord('pushLogs', log.id)).toMatchObject({ status: expected });
+  },
+);

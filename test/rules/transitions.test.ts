@@ -1,6 +1,6 @@
 import { doc, updateDoc, writeBatch } from 'firebase/firestore';
 
-import { encodeInstants } from '@/src/lib/instant-fields';
+import { encodeRecord } from '@/src/lib/records/encoding';
 import {
   buildCategory,
   buildEvent,
@@ -106,7 +106,7 @@ test('activating a happy hour requires the next happyHourRevision', async () => 
   const happyHour = buildHappyHour({ status: 'active' });
   const saveWithRevision = (happyHourRevision) =>
     writeBatch(firestore)
-      .set(doc(firestore, 'happyHours', happyHour.id), encodeInstants(happyHour))
+      .set(doc(firestore, 'happyHours', happyHour.id), encodeRecord(happyHour))
       .update(doc(firestore, 'restaurants', OWNER), { happyHourRevision })
       .commit();
 

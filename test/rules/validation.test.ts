@@ -1,6 +1,7 @@
-import { omit } from 'es-toolkit/object';
+import { omit, pick } from 'es-toolkit/object';
 
 import { MAX_COUNT, MAX_LENGTH, MAX_OFFER_PERCENT, MAX_PRICE_CENTS } from '@/src/lib/limits';
+import { encodeRecord } from '@/src/lib/records/encoding';
 import {
   buildCategory,
   buildEvent,
@@ -10,13 +11,14 @@ import {
   buildOffer,
   buildRestaurant,
 } from '@/test/support/builders';
+import { buildFormat1Records } from '@/test/support/format-1';
 import { isAllowed, OWNER, setRecordAs } from '@/test/support/rules-environment';
 
 const RECORDS = {
   restaurants: buildRestaurant(),
   menuCategories: buildCategory(),
   menuItems: buildMenuItem(),
-  offers: buildOffer(),
+  offers: buildOffer({ itemIds: ['item-1'] }),
   events: buildEvent(),
   happyHours: buildHappyHour({ status: 'draft' }),
 };
@@ -38,13 +40,21 @@ describe.each(Object.entries(RECORDS))('a record in %s', (collectionName, record
     },
   );
 
-  test.each(Object.keys(record))('is denied without %s', async (key) => {
+  const [format1Record] = buildFormat1Records(OWNER)[collectionName];
+
+  test('is accepted with only the fields of format 1', async () => {
+    expect(
+      await isAllowed(setRecordAs(OWNER, collectionName, pick(record, Object.keys(format1Record)))),
+    ).toBe(true);
+  });
+
+  test.each(Object.keys(format1Record))('is denied without %s', async (key) => {
     expect(
       await isAllowed(setRecordAs(OWNER, collectionName, omit(record, [key]), record.id)),
     ).toBe(false);
   });
 
-  test.each(Object.keys(record))('is denied with a map as %s', async (key) => {
+  test.each(Object.keys(encodeRecord(record)))('is denied with a map as %s', async (key) => {
     expect(await canSave(collectionName, { [key]: { unexpected: true } })).toBe(false);
   });
 });
@@ -90,11 +100,24 @@ test.each([
   },
 );
 
+test.each([
+  ['restaurants', 'cuisineTags'],
+  ['menuItems', 'dietaryTags'],
+])('%s.%s is limited in its total length', async (collectionName, key) => {
+  const tags = Array(MAX_COUNT.tags).fill('a'.repeat(MAX_LENGTH.tag));
+
+  expect(await canSave(collectionName, { [key]: tags })).toBe(true);
+  expect(await canSave(collectionName, { [key]: [`${tags.join('')}a`] })).toBe(false);
+});
+
 const TEXT_DISCOUNT = { discountType: 'text', discountValue: null };
 const LAST_DAY = { validUntil: '2030-01-01', endsAt: 1000 };
 
 test.each([
   ['restaurants', { name: 'Ab' }, { name: 'A' }],
+  ['offers', { scope: 'menu', itemIds: [] }, { scope: 'items', itemIds: [] }],
+  ['offers', { scope: null, itemIds: [], status: 'draft' }, { scope: null, itemIds: [] }],
+  ['offers', { scope: 'items' }, { scope: 'menu' }],
   ['restaurants', { lat: -90 }, { lat: 90.1 }],
   ['restaurants', { lng: 180 }, { lng: -180.1 }],
   ['restaurants', { currency: 'EUR' }, { currency: 'euro' }],

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { deleteAccount } from '@/functions/src/accounts/delete-account';
 import { killApp, launchApp, launchAsOwner } from '@/test/support/app';
-import { fillField, fillFields, pressButton } from '@/test/support/interactions';
+import { expectText, fillField, fillFields, pressButton } from '@/test/support/interactions';
 import { backend } from '@/test/support/shared-backend';
 
 const DELETED_MESSAGE = 'Your account and data have been deleted';
@@ -41,7 +41,7 @@ test('an account can be deleted from the setup', async () => {
   await fillField('Type DELETE to confirm', 'DELETE');
   await pressButton('Delete everything');
 
-  expect(await screen.findByText(DELETED_MESSAGE)).toBeOnTheScreen();
+  await expectText(DELETED_MESSAGE);
 });
 
 test.each([
@@ -60,7 +60,7 @@ test.each([
   });
   await pressButton('Delete everything');
 
-  expect(await screen.findByText(expected)).toBeOnTheScreen();
+  await expectText(expected);
 });
 
 test('a second device returns to Welcome, even from a form with changes', async () => {

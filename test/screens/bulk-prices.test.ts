@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { launchAsOwner } from '@/test/support/app';
 import { expectRecord } from '@/test/support/assertions';
@@ -54,6 +54,24 @@ test('Undo restores the prices', async () => {
   await pressButton('Undo');
 
   await expectRecord('menuItems', kofta.id, { priceCents: 1250 });
+});
+
+test('the second tap of a double tap on Undo does not apply the change again', async () => {
+  const tap = { nativeEvent: { pageX: 100, pageY: 800, timestamp: 0 } };
+  await launchBulkPrices();
+  await fillField('Percent', '10');
+  await pressButton('Change 2 prices');
+  const undoButton = await findButton('Undo');
+  const tappedAt = Date.now();
+  fireEvent.press(undoButton, tap);
+  const changeButton = await findButton('Change 2 prices');
+
+  const clockSpy = jest.spyOn(Date, 'now').mockReturnValue(tappedAt + 200);
+  fireEvent.press(changeButton, tap);
+  clockSpy.mockRestore();
+
+  await fillField('Percent', '20');
+  expect(await screen.findByLabelText('$15.00 instead of $12.50')).toBeVisible();
 });
 
 test('after Undo, the preview starts from the stored prices', async () => {

@@ -12,11 +12,12 @@ import {
 import { listTexts, pickDateOrTime } from '@/test/support/interactions';
 
 beforeEach(async () => {
+  const stew = buildMenuItem({ name: 'Stew', available: false });
   const kofta = buildMenuItem({ name: 'Kofta', priceCents: 1000 });
   await launchAsOwner('/preview', {
     menuItems: [
       kofta,
-      buildMenuItem({ name: 'Stew', available: false }),
+      stew,
       buildMenuItem({
         name: 'Pie',
         sortOrder: 1,
@@ -26,6 +27,8 @@ beforeEach(async () => {
     ],
     offers: [
       buildOffer({ discountValue: 10, terms: 'Dine-in only' }),
+      buildOffer({ title: 'Stew deal', itemIds: [stew.id] }),
+      buildOffer({ title: 'Duo', discountValue: 5, itemIds: [stew.id, kofta.id] }),
       buildOffer({ title: 'Secret deal', status: 'draft', discountValue: 90 }),
     ],
     events: [
@@ -49,6 +52,14 @@ test('drafts and sold-out items are hidden', () => {
     'Wine tasting',
     'Kofta',
   ]);
+});
+
+test('a promotion whose items are all sold out is hidden', () => {
+  expect(screen.queryByText('Stew deal')).not.toBeOnTheScreen();
+});
+
+test('a promotion names only its available items', () => {
+  expect(screen.getByText(/^5% off Kofta(?! and)/)).toBeVisible();
 });
 
 test.each(['Dine-in only', 'Six wines', 'Cancelled: Quiz'])(

@@ -1,72 +1,82 @@
 import { screen } from '@testing-library/react-native';
 
 import { launchApp, launchAsOwner } from '@/test/support/app';
-import { expectRecord } from '@/test/support/assertions';
-import { buildMenuItem } from '@/test/support/builders';
-import { fillField, pressButton } from '@/test/support/interactions';
-import { backend } from '@/test/support/shared-backend';
+import { expectRecords } from '@/test/support/assertions';
+import { buildCategory, buildMenuItem } from '@/test/support/builders';
+import { fillField, fillFields, pressButton } from '@/test/support/interactions';
 
 async function editPrice() {
   const item = buildMenuItem();
   const route = `/menu/item?id=${item.id}`;
   await launchAsOwner(route, { menuItems: [item] });
   await fillField('Price', '14');
-  return { item, restartApp: () => launchApp({ route }) };
+  return { restartApp: () => launchApp({ route }) };
 }
 
 async function expectNoDraft() {
   await screen.findByLabelText('Price');
-  expect(screen.queryByText('Restore')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Start over')).not.toBeOnTheScreen();
 }
 
-test('a draft is offered after the app was killed, also a second time', async () => {
+test('a draft is restored after each of two restarts', async () => {
   const { restartApp } = await editPrice();
   await restartApp();
-  await screen.findByText('Restore');
+  await screen.findByText('Start over');
 
   await restartApp();
-  await pressButton('Restore');
 
-  expect(screen.getByLabelText('Price')).toHaveDisplayValue('14');
+  expect(await screen.findByDisplayValue('14')).toBeVisible();
 });
 
-test('a restored draft keeps what another device changed meanwhile', async () => {
-  const { item, restartApp } = await editPrice();
-  await backend.updateRecord('menuItems', item.id, { name: 'Beef Kofta' });
-
-  await restartApp();
-  await pressButton('Restore');
-  await pressButton('Save');
-
-  await expectRecord('menuItems', item.id, { name: 'Beef Kofta', priceCents: 1400 });
-});
-
-test('a discarded draft is not offered again', async () => {
+test('"Start over" shows the stored values', async () => {
   const { restartApp } = await editPrice();
   await restartApp();
 
-  await pressButton('Discard them');
+  await pressButton('Start over');
+
+  expect(screen.getByLabelText('Price')).toHaveDisplayValue('12.50');
+});
+
+test('"Start over" removes the draft', async () => {
+  const { restartApp } = await editPrice();
+  await restartApp();
+  await pressButton('Start over');
+
   await restartApp();
 
   await expectNoDraft();
 });
 
-test('a saved form leaves no draft', async () => {
+test('saving removes the draft', async () => {
   const { restartApp } = await editPrice();
-
   await pressButton('Save');
   await screen.findByText('Lamb Kofta saved');
+
   await restartApp();
 
   await expectNoDraft();
 });
 
-test('an unfinished setup is offered after the app was killed', async () => {
+test('a new item keeps the category that it started in', async () => {
+  const mains = buildCategory({ sortOrder: 1 });
+  const { account } = await launchAsOwner(`/menu/item?categoryId=${mains.id}`, {
+    menuCategories: [buildCategory({ name: 'Starters' }), mains],
+  });
+  await fillFields({ Name: 'Stew', Price: '9' });
+  await launchApp({ route: '/menu/item' });
+
+  await pressButton('Save');
+
+  await expectRecords('menuItems', account, [{ name: 'Stew', categoryId: mains.id }]);
+});
+
+test('the setup is restored at its step', async () => {
   await launchAsOwner('/', { restaurant: null });
-  await fillField('Restaurant name', 'Cedar Grill');
+  await fillFields({ 'Restaurant name': 'Cedar Grill', Phone: '020 7946 0000' });
+  await pressButton('Next');
+  await fillField('Address', '1 High Street');
 
   await launchApp();
-  await pressButton('Restore');
 
-  expect(screen.getByLabelText('Restaurant name')).toHaveDisplayValue('Cedar Grill');
+  expect(await screen.findByDisplayValue('1 High Street')).toBeVisible();
 });

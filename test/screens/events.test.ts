@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchAsOwner } from '@/test/support/app';
 import { expectRecords } from '@/test/support/assertions';
-import { buildEvent } from '@/test/support/builders';
+import { buildEvent, HOUR_MS } from '@/test/support/builders';
 import {
   fillFields,
   findButton,
@@ -57,4 +57,13 @@ test('a cancelled event cannot be edited or published again', async () => {
 
   expect(screen.queryByLabelText('Title')).not.toBeOnTheScreen();
   expect(listTexts(/^(Save|Publish)/)).toEqual([]);
+});
+
+test('the push toggle is hidden for an event that has started', async () => {
+  const event = buildEvent({ status: 'draft', startsAt: Date.now() - HOUR_MS });
+
+  await launchAsOwner(`/promotions/event?id=${event.id}`, { events: [event] });
+
+  await findButton('Publish');
+  expect(screen.queryByText('Send push to followers')).not.toBeOnTheScreen();
 });

@@ -43,7 +43,7 @@ test('the delete dialog names the promotions affected', async () => {
   const message = await screen.findByText(/can’t be undone/);
   expect(message).toHaveTextContent(/“Early bird” has no other items and will be paused/);
   expect(message).toHaveTextContent(/“Half price” has no other items and will become a draft/);
-  expect(message).toHaveTextContent(/removed from the offer “Duo”/);
+  expect(message).toHaveTextContent(/“Duo” will go on with its other items/);
 });
 
 test('a deleted item leaves the menu and a promotion that has others', async () => {
@@ -59,15 +59,13 @@ test('an offer that loses its only item becomes a draft', async () => {
   await expectRecord('offers', soleItemOffer.id, { status: 'draft', itemIds: [] });
 });
 
-test('publishing an emptied offer asks before it discounts the whole menu', async () => {
+test('an emptied offer cannot be published', async () => {
   const { soleItemOffer } = await deleteLinkedItem();
-
   await launchApp({ route: `/promotions/offer?id=${soleItemOffer.id}` });
-  await screen.findByText('The whole menu');
+
   await pressButton('Publish');
 
-  expect(await screen.findByText('Discount the whole menu?')).toBeOnTheScreen();
-  await expectRecord('offers', soleItemOffer.id, { status: 'draft' });
+  expect(await screen.findByText('Choose at least one item')).toBeVisible();
 });
 
 test('a happy hour that loses its only item is paused', async () => {

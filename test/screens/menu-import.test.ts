@@ -11,7 +11,7 @@ import {
   pressButton,
   selectOption,
 } from '@/test/support/interactions';
-import { startNetworkProxy } from '@/test/support/network-proxy';
+import { COMMIT_REQUEST_TEXT, setUpNetworkProxy } from '@/test/support/network-proxy';
 import { backend } from '@/test/support/shared-backend';
 
 const buildSheet = (rowCount) =>
@@ -160,25 +160,18 @@ test('an exported menu imports without a change', async () => {
 });
 
 describe('an interrupted import', () => {
-  let proxy;
-  beforeEach(async () => {
-    proxy = await startNetworkProxy();
-  });
-  afterEach(() => proxy.closeServers());
+  const proxy = setUpNetworkProxy();
 
-  test('is completed by running it again, without duplicates', async () => {
+  test('continues after reconnecting, without duplicates', async () => {
     const app = await launchAsOwner('/menu/import', {}, { ports: proxy.ports });
-    await chooseFile(app, buildSheet(300));
-    await findButton('Import 300 items');
-    proxy.cutNetwork('replies-dropped');
-    await pressButton('Import 300 items');
-    await screen.findByText('Importing… 0 of 300');
-    await screen.findByText('No connection');
+    await chooseFile(app, buildSheet(501));
+    proxy.dropResponseTo(COMMIT_REQUEST_TEXT);
+    await pressButton('Import 501 items');
+    await expectRecord('restaurants', app.account.uid, { revision: 1 });
 
     proxy.restoreNetwork();
-    await pressButton(/^Import \d+ items$/);
-    await screen.findByText(/items imported/);
 
-    expect(await backend.listRecords('menuItems', app.account)).toHaveLength(300);
+    await screen.findByText(/501 items imported/);
+    expect(await backend.listRecords('menuItems', app.account)).toHaveLength(501);
   });
 });

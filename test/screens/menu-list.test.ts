@@ -110,7 +110,7 @@ describe('the availability switch', () => {
 
     fireEvent.press(getKoftaSwitch());
 
-    expect(await screen.findByText(/not allowed/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Kofta was not changed.*not allowed/)).toBeOnTheScreen();
     await waitFor(() => expect(getKoftaSwitch()).toBeChecked());
   });
 

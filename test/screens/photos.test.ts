@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { noop } from 'es-toolkit/function';
 import { Linking } from 'react-native';
 
 import { PhotoMissingError } from '@/src/lib/errors';
@@ -9,6 +10,7 @@ import {
   deferNextCameraResult,
   denyLibraryAccessOnce,
   getSavedImage,
+  imagePickerModule,
   setNextLibraryPhoto,
 } from '@/test/support/fake-photos';
 import { findButton, pressButton } from '@/test/support/interactions';
@@ -83,6 +85,25 @@ test('an upload shows its progress and blocks Save', async () => {
 
   expect(await screen.findByText('Uploading… 40%')).toBeVisible();
   expect(await findButton('Save')).toBeDisabled();
+});
+
+describe('while the picker is preparing a photo', () => {
+  beforeEach(async () => {
+    await launchPhotoForm();
+    imagePickerModule.launchImageLibraryAsync.mockReturnValueOnce(new Promise(noop));
+    await pressButton('Photo: Library');
+    await screen.findByText('Uploading… 0%');
+  });
+
+  test('Save is disabled', async () => {
+    expect(await findButton('Save')).toBeDisabled();
+  });
+
+  test('a tap on Save shows the reason', async () => {
+    fireEvent.press(await findButton('Save'));
+
+    expect(await screen.findByText('Your photo has to finish uploading first.')).toBeOnTheScreen();
+  });
 });
 
 test('a photo removed during its upload stays removed', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { launchAsOwner } from '@/test/support/app';
 import { expectRecord } from '@/test/support/assertions';
-import { buildHappyHour, buildMenuItem } from '@/test/support/builders';
+import { buildEvent, buildHappyHour, buildMenuItem } from '@/test/support/builders';
 import {
   fillField,
   pickDateOrTime,
@@ -88,6 +88,28 @@ test('a happy hour keeps its local end in a new time zone', async () => {
   await pressButton('Save anyway');
 
   await expectRecord('happyHours', happyHour.id, { endsAt: Date.parse('2040-01-06T17:00+05:30') });
+});
+
+test.each([
+  [
+    'Save and move them',
+    { venue: '18 Park Street, Kolkata', startsAt: Date.parse('2040-01-06T19:00+05:30') },
+  ],
+  [
+    'Save and leave them',
+    { venue: '12 Market Street, London', startsAt: Date.parse('2040-01-06T19:00Z') },
+  ],
+])('after a move, %p gives an event %j', async (buttonLabel, expected) => {
+  const event = buildEvent({
+    startsAt: Date.parse('2040-01-06T19:00Z'),
+    endsAt: Date.parse('2040-01-06T22:00Z'),
+  });
+  await moveToKolkata({ events: [event] });
+
+  await pressButton(buttonLabel);
+
+  await screen.findByText('Profile saved');
+  await expectRecord('events', event.id, expected);
 });
 
 test('the currency cannot change once another device has added a price', async () => {

@@ -1,9 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { INVALID_TOKEN_PREFIX } from '@/dev/settings';
+import { INVALID_TOKEN_PREFIX, REJECTED_TOKEN } from '@/dev/settings';
 import { launchAsOwner } from '@/test/support/app';
 import { expectRecords } from '@/test/support/assertions';
-import { buildFollower, buildOffer, buildPushLog, findZoneAtHour } from '@/test/support/builders';
+import {
+  buildFollower,
+  buildMenuItem,
+  buildOffer,
+  buildPushLog,
+  findZoneAtHour,
+} from '@/test/support/builders';
 import {
   fillField,
   fillFields,
@@ -11,6 +17,7 @@ import {
   pressButton,
   pressControl,
 } from '@/test/support/interactions';
+import { backend } from '@/test/support/shared-backend';
 
 async function openComposer({ offer = buildOffer(), localHour = 14, ...records } = {}) {
   const { account } = await launchAsOwner(`/pushes/new?kind=offer&id=${offer.id}`, {
@@ -34,7 +41,7 @@ test('publishing with the push toggle opens the prefilled composer', async () =>
   await pressButton('Publish');
 
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue(
-    /^20% off the whole menu · Ends/,
+    /^20% off the whole menu at Cedar Grill until/,
   );
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Lunch deal');
 });
@@ -76,6 +83,13 @@ test('a title over 50 characters is refused', async () => {
 
 test.each([
   [/Nobody follows your restaurant yet/, { followers: [] }],
+  [
+    /All of its items are sold out/,
+    {
+      offer: buildOffer({ itemIds: ['sold-out'] }),
+      menuItems: [buildMenuItem({ id: 'sold-out', available: false })],
+    },
+  ],
   [/next one tomorrow at 1\d:\d\d/, { pushLogs: [buildPushLog(), buildPushLog(), buildPushLog()] }],
   [/Only active, scheduled or upcoming/, { offer: buildOffer({ status: 'draft' }) }],
 ])('Send is disabled with the reason %p', async (expected, records) => {
@@ -108,6 +122,42 @@ test('a push that reaches nobody says so and leaves the offer published', async 
 
   expect(await screen.findByText('Push not delivered')).toBeVisible();
   await expectRecords('offers', account, [{ status: 'active' }]);
+});
+
+test('the default text follows the offer', async () => {
+  const offer = buildOffer({ discountValue: 50 });
+  await openComposer({ offer });
+  await screen.findByDisplayValue(/^50% off/);
+
+  await backend.updateRecord('offers', offer.id, { discountValue: 5 });
+
+  expect(await screen.findByDisplayValue(/^5% off/)).toBeVisible();
+});
+
+test('the result screen follows the progress of the log', async () => {
+  const account = await openComposer();
+  await pressButton('Send');
+  await screen.findByText('Sent to 2 followers');
+  const [{ id }] = await backend.listRecords('pushLogs', account);
+
+  await backend.updateRecord('pushLogs', id, { status: 'sending', sentCount: 1, failedCount: 0 });
+
+  expect(await screen.findByText('1 of 3 followers')).toBeVisible();
+});
+
+test('a rejected push can be sent again with its text', async () => {
+  const follower = buildFollower({ pushToken: REJECTED_TOKEN });
+  const account = await openComposer({ followers: [follower] });
+  await fillField('Message', 'Come in');
+  await pressButton('Send');
+  await screen.findByText('Push not sent');
+  await backend.updateRecord('followers', follower.id, { pushToken: 'token' });
+
+  await pressButton('Try again');
+  await pressButton('Send');
+
+  await screen.findByText('Sent to 1 follower');
+  await expectRecords('pushLogs', account, [{ body: 'Come in' }, { body: 'Come in' }]);
 });
 
 test('a push at night is sent only after confirmation', async () => {

@@ -80,6 +80,14 @@ test('the current location fills in the address', async () => {
   expect(await screen.findByDisplayValue('12 Market Street, London')).toBeVisible();
 });
 
+test('typed coordinates show their time zone', async () => {
+  await openLocationStep();
+
+  await fillField('Map location', '40.7, 74.0');
+
+  expect(await screen.findByText(/will use Bishkek time/)).toBeVisible();
+});
+
 test('an approximate location shows the reason', async () => {
   await openLocationStep({
     placeSearch: { locateDevice: async () => ({ status: 'approximate' }) },

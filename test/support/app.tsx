@@ -12,7 +12,7 @@ import { DEMO_PRIVACY_POLICY_URL } from '@/dev/settings';
 import { AppRoot } from '@/src/components/app-root';
 import { createFirebaseServices } from '@/src/services/firebase';
 
-import { EMULATOR_HOST, EMULATOR_PORTS } from './client';
+import { createTestTimeouts, EMULATOR_HOST, EMULATOR_PORTS } from './client';
 import { createFakeNetworkMonitor } from './fake-network-monitor';
 import { backend } from './shared-backend';
 
@@ -58,6 +58,7 @@ export async function launchApp({
     networkMonitor: createFakeNetworkMonitor(),
     fileExchange: { pickFile: jest.fn(), shareCsv: jest.fn() },
     crashReporter: { reportError: jest.fn() },
+    timeouts: createTestTimeouts(),
     privacyPolicyUrl: DEMO_PRIVACY_POLICY_URL,
     DateTimePicker: TextDateTimePicker,
     ...overrides,

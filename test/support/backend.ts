@@ -9,7 +9,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { writeRecords } from '@/dev/seed/write-records';
 import { DEMO_PROJECT_ID } from '@/dev/settings';
 import { queryByRestaurant } from '@/functions/src/admin';
-import { decodeInstants, encodeInstants } from '@/src/lib/instant-fields';
+import { decodeInstants, encodeRecord } from '@/src/lib/records/encoding';
 
 import { buildCategory, buildOwner, buildRestaurant, DEFAULT_CATEGORY_ID } from './builders';
 
@@ -73,13 +73,26 @@ export function connectBackend(projectId = DEMO_PROJECT_ID) {
       return fields && decodeInstants(fields);
     },
 
+    /** Resolves to the first version of the record for which `isExpected` is true. */
+    waitForRecord: (collectionName, id, isExpected) =>
+      new Promise((resolve) => {
+        const unsubscribe = db
+          .collection(collectionName)
+          .doc(id)
+          .onSnapshot((snapshot) => {
+            if (!snapshot.exists || !isExpected(snapshot.data())) return;
+            unsubscribe();
+            resolve(decodeInstants(snapshot.data()));
+          });
+      }),
+
     async listRecords(collectionName, { uid }) {
       const { docs } = await queryByRestaurant(db, collectionName, uid).get();
       return docs.map((snapshot) => decodeInstants(snapshot.data()));
     },
 
     updateRecord: (collectionName, id, changes) =>
-      db.collection(collectionName).doc(id).update(encodeInstants(changes)),
+      db.collection(collectionName).doc(id).update(encodeRecord(changes)),
     deleteRecord: (collectionName, id) => db.collection(collectionName).doc(id).delete(),
 
     /** Makes the rules refuse the account's writes, as they do during its deletion. */

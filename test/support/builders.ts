@@ -34,6 +34,7 @@ export function buildRestaurant({ id = DEFAULT_RESTAURANT_ID, ...overrides } = {
     status: 'published',
     timeZone: 'Europe/London',
     currency: 'USD',
+    revision: 0,
     happyHourRevision: 0,
     updatedAt: Date.now(),
     ...overrides,
@@ -71,6 +72,7 @@ export function buildMenuItem(overrides = {}) {
 
 export function buildOffer(overrides = {}) {
   return {
+    kind: 'offer',
     id: randomUUID(),
     restaurantId: DEFAULT_RESTAURANT_ID,
     title: 'Lunch deal',
@@ -79,6 +81,7 @@ export function buildOffer(overrides = {}) {
     discountType: 'percent',
     discountValue: 20,
     discountText: null,
+    scope: overrides.itemIds?.length ? 'items' : 'menu',
     itemIds: [],
     startsAt: Date.now() - HOUR_MS,
     endsAt: Date.now() + DAY_MS,
@@ -91,6 +94,7 @@ export function buildOffer(overrides = {}) {
 
 export function buildEvent(overrides = {}) {
   return {
+    kind: 'event',
     id: randomUUID(),
     restaurantId: DEFAULT_RESTAURANT_ID,
     title: 'Wine tasting',
@@ -109,6 +113,7 @@ export function buildEvent(overrides = {}) {
 
 export function buildHappyHour(overrides = {}) {
   return {
+    kind: 'happyHour',
     id: randomUUID(),
     restaurantId: DEFAULT_RESTAURANT_ID,
     title: 'Afternoon mezze',
@@ -133,8 +138,10 @@ export function buildPushLog(overrides = {}) {
     sourceId: 'offer-1',
     title: 'Lunch deal',
     body: '20% off until Friday',
+    status: 'sent',
     sentCount: 10,
     failedCount: 0,
+    unconfirmedCount: 0,
     sentAt: Date.now() - HOUR_MS,
     ...overrides,
   };

@@ -7,6 +7,7 @@ import { getFunctions } from 'firebase/functions';
 
 import { connectEmulators, EMULATOR_APP_OPTIONS, getEmulatorFunctionsUrl } from '@/dev/emulators';
 import firebaseConfig from '@/firebase.test.json';
+import { DEFAULT_TIMEOUTS } from '@/src/services/timeouts';
 
 export const EMULATOR_HOST = '127.0.0.1';
 export const EMULATOR_PORTS = firebaseConfig.emulators;
@@ -17,16 +18,22 @@ setLogLevel('silent');
 
 const openApps = [];
 
-/** The Firebase SDK without the app's screens, signed in as `account` if that is given. */
-export async function connectClient(account) {
+export function createTestTimeouts() {
+  return { ...DEFAULT_TIMEOUTS, probeDelayMs: 50, searchDebounceMs: 0 };
+}
+
+/** Returns an `ApiClient` without the app's screens, signed in as `account` if that is given. */
+export async function connectClient(account, ports = EMULATOR_PORTS) {
   const app = initializeApp(EMULATOR_APP_OPTIONS, randomUUID());
   openApps.push(app);
   const client = {
     auth: initializeAuth(app, { persistence: inMemoryPersistence }),
     firestore: getFirestore(app),
     functions: getFunctions(app),
+    timeouts: createTestTimeouts(),
+    restaurantId: account?.uid,
   };
-  connectEmulators(client, EMULATOR_HOST, EMULATOR_PORTS);
+  connectEmulators(client, EMULATOR_HOST, ports);
   if (account) await signInWithEmailAndPassword(client.auth, account.email, account.password);
   return client;
 }

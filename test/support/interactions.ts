@@ -61,3 +61,8 @@ export function expectTextRemoval(text) {
 export function listTexts(pattern) {
   return screen.queryAllByText(pattern).map(({ children }) => children.join(''));
 }
+
+/** Use this instead of `findByText` if the element can be replaced right after it appears. */
+export function expectText(text) {
+  return waitFor(() => expect(screen.getByText(text)).toBeOnTheScreen());
+}

@@ -21,11 +21,9 @@ jest.mock('expo-localization', () => {
   return { getLocales, getCalendars, useLocales: getLocales, useCalendars: getCalendars };
 });
 
-// The Firestore emulator can fail a commit that arrives while a listen stream is closing.
-jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
 // Longer than the app's request timeout.
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 10_000 });
 
 // react-native-modal uses InteractionManager, whose getter logs a deprecation warning.
 const { warn } = console;

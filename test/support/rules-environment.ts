@@ -6,7 +6,7 @@ import { memoize } from 'es-toolkit/function';
 import { doc, setDoc, setLogLevel } from 'firebase/firestore';
 
 import { writeRecords } from '@/dev/seed/write-records';
-import { encodeInstants } from '@/src/lib/instant-fields';
+import { encodeRecord } from '@/src/lib/records/encoding';
 
 import { connectBackend } from './backend';
 import { buildOwner, buildRestaurant } from './builders';
@@ -58,7 +58,7 @@ export function getAnonymousFirestore(uid) {
 }
 
 export function setRecordAs(uid, collectionName, record, id = record.id) {
-  return setDoc(doc(getFirestoreAs(uid), collectionName, id), encodeInstants(record));
+  return setDoc(doc(getFirestoreAs(uid), collectionName, id), encodeRecord(record));
 }
 
 /** Any failure other than a denial is thrown. */

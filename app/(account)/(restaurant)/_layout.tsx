@@ -1,9 +1,8 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { restaurantList } from '@/src/api/lists';
 import { STACK_OPTIONS } from '@/src/components/layout/stack-options';
-import { useList } from '@/src/hooks/sync/use-list';
+import { useOptionalRestaurant } from '@/src/hooks/queries/account';
 import { useLastDefined } from '@/src/hooks/use-last-defined';
 import { RestaurantProvider } from '@/src/providers/restaurant-provider';
 
@@ -11,7 +10,7 @@ import { RestaurantProvider } from '@/src/providers/restaurant-provider';
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RestaurantLayout(): ReactNode {
-  const restaurant = useLastDefined(useList(restaurantList)?.[0]);
+  const restaurant = useLastDefined(useOptionalRestaurant() ?? undefined);
   if (!restaurant) return null;
   return (
     <RestaurantProvider restaurant={restaurant}>

@@ -1,6 +1,6 @@
 import { isUserNotFoundError, type AdminServices } from '@/functions/src/admin';
 import { createRefusal } from '@/functions/src/refusal';
-import { encodeInstants } from '@/src/lib/instant-fields';
+import { encodeRecord } from '@/src/lib/records/encoding';
 import type { Owner } from '@/src/types/restaurant';
 
 /** Does nothing if the owner exists. */
@@ -23,13 +23,13 @@ export async function createOwner(
     const { email = '' } = await auth.getUser(uid).catch((error) => {
       throw isUserNotFoundError(error) ? createRefusal('account-deleted') : error;
     });
-    const owner: Owner = {
+    const owner: Omit<Owner, 'isBeingDeleted'> = {
       id: uid,
       authUid: uid,
       email,
       createdAt: now.getTime(),
       restaurantId: null,
     };
-    transaction.create(ownerReference, encodeInstants(owner));
+    transaction.create(ownerReference, encodeRecord(owner));
   });
 }

@@ -30,18 +30,25 @@ const READS_PER_BATCH = 1000;
 /** A younger marker probably belongs to a call that is still running. */
 const INTERRUPTED_AFTER_MINUTES = 2;
 
-/** After this, no owner or follower can write, and the status job completes the deletion. */
-async function markForDeletion(
+function assertRecentSignIn({ signedInAt }: Caller, now: Date): void {
+  if (!isSignInRecent(signedInAt, now)) throw createRefusal('recent-sign-in-required');
+}
+
+/** Once `accountDeletions/{uid}` exists, no client can write and the status job completes the deletion. */
+export async function startAccountDeletion(
   db: Firestore,
-  { uid, signedInAt }: Caller,
+  caller: Caller,
   now: Date,
 ): Promise<void> {
+  const { uid } = caller;
   await db.runTransaction(async (transaction) => {
     const marker = await transaction.get(db.collection('accountDeletions').doc(uid));
     if (marker.exists) return;
-    if (!isSignInRecent(signedInAt, now)) throw createRefusal('recent-sign-in-required');
+    assertRecentSignIn(caller, now);
+    const owner = await transaction.get(db.collection('owners').doc(uid));
     const restaurant = await transaction.get(db.collection('restaurants').doc(uid));
     if (restaurant.exists) transaction.update(restaurant.ref, { status: 'draft' });
+    if (owner.exists) transaction.update(owner.ref, { isBeingDeleted: true });
     transaction.set(marker.ref, { createdAt: now });
   });
 }
@@ -77,7 +84,6 @@ async function completeDeletion({ db, auth }: AdminServices, uid: string): Promi
   await db.collection('accountDeletions').doc(uid).delete();
 }
 
-/** The first stage of account deletion, which `MediaStore.deleteAll` calls. */
 export async function deleteAccountImages(
   db: Firestore,
   caller: Caller,
@@ -85,7 +91,7 @@ export async function deleteAccountImages(
   now: Date,
 ): Promise<void> {
   assertOwnRestaurant(caller.uid, restaurantId);
-  await markForDeletion(db, caller, now);
+  assertRecentSignIn(caller, now);
   await deleteAllImages(db, restaurantId);
 }
 
@@ -94,7 +100,7 @@ export async function deleteAccount(
   caller: Caller,
   now: Date,
 ): Promise<void> {
-  await markForDeletion(admin.db, caller, now);
+  await startAccountDeletion(admin.db, caller, now);
   await completeDeletion(admin, caller.uid);
 }
 

@@ -1,21 +1,23 @@
-import { sum } from 'es-toolkit/math';
 import { Semaphore } from 'es-toolkit/promise';
-import type { Query } from 'firebase-admin/firestore';
+import { FieldPath, type Query } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import { streamDocuments } from '@/functions/src/admin';
-import type { PushMessage, PushResult } from '@/src/types/push';
+import type { DeliveryCounts, PushLog } from '@/src/types/push';
 
-import type { PushSender } from './push-sender';
+import { PushRejectedError, type PushSender } from './push-sender';
 
 export const TOKENS_PER_BATCH = 500;
 export const MAX_CONCURRENT_BATCHES = 10;
 
+/** `DocumentSnapshot.get` would parse a string path again for each follower. */
+const TOKEN_FIELD_PATH = new FieldPath('pushToken');
+
 async function* streamTokenBatches(followers: Query): AsyncGenerator<string[]> {
   const seenTokens = new Set<string>();
   let batch: string[] = [];
-  for await (const follower of streamDocuments(followers.select('pushToken'))) {
-    const token: string = follower.get('pushToken');
+  for await (const follower of streamDocuments(followers.select(TOKEN_FIELD_PATH))) {
+    const token: string = follower.get(TOKEN_FIELD_PATH);
     if (seenTokens.has(token)) continue;
     seenTokens.add(token);
     batch.push(token);
@@ -27,31 +29,43 @@ async function* streamTokenBatches(followers: Query): AsyncGenerator<string[]> {
   if (batch.length > 0) yield batch;
 }
 
-/** Sends `message` once to each distinct token of `followers`. */
+/** Sends the message of `log` once to each distinct token of `followers`, and returns the final log. */
 export async function deliverPush(
   pushSender: PushSender,
   followers: Query,
-  message: PushMessage,
-): Promise<PushResult> {
+  log: PushLog,
+  onProgress: (counts: DeliveryCounts) => void,
+): Promise<PushLog> {
   const semaphore = new Semaphore(MAX_CONCURRENT_BATCHES);
+  const counts: DeliveryCounts = { sentCount: 0, failedCount: 0, unconfirmedCount: 0 };
+  let rejectedBatchCount = 0;
 
-  async function sendBatch(tokens: string[]): Promise<PushResult> {
+  async function sendBatch(tokens: string[]): Promise<void> {
     await semaphore.acquire();
     try {
-      return await pushSender.send(tokens, message.title, message.body);
+      const { sent, failed } = await pushSender.send(tokens, log.title, log.body);
+      counts.sentCount += sent;
+      counts.failedCount += failed;
     } catch (error) {
-      logger.warn(`Sending a batch of ${tokens.length} tokens failed: ${String(error)}`);
-      return { sent: 0, failed: tokens.length };
+      logger.warn(`Sending a batch of ${tokens.length} tokens failed: ${String(error)}`, {
+        restaurantId: log.restaurantId,
+        pushLogId: log.id,
+      });
+      counts.failedCount += tokens.length;
+      if (error instanceof PushRejectedError) rejectedBatchCount += 1;
+      else counts.unconfirmedCount += tokens.length;
     } finally {
       semaphore.release();
     }
+    onProgress({ ...counts });
   }
 
-  const pendingResults: Promise<PushResult>[] = [];
-  for await (const tokens of streamTokenBatches(followers)) pendingResults.push(sendBatch(tokens));
-  const results = await Promise.all(pendingResults);
+  const deliveries: Promise<void>[] = [];
+  for await (const tokens of streamTokenBatches(followers)) deliveries.push(sendBatch(tokens));
+  await Promise.all(deliveries);
   return {
-    sent: sum(results.map(({ sent }) => sent)),
-    failed: sum(results.map(({ failed }) => failed)),
+    ...log,
+    ...counts,
+    status: rejectedBatchCount === deliveries.length ? 'rejected' : 'sent',
   };
 }

@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 
 import { createGatewayPushSender } from './gateway-push-sender';
+import { PushRejectedError } from './push-sender';
 
 let server;
 
@@ -69,7 +70,24 @@ test('rejects when the gateway does not answer in time', async () => {
   await expect(sendMessage()).rejects.toMatchObject({ name: 'TimeoutError' });
 });
 
-test('rejects when the gateway is unreachable', async () => {
+test.each([
+  [401, 'PushRejectedError'],
+  [503, 'PushRejectedError'],
+  [502, 'Error'],
+])('HTTP %d rejects with %s', async (status, name) => {
+  const sendMessage = await startGateway((_request, response) => response.writeHead(status).end());
+
+  await expect(sendMessage()).rejects.toMatchObject({ name });
+});
+
+test('ECONNREFUSED rejects with PushRejectedError', async () => {
+  const sendMessage = await startGateway(jest.fn());
+  await once(server.close(), 'close');
+
+  await expect(sendMessage()).rejects.toThrow(PushRejectedError);
+});
+
+test('a connection that closes after the request rejects with the error of fetch', async () => {
   const sendMessage = await startGateway((request) => request.socket.destroy());
 
   await expect(sendMessage()).rejects.toThrow('fetch failed');

@@ -1,8 +1,10 @@
+import { inRange } from 'es-toolkit/math';
 import Joi from 'joi';
 
+import { getErrorCode } from '@/src/lib/errors';
 import type { PushResult } from '@/src/types/push';
 
-import type { PushSender } from './push-sender';
+import { PushRejectedError, type PushSender } from './push-sender';
 
 interface GatewayOptions {
   url: string;
@@ -12,6 +14,10 @@ interface GatewayOptions {
 }
 
 const DEFAULT_TIMEOUT_MS = 10_000;
+
+/** Matches the codes of DNS, TCP and TLS errors that occur before a request is sent. */
+const CONNECT_ERROR_PATTERN =
+  /^(ENOTFOUND|EAI_AGAIN|ECONNREFUSED|EHOSTUNREACH|ENETUNREACH|UND_ERR_CONNECT_TIMEOUT)$|CERT/;
 
 const countSchema = Joi.number().strict().integer().min(0).required();
 const replySchema = Joi.object<PushResult>({ sent: countSchema, failed: countSchema }).unknown();
@@ -29,13 +35,22 @@ export function createGatewayPushSender({
         body: JSON.stringify({ tokens, title, body }),
         redirect: 'error', // A redirect would forward the tokens to another address.
         signal: AbortSignal.timeout(timeoutMs),
+      }).catch((error: Error) => {
+        const code = getErrorCode(error.cause);
+        throw CONNECT_ERROR_PATTERN.test(code)
+          ? new PushRejectedError(`Connecting to PUSH_GATEWAY_URL failed with ${code}.`)
+          : error;
       });
-      if (!response.ok) throw new Error(`The gateway answered with status ${response.status}.`);
+      if (!response.ok) {
+        const message = `POST PUSH_GATEWAY_URL returned HTTP ${response.status}.`;
+        const isRejected = inRange(response.status, 400, 500) || response.status === 503;
+        throw isRejected ? new PushRejectedError(message) : new Error(message);
+      }
 
       const { sent, failed } = await replySchema.validateAsync(await response.json());
       if (sent + failed !== tokens.length) {
         throw new Error(
-          `The gateway reported ${sent + failed} results for ${tokens.length} tokens.`,
+          `sent (${sent}) + failed (${failed}) must equal tokens.length (${tokens.length}).`,
         );
       }
       return { sent, failed };

@@ -2,8 +2,13 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import type { PushResult } from '@/src/types/push';
 
+/** The gateway has certainly not delivered any message of the batch. */
+export class PushRejectedError extends Error {
+  override name = 'PushRejectedError';
+}
+
 export interface PushSender {
-  /** If this rejects, every one of `tokens` counts as failed. */
+  /** After any error other than `PushRejectedError`, the messages may have been delivered. */
   send(tokens: string[], title: string, body: string): Promise<PushResult>;
 }
 

@@ -1,27 +1,25 @@
-import type { Firestore, Query, QuerySnapshot } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 
-import { queryByRestaurant } from '@/functions/src/admin';
-import { decodeInstants } from '@/src/lib/instant-fields';
-import {
-  calculatePushQuota,
-  PUSH_QUOTA_WINDOW_MS,
-  type PushQuota,
-} from '@/src/lib/pushes/eligibility';
-import type { PushLog, PushStatus } from '@/src/types/push';
+import { queryByRestaurant, readRecords } from '@/functions/src/admin';
+import { calculatePushQuota, PUSH_QUOTA_WINDOW_MS } from '@/src/lib/pushes/eligibility';
+import type { PushStatus } from '@/src/types/push';
+import type { Instant } from '@/src/types/time';
 
 import type { PushServices } from './push-sender';
 
-export function queryQuotaLogs(db: Firestore, restaurantId: string, now: Date): Query {
-  const windowStart = new Date(now.getTime() - PUSH_QUOTA_WINDOW_MS);
-  return queryByRestaurant(db, 'pushLogs', restaurantId)
-    .where('sentAt', '>', windowStart)
-    .orderBy('sentAt', 'desc');
-}
-
-export function readQuota(quotaLogs: QuerySnapshot): PushQuota {
-  return calculatePushQuota(
-    quotaLogs.docs.map((log) => decodeInstants<PushLog>(log.data()).sentAt),
-  );
+/** Lists the instants of the pushes that count toward the limit at `now`, newest first. */
+export async function listQuotaInstants(
+  db: Firestore,
+  restaurantId: string,
+  now: Date,
+): Promise<Instant[]> {
+  const snapshot = await queryByRestaurant(db, 'pushLogs', restaurantId)
+    .where('sentAt', '>', new Date(now.getTime() - PUSH_QUOTA_WINDOW_MS))
+    .orderBy('sentAt', 'desc')
+    .get();
+  return readRecords('pushLogs', snapshot)
+    .filter(({ status }) => status !== 'rejected')
+    .map(({ sentAt }) => sentAt);
 }
 
 export async function getPushStatus(
@@ -29,13 +27,13 @@ export async function getPushStatus(
   restaurantId: string,
   now: Date,
 ): Promise<PushStatus> {
-  const [followers, quotaLogs] = await Promise.all([
+  const [followers, quotaInstants] = await Promise.all([
     queryByRestaurant(db, 'followers', restaurantId).count().get(),
-    queryQuotaLogs(db, restaurantId, now).get(),
+    listQuotaInstants(db, restaurantId, now),
   ]);
   return {
     isGatewayConfigured: pushSender !== null,
     followerCount: followers.data().count,
-    ...readQuota(quotaLogs),
+    ...calculatePushQuota(quotaInstants),
   };
 }

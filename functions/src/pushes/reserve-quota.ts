@@ -1,18 +1,18 @@
 import { retry } from 'es-toolkit/function';
-import { GrpcStatus, type Firestore } from 'firebase-admin/firestore';
+import { FieldValue, GrpcStatus, type Firestore } from 'firebase-admin/firestore';
 
 import { assertActiveOwner } from '@/functions/src/accounts/owner-guards';
 import { queryByRestaurant, readRecord } from '@/functions/src/admin';
 import { createRefusal } from '@/functions/src/refusal';
 import { getErrorCode } from '@/src/lib/errors';
-import { encodeInstants } from '@/src/lib/instant-fields';
 import { PROMOTION_COLLECTIONS } from '@/src/lib/promotions/kinds';
-import { findPushRefusal } from '@/src/lib/pushes/eligibility';
-import type { Promotion } from '@/src/types/promotion';
+import { calculatePushQuota, findPushRefusal } from '@/src/lib/pushes/eligibility';
+import { encodeRecord } from '@/src/lib/records/encoding';
 import type { PushLog } from '@/src/types/push';
-import type { Restaurant } from '@/src/types/restaurant';
 
-import { queryQuotaLogs, readQuota } from './push-status';
+import { listQuotaInstants } from './push-status';
+
+type Reservation = { status: 'reserved' } | { status: 'duplicate'; existingLog: PushLog };
 
 const CONFLICT_CODES = [
   GrpcStatus.ABORTED,
@@ -21,48 +21,52 @@ const CONFLICT_CODES = [
 ].map(String);
 const CONFLICT_RETRY_COUNT = 10;
 
-async function attemptReservation(
-  db: Firestore,
-  log: PushLog,
-  now: Date,
-): Promise<PushLog | undefined> {
+async function attemptReservation(db: Firestore, log: PushLog, now: Date): Promise<Reservation> {
   const { restaurantId, sourceType, sourceId } = log;
-  // Read first: a reservation that the other reads miss then fails this one's precondition.
-  const restaurant = await db.collection('restaurants').doc(restaurantId).get();
-  const [storedLog, storedPromotion, quotaLogs, firstFollower] = await Promise.all([
+  // `owner` is read before the quota: a later reservation increments `pushRevision`, which fails
+  // the `lastUpdateTime` precondition below.
+  const owner = await db.collection('owners').doc(restaurantId).get();
+  const [restaurant, storedLog, storedPromotion, quotaInstants, firstFollower] = await Promise.all([
+    db.collection('restaurants').doc(restaurantId).get(),
     db.collection('pushLogs').doc(log.id).get(),
     db.collection(PROMOTION_COLLECTIONS[sourceType]).doc(sourceId).get(),
-    queryQuotaLogs(db, restaurantId, now).get(),
+    listQuotaInstants(db, restaurantId, now),
     queryByRestaurant(db, 'followers', restaurantId).limit(1).get(),
     assertActiveOwner(db, restaurantId),
   ]);
-  if (storedLog.exists) return readRecord<PushLog>(storedLog);
+  const existingLog = readRecord('pushLogs', storedLog);
+  if (existingLog) return { status: 'duplicate', existingLog };
 
-  const promotion = readRecord<Promotion>(storedPromotion);
+  const promotion = readRecord(PROMOTION_COLLECTIONS[sourceType], storedPromotion);
   const refusalReason = findPushRefusal(
-    readRecord<Restaurant>(restaurant),
+    readRecord('restaurants', restaurant),
     promotion?.restaurantId === restaurantId ? promotion : undefined,
-    { isGatewayConfigured: true, followerCount: firstFollower.size, ...readQuota(quotaLogs) },
+    {
+      isGatewayConfigured: true,
+      followerCount: firstFollower.size,
+      ...calculatePushQuota(quotaInstants),
+    },
     now,
   );
   if (refusalReason) throw createRefusal(refusalReason);
 
-  // Firestore keeps a document's update time if a write changes nothing, so this has to differ.
-  const updatedAt = new Date(Math.max(now.getTime(), restaurant.get('updatedAt').toMillis() + 1));
   await db
     .batch()
-    .update(restaurant.ref, { updatedAt }, { lastUpdateTime: restaurant.updateTime })
-    .update(storedPromotion.ref, { pushedAt: now }, { lastUpdateTime: storedPromotion.updateTime })
-    .create(storedLog.ref, encodeInstants(log))
+    .update(
+      owner.ref,
+      { pushRevision: FieldValue.increment(1) },
+      { lastUpdateTime: owner.updateTime },
+    )
+    .create(storedLog.ref, encodeRecord(log))
     .commit();
-  return undefined;
+  return { status: 'reserved' };
 }
 
 /**
- * Takes a quota slot by storing `log`. If its id is already stored, returns that log instead.
- * Uses preconditions, because concurrent transactions can lock each other out until all fail.
+ * Takes a quota slot by storing `log`. This uses a precondition instead of a transaction, because
+ * concurrent server transactions can lock each other out until all of them fail.
  */
-export function reserveQuota(db: Firestore, log: PushLog, now: Date): Promise<PushLog | undefined> {
+export function reserveQuota(db: Firestore, log: PushLog, now: Date): Promise<Reservation> {
   return retry(() => attemptReservation(db, log, now), {
     retries: CONFLICT_RETRY_COUNT,
     shouldRetry: (error) => CONFLICT_CODES.includes(getErrorCode(error)),

@@ -1,110 +1,103 @@
-import { createContext, type ReactNode } from 'react';
-import { FormProvider, useWatch, type FieldValues } from 'react-hook-form';
+import { useIsMutating } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { FormProvider, type FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen, type ScreenProps } from '@/src/components/layout/screen';
 import { ScrollContent } from '@/src/components/layout/scroll-content';
-import { Button, type ButtonProps } from '@/src/components/ui/button';
+import { Button } from '@/src/components/ui/button';
 import { Notice } from '@/src/components/ui/notice';
 import type { Editor } from '@/src/hooks/forms/use-editor';
-import { isPendingUpload } from '@/src/lib/images';
-import { useRequiredContext } from '@/src/providers/required-context';
-import { useIsOffline } from '@/src/providers/state-provider';
+import { commonStyles } from '@/src/theme';
 
-interface WriteState {
-  pendingAction: string | undefined;
-  /** False while offline, and after the record has been deleted. */
-  canWrite: boolean;
-}
+import { WriteButton } from './write-buttons';
 
-const WriteStateContext = createContext<WriteState | null>(null);
-
-function useWriteState(): WriteState {
-  return useRequiredContext(WriteStateContext, 'WriteStateContext');
-}
-
-interface EditorScreenProps<TValues extends FieldValues> extends ScreenProps {
-  editor: Editor<TValues>;
+interface EditorScreenProps<TValues extends FieldValues, TIntent> extends ScreenProps {
+  editor: Editor<TValues, TIntent>;
   footer: ReactNode;
-  /** Stays in place between the header and the form. */
+  /** This is rendered between the header and the scroll view. */
   toolbar?: ReactNode;
   pageIndex?: number;
   isDeleted?: boolean;
+  conflictTexts?: typeof DEFAULT_CONFLICT_TEXTS;
 }
 
-export function EditorScreen<TValues extends FieldValues>({
+const DEFAULT_CONFLICT_TEXTS = {
+  message: 'A newer version was saved while you were editing. Which one do you want to keep?',
+  loadLabel: 'Load the newer one',
+  overwriteLabel: 'Save mine',
+};
+
+export function EditorScreen<TValues extends FieldValues, TIntent>({
   editor,
   footer,
   toolbar,
   pageIndex,
   isDeleted,
+  conflictTexts = DEFAULT_CONFLICT_TEXTS,
   children,
   ...screenProps
-}: EditorScreenProps<TValues>): ReactNode {
-  const { pendingAction } = editor;
-  const isOffline = useIsOffline();
-  const isDeletedElsewhere = isDeleted && pendingAction !== 'delete' && !editor.isFinished;
+}: EditorScreenProps<TValues, TIntent>): ReactNode {
+  const isWriting = useIsMutating({ mutationKey: editor.mutationKey }) > 0;
+  const [wasSubmitted] = useState(() => editor.getDraft()?.isSubmitted);
+
+  function renderFooter(): ReactNode {
+    if (isDeleted && !isWriting && !editor.isClosed) {
+      return (
+        <Notice tone="error" message="This was deleted on another device, so it can’t be saved." />
+      );
+    }
+    if (!editor.hasConflict) return footer;
+    return (
+      <Notice tone="warning" message={conflictTexts.message}>
+        <Button
+          label={conflictTexts.loadLabel}
+          variant="secondary"
+          isCompact
+          isStretched
+          onPress={editor.loadStoredVersion}
+        />
+        <WriteButton
+          label={conflictTexts.overwriteLabel}
+          isCompact
+          isStretched
+          onPress={editor.overwriteStoredVersion}
+        />
+      </Notice>
+    );
+  }
 
   return (
     <FormProvider {...editor.form}>
-      <WriteStateContext value={{ pendingAction, canWrite: !isOffline && !isDeleted }}>
-        <Screen {...screenProps}>
-          {toolbar}
-          <ScrollContent
-            pageIndex={pageIndex}
-            footer={
-              isDeletedElsewhere ? (
-                <Notice
-                  tone="error"
-                  message="This was deleted on another device, so it can’t be saved."
-                />
-              ) : (
-                footer
-              )
-            }
-          >
-            {editor.hasOfferedDraft && (
-              <Notice message="You have unsaved changes from earlier.">
-                <Button label="Restore" isCompact isStretched onPress={editor.restoreDraft} />
+      <Screen {...screenProps}>
+        {toolbar}
+        <ScrollContent pageIndex={pageIndex} footer={renderFooter()}>
+          {/* Input during a write would be lost, because a successful write closes the editor. */}
+          <View style={[commonStyles.stack, isWriting && styles.lockedForm]}>
+            {editor.isDraftRestored && (
+              <Notice
+                message={
+                  wasSubmitted
+                    ? 'This is what you last typed. It may have gone through already; trying again is safe.'
+                    : 'Your unsaved changes from earlier are back.'
+                }
+              >
                 <Button
-                  label="Discard them"
+                  label="Start over"
                   variant="secondary"
                   isCompact
-                  isStretched
-                  onPress={editor.discardDraft}
+                  onPress={editor.restartForm}
                 />
               </Notice>
             )}
             {children}
-          </ScrollContent>
-        </Screen>
-      </WriteStateContext>
+          </View>
+        </ScrollContent>
+      </Screen>
     </FormProvider>
   );
 }
 
-/** A button that runs the editor's action `actionName`. */
-export function WriteButton({
-  actionName,
-  isDisabled,
-  ...buttonProps
-}: ButtonProps & { actionName: string }): ReactNode {
-  const { pendingAction, canWrite } = useWriteState();
-  return (
-    <Button
-      isLoading={pendingAction === actionName}
-      isDisabled={isDisabled || !canWrite}
-      {...buttonProps}
-    />
-  );
-}
-
-/** A `WriteButton` that also waits for the form's photos to upload. */
-export function SubmitButton({
-  isDisabled,
-  ...buttonProps
-}: ButtonProps & { actionName: string }): ReactNode {
-  const hasPendingUpload = useWatch({
-    compute: (values: FieldValues) => Object.values(values).some(isPendingUpload),
-  });
-  return <WriteButton isStretched isDisabled={isDisabled || hasPendingUpload} {...buttonProps} />;
-}
+const styles = StyleSheet.create({
+  lockedForm: { pointerEvents: 'none', opacity: 0.7 },
+});

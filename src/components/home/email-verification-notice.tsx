@@ -5,26 +5,22 @@ import { useStore } from 'zustand';
 import { sendVerificationLink } from '@/src/api/auth';
 import { Button } from '@/src/components/ui/button';
 import { Notice } from '@/src/components/ui/notice';
-import { useAction } from '@/src/hooks/use-action';
-import { useAccount } from '@/src/providers/account-provider';
-import { useFirebase } from '@/src/providers/services-provider';
+import { useExclusiveMutation } from '@/src/hooks/use-exclusive-mutation';
+import { useAccount, useApiClient } from '@/src/providers/account-provider';
 import { useFeedback } from '@/src/providers/state-provider';
 
 export function EmailVerificationNotice(): ReactNode {
   const router = useRouter();
-  const { auth } = useFirebase();
+  const client = useApiClient();
   const { showToast } = useFeedback();
   const { email, isEmailVerified, draftStore } = useAccount();
   const isDismissed = useStore(draftStore, (state) => state.dismissedEmail === email);
-  const { pendingAction, runAction } = useAction();
+  const sendMutation = useExclusiveMutation({
+    mutationKey: ['sendVerificationLink'],
+    mutationFn: () => sendVerificationLink(client),
+    onSuccess: () => showToast(`Link sent to ${email}`),
+  });
   if (isEmailVerified || isDismissed) return null;
-
-  function resendLink(): void {
-    runAction('resend', async () => {
-      await sendVerificationLink(auth);
-      showToast(`Link sent to ${email}`);
-    });
-  }
 
   return (
     <Notice
@@ -36,8 +32,8 @@ export function EmailVerificationNotice(): ReactNode {
         variant="secondary"
         isCompact
         isStretched
-        isLoading={pendingAction !== undefined}
-        onPress={resendLink}
+        isLoading={sendMutation.isPending}
+        onPress={sendMutation.mutate}
       />
       <Button
         label="Wrong address?"

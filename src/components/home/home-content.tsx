@@ -2,7 +2,6 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { lastPushList } from '@/src/api/lists';
 import { DraftRestaurantNotice } from '@/src/components/profile/draft-restaurant-notice';
 import { KIND_ICONS } from '@/src/components/promotions/appearance';
 import { PushLogRow } from '@/src/components/pushes/push-log-row';
@@ -11,8 +10,8 @@ import { ListRow } from '@/src/components/ui/list-row';
 import { RowGroup } from '@/src/components/ui/row-group';
 import { SectionHeading } from '@/src/components/ui/section-heading';
 import { useSummaryContext } from '@/src/hooks/promotions/use-summary-context';
-import { useList } from '@/src/hooks/sync/use-list';
-import type { Catalog } from '@/src/hooks/use-catalog';
+import type { Catalog } from '@/src/hooks/queries/catalog';
+import { useLastPush } from '@/src/hooks/queries/pushes';
 import { countCurrentPromotions } from '@/src/lib/promotions/agenda';
 import { PROMOTION_KINDS } from '@/src/lib/promotions/kinds';
 import { commonStyles, spacing } from '@/src/theme';
@@ -34,7 +33,7 @@ export function HomeContent({ catalog }: { catalog: Catalog }): ReactNode {
   const router = useRouter();
   const context = useSummaryContext(catalog.promotions);
   const counts = countCurrentPromotions(catalog.promotions, context.now, context.display.timeZone);
-  const [lastPush] = useList(lastPushList) ?? [];
+  const lastPush = useLastPush();
 
   return (
     <View style={styles.content}>

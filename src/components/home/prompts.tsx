@@ -5,7 +5,7 @@ import { KIND_ICONS } from '@/src/components/promotions/appearance';
 import { ListRow } from '@/src/components/ui/list-row';
 import { RowGroup } from '@/src/components/ui/row-group';
 import { getEditorRoute } from '@/src/hooks/promotions/routes';
-import type { Catalog } from '@/src/hooks/use-catalog';
+import type { Catalog } from '@/src/hooks/queries/catalog';
 import { formatCount, truncateText } from '@/src/lib/text';
 
 const MAX_NAMES_LENGTH = 70;

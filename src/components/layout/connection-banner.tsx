@@ -10,7 +10,9 @@ import { commonStyles, spacing, tones } from '@/src/theme';
 
 export function ConnectionBanner(): ReactNode {
   const isOffline = useIsOffline();
-  const { hasListenerFailed, restartListeners } = useStore(useStores().connectionStore);
+  const { hasListenerFailed, hasUnconfirmedWrite, restartListeners } = useStore(
+    useStores().connectionStore,
+  );
   if (!isOffline && !hasListenerFailed) return null;
 
   return (
@@ -20,7 +22,11 @@ export function ConnectionBanner(): ReactNode {
         {isOffline ? 'Offline' : 'Not up to date'}
       </AppText>
       {isOffline ? (
-        <AppText variant="detail">Changes can’t be saved right now</AppText>
+        <AppText variant="detail">
+          {hasUnconfirmedWrite
+            ? 'Your last change will be confirmed when you are back online'
+            : 'Changes can’t be saved right now'}
+        </AppText>
       ) : (
         <Button label="Refresh" variant="link" onPress={restartListeners} />
       )}

@@ -5,7 +5,8 @@ import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 
 import { AnnouncedText } from '@/src/components/ui/announced-text';
-import { ConfirmationDialog } from '@/src/components/ui/confirmation-dialog';
+import { ChoiceDialog } from '@/src/components/ui/choice-dialog';
+import { useTapGuard } from '@/src/components/ui/use-tap-guard';
 import { useStores } from '@/src/providers/state-provider';
 import { colors, fonts, radius, sizes } from '@/src/theme';
 
@@ -16,15 +17,16 @@ const ACTION_TOAST_DURATION_MS = 7000;
 
 /** Renders the toast and the confirmation dialog that `useFeedback` requests. */
 export function FeedbackHost(): ReactNode {
-  const { toast, isToastVisible, hideToast, confirmation, answerConfirmation } = useStore(
+  const { toast, isToastVisible, hideToast, choice, resolveChoice } = useStore(
     useStores().feedbackStore,
   );
+  const pressToastAction = useTapGuard(toast?.action?.onPress, String(toast?.id));
   const actionBarHeight = useActionBarHeight();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
 
   useEffect(() => {
-    if (answerConfirmation) Keyboard.dismiss();
-  }, [answerConfirmation]);
+    if (resolveChoice) Keyboard.dismiss();
+  }, [resolveChoice]);
 
   return (
     <>
@@ -36,7 +38,8 @@ export function FeedbackHost(): ReactNode {
           duration={toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS}
           action={
             toast.action && {
-              ...toast.action,
+              label: toast.action.label,
+              onPress: pressToastAction,
               labelStyle: styles.actionLabel,
               contentStyle: styles.action,
             }
@@ -47,11 +50,11 @@ export function FeedbackHost(): ReactNode {
           <AnnouncedText color={colors.surface}>{toast.message}</AnnouncedText>
         </Snackbar>
       )}
-      {confirmation && (
-        <ConfirmationDialog
-          {...confirmation}
-          isVisible={answerConfirmation !== null}
-          onAnswer={(isConfirmed) => answerConfirmation?.(isConfirmed)}
+      {choice && (
+        <ChoiceDialog
+          {...choice}
+          isVisible={resolveChoice !== null}
+          onResolve={(value) => resolveChoice?.(value)}
         />
       )}
     </>

@@ -4,35 +4,37 @@ import { useStore } from 'zustand';
 import { Button } from '@/src/components/ui/button';
 import { EmptyState } from '@/src/components/ui/empty-state';
 import { SkeletonList } from '@/src/components/ui/skeleton-list';
-import { useDelayedValue } from '@/src/hooks/use-delayed-value';
+import { useHasElapsed } from '@/src/hooks/use-has-elapsed';
+import { useServices } from '@/src/providers/services-provider';
 import { useIsOffline, useStores } from '@/src/providers/state-provider';
 
 import { Screen, type ScreenProps } from './screen';
 
-const LOADING_TIMEOUT_MS = 20_000;
+function LoadingAttempt(): ReactNode {
+  const { hasListenerFailed, restartListeners } = useStore(useStores().connectionStore);
+  const hasTimedOut = useHasElapsed(useServices().timeouts.loadingMs);
+  if (!hasListenerFailed && !hasTimedOut) return <SkeletonList />;
 
-/** Stands in for data that has not loaded: a skeleton, or the reason why it cannot load. */
-export function LoadingState(): ReactNode {
-  const isOffline = useIsOffline();
-  const { hasListenerFailed, listenerRestartCount, restartListeners } = useStore(
-    useStores().connectionStore,
-  );
-  // Catches up with listenerRestartCount once that attempt has taken too long.
-  const timedOutRestartCount = useDelayedValue(listenerRestartCount, LOADING_TIMEOUT_MS, -1);
-  if (isOffline) {
-    return (
-      <EmptyState
-        icon="cloud-offline-outline"
-        title="Waiting for a connection"
-        message="This will load as soon as you are back online."
-      />
-    );
-  }
-  if (!hasListenerFailed && timedOutRestartCount !== listenerRestartCount) return <SkeletonList />;
   return (
     <EmptyState icon="cloud-offline-outline" title="This couldn’t be loaded">
       <Button label="Try again" variant="secondary" onPress={restartListeners} />
     </EmptyState>
+  );
+}
+
+/** Renders a skeleton while data loads, or the reason why it cannot load. */
+export function LoadingState(): ReactNode {
+  const isOffline = useIsOffline();
+  const restartCount = useStore(useStores().connectionStore, (state) => state.listenerRestartCount);
+  // A new `key` remounts `LoadingAttempt`, which restarts its timer.
+  if (!isOffline) return <LoadingAttempt key={restartCount} />;
+
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title="Waiting for a connection"
+      message="This will load as soon as you are back online."
+    />
   );
 }
 

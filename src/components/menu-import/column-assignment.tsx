@@ -23,10 +23,11 @@ export function ColumnAssignment({
   sheet: Sheet;
   onAssign(sheet: Sheet): void;
 }): ReactNode {
-  const { form, submitForm } = useValidatedForm(createColumnValues(sheet), () => columnFormSchema);
+  const form = useValidatedForm(() => columnFormSchema, {
+    defaultValues: createColumnValues(sheet),
+  });
   const options = listColumnOptions(sheet);
-  const showPreview = (): void =>
-    submitForm('preview', async (values) => onAssign(assignColumns(sheet, values)));
+  const showPreview = form.handleSubmit((values) => onAssign(assignColumns(sheet, values)));
 
   return (
     <FormProvider {...form}>

@@ -12,7 +12,7 @@ import { PriceText } from '@/src/components/ui/price-text';
 import { ProgressBar } from '@/src/components/ui/progress-bar';
 import { SectionHeading } from '@/src/components/ui/section-heading';
 import { useMenuImport } from '@/src/hooks/menu/use-menu-import';
-import type { Catalog } from '@/src/hooks/use-catalog';
+import type { Catalog } from '@/src/hooks/queries/catalog';
 import type { ImportPlan } from '@/src/lib/menu-csv/import-plan';
 import { buildPreviewSections } from '@/src/lib/menu-csv/preview-sections';
 import type { Sheet } from '@/src/lib/menu-csv/sheet';

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { LoadingState } from '@/src/components/layout/loading-state';
 import { Screen } from '@/src/components/layout/screen';
 import { IconButton } from '@/src/components/ui/icon-button';
-import { useCatalog } from '@/src/hooks/use-catalog';
+import { useCatalog } from '@/src/hooks/queries/catalog';
 import { hasRequiredColumns } from '@/src/lib/menu-csv/columns';
 import type { Sheet } from '@/src/lib/menu-csv/sheet';
 

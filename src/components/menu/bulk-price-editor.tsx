@@ -10,7 +10,7 @@ import { LIST_PROPS } from '@/src/components/ui/list-props';
 import { Notice } from '@/src/components/ui/notice';
 import { PriceText } from '@/src/components/ui/price-text';
 import { useBulkPrices } from '@/src/hooks/menu/use-bulk-prices';
-import type { Catalog } from '@/src/hooks/use-catalog';
+import type { Catalog } from '@/src/hooks/queries/catalog';
 import type { PriceAdjustment, PriceChange } from '@/src/lib/menu/bulk-prices';
 import { formatCount } from '@/src/lib/text';
 import { useIsOffline } from '@/src/providers/state-provider';

@@ -1,14 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { EditorScreen, SubmitButton, WriteButton } from '@/src/components/form/editor-screen';
+import { EditorScreen } from '@/src/components/form/editor-screen';
 import { TextField } from '@/src/components/form/text-field';
+import { SubmitButton, WriteButton } from '@/src/components/form/write-buttons';
 import { AppText } from '@/src/components/ui/app-text';
 import { Card } from '@/src/components/ui/card';
 import { Chip } from '@/src/components/ui/chip';
-import { ConfirmationDialog } from '@/src/components/ui/confirmation-dialog';
+import { ChoiceDialog } from '@/src/components/ui/choice-dialog';
 import { useCategoryEditor } from '@/src/hooks/menu/use-category-editor';
 import { listCategoryItems } from '@/src/lib/menu/categories';
+import { sortByOrder } from '@/src/lib/menu/ordering';
 import { formatCount } from '@/src/lib/text';
 import { commonStyles } from '@/src/theme';
 import type { Menu, MenuCategory } from '@/src/types/menu';
@@ -17,6 +19,7 @@ interface DeleteCategoryButtonProps {
   categoryName: string;
   itemCount: number;
   otherCategories: MenuCategory[];
+  isDeleting: boolean;
   onDelete(targetId: string | undefined): void;
 }
 
@@ -24,6 +27,7 @@ function DeleteCategoryButton({
   categoryName,
   itemCount,
   otherCategories,
+  isDeleting,
   onDelete,
 }: DeleteCategoryButtonProps): ReactNode {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -43,18 +47,19 @@ function DeleteCategoryButton({
       <WriteButton
         label="Delete category"
         variant="destructiveLink"
-        actionName="delete"
+        isLoading={isDeleting}
         onPress={() => setIsDialogOpen(true)}
       />
-      <ConfirmationDialog
+      <ChoiceDialog
         title={`Delete ${categoryName}?`}
         message={target ? `Move its ${formatCount(itemCount, 'item')} to:` : 'It has no items.'}
-        confirmLabel={target ? 'Move and delete' : 'Delete'}
-        isDestructive
+        options={[
+          { value: 'delete', label: target ? 'Move and delete' : 'Delete', variant: 'destructive' },
+        ]}
         isVisible={isDialogOpen}
-        onAnswer={(isConfirmed) => {
+        onResolve={(value) => {
           setIsDialogOpen(false);
-          if (isConfirmed) onDelete(target?.id);
+          if (value) onDelete(target?.id);
         }}
       >
         <View style={commonStyles.wrappingRow}>
@@ -68,7 +73,7 @@ function DeleteCategoryButton({
             />
           ))}
         </View>
-      </ConfirmationDialog>
+      </ChoiceDialog>
     </>
   );
 }
@@ -80,16 +85,13 @@ interface CategoryEditorProps {
 }
 
 export function CategoryEditor({ menu, category, isDeleted }: CategoryEditorProps): ReactNode {
-  const { editor, otherCategories, saveCategory, removeCategory } = useCategoryEditor(
-    menu,
-    category,
-  );
+  const { editor, isDeleting, deleteCategory } = useCategoryEditor(menu, category);
   return (
     <EditorScreen
       title={category ? 'Edit category' : 'New category'}
       editor={editor}
       isDeleted={isDeleted}
-      footer={<SubmitButton label="Save" actionName="save" onPress={saveCategory} />}
+      footer={<SubmitButton label="Save" isLoading={editor.isSaving} onPress={editor.submitForm} />}
     >
       <Card icon="albums-outline" title="Category">
         <TextField name="name" label="Name" autoCapitalize="words" autoFocus={!category} />
@@ -98,8 +100,9 @@ export function CategoryEditor({ menu, category, isDeleted }: CategoryEditorProp
         <DeleteCategoryButton
           categoryName={category.name}
           itemCount={listCategoryItems(menu.items, category.id).length}
-          otherCategories={otherCategories}
-          onDelete={removeCategory}
+          otherCategories={sortByOrder(menu.categories).filter(({ id }) => id !== category.id)}
+          isDeleting={isDeleting}
+          onDelete={deleteCategory}
         />
       )}
     </EditorScreen>

@@ -3,18 +3,19 @@ import { useWatch } from 'react-hook-form';
 
 import { ChipsField } from '@/src/components/form/chips-field';
 import { ToggleField } from '@/src/components/form/choice-fields';
-import { EditorScreen, SubmitButton, WriteButton } from '@/src/components/form/editor-screen';
+import { EditorScreen } from '@/src/components/form/editor-screen';
 import { ImageField } from '@/src/components/form/image-field';
 import { PriceField } from '@/src/components/form/number-fields';
 import { SelectField } from '@/src/components/form/select-field';
 import { TextField } from '@/src/components/form/text-field';
+import { SubmitButton, WriteButton } from '@/src/components/form/write-buttons';
 import { Card } from '@/src/components/ui/card';
 import { useItemEditor } from '@/src/hooks/menu/use-item-editor';
-import type { Catalog } from '@/src/hooks/use-catalog';
+import type { Catalog } from '@/src/hooks/queries/catalog';
 import { MAX_LENGTH } from '@/src/lib/limits';
+import { listCategoryOptions } from '@/src/lib/menu/categories';
 import { DIETARY_TAGS } from '@/src/lib/menu/dietary-tags';
 import { NEW_CATEGORY_ID } from '@/src/lib/menu/item-form';
-import { listCategoryOptions } from '@/src/lib/menu/categories';
 import type { MenuItem } from '@/src/types/menu';
 
 interface ItemEditorProps {
@@ -30,7 +31,7 @@ export function ItemEditor({
   initialCategoryId,
   isDeleted,
 }: ItemEditorProps): ReactNode {
-  const { editor, saveItem, deleteItem } = useItemEditor(catalog, item, initialCategoryId);
+  const { editor, isDeleting, deleteItem } = useItemEditor(catalog, item, initialCategoryId);
   const { categories } = catalog.menu;
   const isNewCategory =
     useWatch({ control: editor.form.control, name: 'categoryId' }) === NEW_CATEGORY_ID;
@@ -40,7 +41,7 @@ export function ItemEditor({
       title={item ? 'Edit item' : 'New item'}
       editor={editor}
       isDeleted={isDeleted}
-      footer={<SubmitButton label="Save" actionName="save" onPress={saveItem} />}
+      footer={<SubmitButton label="Save" isLoading={editor.isSaving} onPress={editor.submitForm} />}
     >
       <Card icon="restaurant-outline" title="Dish">
         <TextField name="name" label="Name" autoCapitalize="words" />
@@ -79,7 +80,7 @@ export function ItemEditor({
         <WriteButton
           label="Delete item"
           variant="destructiveLink"
-          actionName="delete"
+          isLoading={isDeleting}
           onPress={deleteItem}
         />
       )}

@@ -2,7 +2,6 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { promotionLists } from '@/src/api/lists';
 import { DateTimeInput } from '@/src/components/form/date-time-input';
 import { FieldFrame } from '@/src/components/form/field-frame';
 import { Agenda } from '@/src/components/home/agenda';
@@ -15,8 +14,8 @@ import { LIST_PROPS } from '@/src/components/ui/list-props';
 import { Notice } from '@/src/components/ui/notice';
 import { SectionHeading } from '@/src/components/ui/section-heading';
 import { useSummaryContext } from '@/src/hooks/promotions/use-summary-context';
-import { usePagedList } from '@/src/hooks/sync/use-paged-list';
-import type { Catalog } from '@/src/hooks/use-catalog';
+import type { Catalog } from '@/src/hooks/queries/catalog';
+import { useFinishedPromotions } from '@/src/hooks/queries/promotions';
 import { isAvailableAt } from '@/src/lib/menu/restock';
 import {
   buildMenuRows,
@@ -25,6 +24,7 @@ import {
   isSectionRow,
 } from '@/src/lib/menu/sections';
 import { isRunning } from '@/src/lib/promotions/agenda';
+import { hasItemsToBuy, indexItemsById } from '@/src/lib/promotions/item-links';
 import { hasEnded } from '@/src/lib/promotions/status';
 import { convertToInstant, convertToLocal } from '@/src/lib/time/zoned-time';
 import { useRestaurant } from '@/src/providers/restaurant-provider';
@@ -42,7 +42,8 @@ export function DinerPreview({ catalog: { menu, promotions } }: { catalog: Catal
   const runningPromotions = promotions.filter((promotion) => isRunning(promotion, now, timeZone));
   const availableItems = menu.items.filter((item) => isAvailableAt(item, now));
 
-  const cancelledEvents = usePagedList(promotionLists.event.finished).records?.filter(
+  const itemsById = indexItemsById(availableItems);
+  const cancelledEvents = useFinishedPromotions('event').records?.filter(
     (event) => event.status === 'cancelled' && !hasEnded(event, now),
   );
 
@@ -67,7 +68,11 @@ export function DinerPreview({ catalog: { menu, promotions } }: { catalog: Catal
       {cancelledEvents?.map(({ id, title }) => (
         <Notice key={id} tone="warning" message={`Cancelled: ${title}`} />
       ))}
-      <Agenda promotions={promotions} context={{ ...liveContext, now }} Row={DinerPromotionRow} />
+      <Agenda
+        promotions={promotions.filter((promotion) => hasItemsToBuy(promotion, itemsById))}
+        context={{ ...liveContext, now, itemsById }}
+        Row={DinerPromotionRow}
+      />
     </View>
   );
   return (

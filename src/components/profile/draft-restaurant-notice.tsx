@@ -13,10 +13,6 @@ export function DraftRestaurantNotice(): ReactNode {
   if (restaurant.status === 'published') return null;
 
   const requirements = listMissingRequirements(restaurant);
-  // Only account deletion turns a complete restaurant back into a draft.
-  if (requirements.length === 0) {
-    return <Notice tone="error" message="This account is being deleted." />;
-  }
   const section = restaurant.lat === null ? 'location' : 'photos';
   return (
     <Notice

@@ -9,20 +9,25 @@ import { ListRow } from '@/src/components/ui/list-row';
 import { Notice } from '@/src/components/ui/notice';
 import { RowGroup } from '@/src/components/ui/row-group';
 import { SearchField } from '@/src/components/ui/search-field';
+import { SHOULD_DIRTY } from '@/src/hooks/forms/use-validated-form';
 import { usePlaceSuggestions } from '@/src/hooks/profile/use-place-suggestions';
+import { useTimeZoneAt } from '@/src/hooks/queries/time-zone';
 import { formatCoordinates } from '@/src/lib/restaurant/coordinates';
 import type { ProfileFormValues } from '@/src/lib/restaurant/profile-form';
+import { formatTimeZone } from '@/src/lib/time/format';
 import type { Place } from '@/src/services/place-search';
 
 export function LocationFields(): ReactNode {
   const { control, setValue } = useFormContext<ProfileFormValues>();
-  const hasCoordinates = useWatch({ control, name: 'coordinates' }) !== '';
+  const coordinatesText = useWatch({ control, name: 'coordinates' });
+  const hasCoordinates = coordinatesText !== '';
+  const timeZone = useTimeZoneAt(coordinatesText);
   const [searchText, setSearchText] = useState('');
 
   function selectPlace(place: Place): void {
-    if (place.address !== '') setValue('address', place.address);
-    setValue('coordinates', formatCoordinates(place));
-    setValue('placeId', place.placeId);
+    if (place.address !== '') setValue('address', place.address, SHOULD_DIRTY);
+    setValue('coordinates', formatCoordinates(place), SHOULD_DIRTY);
+    setValue('placeId', place.placeId, SHOULD_DIRTY);
     setSearchText('');
     Keyboard.dismiss();
   }
@@ -66,13 +71,16 @@ export function LocationFields(): ReactNode {
         placeholder="Latitude, longitude"
         autoCorrect={false}
         keyboardType="numbers-and-punctuation"
-        onChangeText={() => setValue('placeId', null)}
+        onChangeText={() => setValue('placeId', null, SHOULD_DIRTY)}
         hint={
           hasCoordinates
             ? 'Editing the address does not move this. If you have moved, search for the new address.'
             : 'Filled in by the search, or paste it from a maps app. Without it, your restaurant stays a draft.'
         }
       />
+      {timeZone !== undefined && (
+        <Notice message={`Your hours and promotions will use ${formatTimeZone(timeZone)}.`} />
+      )}
     </Card>
   );
 }

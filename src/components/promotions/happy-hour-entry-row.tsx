@@ -7,6 +7,7 @@ import { AppText } from '@/src/components/ui/app-text';
 import { IconButton } from '@/src/components/ui/icon-button';
 import { PriceText } from '@/src/components/ui/price-text';
 import { SegmentedControl } from '@/src/components/ui/segmented-control';
+import { SHOULD_DIRTY } from '@/src/hooks/forms/use-validated-form';
 import { formatPriceInput } from '@/src/lib/money/format-price';
 import {
   previewHappyPrice,
@@ -46,7 +47,11 @@ export const HappyHourEntryRow = memo(function HappyHourEntryRow({
       percent: sharedPercent,
       price: formatPriceInput(happyPrice, money),
     };
-    setValue(`entries.${index}`, { itemId: item.id, mode, value: initialValues[mode] });
+    setValue(
+      `entries.${index}`,
+      { itemId: item.id, mode, value: initialValues[mode] },
+      SHOULD_DIRTY,
+    );
   }
 
   return (

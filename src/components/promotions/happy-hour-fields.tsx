@@ -5,7 +5,7 @@ import { FieldFrame } from '@/src/components/form/field-frame';
 import { PercentField } from '@/src/components/form/number-fields';
 import { TextField } from '@/src/components/form/text-field';
 import { Card } from '@/src/components/ui/card';
-import { useItemsById } from '@/src/hooks/use-catalog';
+import { useItemsById } from '@/src/hooks/queries/menu';
 import { MAX_COUNT } from '@/src/lib/limits';
 import { createSharedEntry } from '@/src/lib/promotions/forms/happy-hour-entry';
 import type { HappyHourFormValues } from '@/src/lib/promotions/forms/happy-hour-form';

@@ -4,15 +4,18 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { WriteButton } from '@/src/components/form/editor-screen';
+import { WriteButton } from '@/src/components/form/write-buttons';
 import { AppText } from '@/src/components/ui/app-text';
 import { Badge } from '@/src/components/ui/badge';
 import { ButtonRow } from '@/src/components/ui/button';
-import type { Editor } from '@/src/hooks/forms/use-editor';
 import { getComposerRoute } from '@/src/hooks/promotions/routes';
-import { usePromotionActions } from '@/src/hooks/promotions/use-promotion-actions';
-import { getPromotionKind } from '@/src/lib/promotions/kinds';
-import { KIND_NAMES } from '@/src/lib/promotions/labels';
+import {
+  useDeleteAction,
+  useDuplicateAction,
+  useWithdrawAction,
+} from '@/src/hooks/promotions/use-promotion-actions';
+import type { PromotionEditorState } from '@/src/hooks/promotions/use-promotion-editor';
+import { KIND_NAMES } from '@/src/lib/promotions/kinds';
 import { getPromotionStatus, isAdvertised, isPushable } from '@/src/lib/promotions/status';
 import { formatInstant } from '@/src/lib/time/format';
 import { useDisplaySettings } from '@/src/providers/restaurant-provider';
@@ -25,7 +28,7 @@ const WITHDRAW_LABELS = { offer: 'Archive', event: 'Cancel event', happyHour: 'P
 const BUTTON_STYLE = { variant: 'secondary', isCompact: true, isStretched: true } as const;
 
 interface ActionProps<TValues extends FieldValues> {
-  editor: Editor<TValues>;
+  editor: PromotionEditorState<TValues>;
   promotion: Promotion;
 }
 
@@ -37,8 +40,10 @@ export function PromotionActions<TValues extends FieldValues>({
 }: ActionProps<TValues> & { now: Date }): ReactNode {
   const router = useRouter();
   const display = useDisplaySettings();
-  const { duplicateRecord, withdrawRecord } = usePromotionActions(editor, promotion);
-  const kind = getPromotionKind(promotion);
+  const duplicateAction = useDuplicateAction(editor, promotion);
+  const withdrawAction = useWithdrawAction(editor, promotion);
+  const { isDirty } = editor.form.formState;
+  const { kind } = promotion;
   const status = getPromotionStatus(promotion, now);
   const pushNote =
     promotion.pushedAt === null ? '' : `Pushed ${formatInstant(promotion.pushedAt, now, display)}`;
@@ -47,31 +52,30 @@ export function PromotionActions<TValues extends FieldValues>({
     <View style={styles.actions}>
       <View style={commonStyles.wrappingRow}>
         <Badge label={upperFirst(status)} tone={STATUS_TONES[status]} />
-        <AppText variant="detail">{editor.hasChanges ? 'Unsaved changes' : pushNote}</AppText>
+        <AppText variant="detail">{isDirty ? 'Unsaved changes' : pushNote}</AppText>
       </View>
       <ButtonRow>
         {isPushable(promotion, now) && (
           <WriteButton
             {...BUTTON_STYLE}
             label="Promote"
-            actionName="promote"
-            isDisabled={editor.hasChanges}
+            isDisabled={isDirty}
             onPress={() => router.navigate(getComposerRoute(kind, promotion.id))}
           />
         )}
         <WriteButton
           {...BUTTON_STYLE}
           label="Duplicate"
-          actionName="duplicate"
-          isDisabled={editor.hasChanges && status !== 'cancelled'}
-          onPress={duplicateRecord}
+          isLoading={duplicateAction.isPending}
+          isDisabled={isDirty && status !== 'cancelled'}
+          onPress={duplicateAction.start}
         />
         {(isAdvertised(promotion, now) || status === 'expired') && (
           <WriteButton
             {...BUTTON_STYLE}
             label={WITHDRAW_LABELS[kind]}
-            actionName="withdraw"
-            onPress={withdrawRecord}
+            isLoading={withdrawAction.isPending}
+            onPress={withdrawAction.start}
           />
         )}
       </ButtonRow>
@@ -83,13 +87,13 @@ export function DeletePromotionButton<TValues extends FieldValues>({
   editor,
   promotion,
 }: ActionProps<TValues>): ReactNode {
-  const { deleteRecord } = usePromotionActions(editor, promotion);
+  const deleteAction = useDeleteAction(editor, promotion);
   return (
     <WriteButton
-      label={`Delete ${KIND_NAMES[getPromotionKind(promotion)]}`}
+      label={`Delete ${KIND_NAMES[promotion.kind]}`}
       variant="destructiveLink"
-      actionName="delete"
-      onPress={deleteRecord}
+      isLoading={deleteAction.isPending}
+      onPress={deleteAction.start}
     />
   );
 }

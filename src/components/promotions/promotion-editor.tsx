@@ -3,18 +3,15 @@ import type { ComponentType, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { EditorScreen } from '@/src/components/form/editor-screen';
-import { LoadingScreen } from '@/src/components/layout/loading-state';
-import { MissingRecordScreen } from '@/src/components/layout/missing-record-screen';
+import { RecordLoader } from '@/src/components/layout/record-loader';
 import { DraftRestaurantNotice } from '@/src/components/profile/draft-restaurant-notice';
 import { Notice } from '@/src/components/ui/notice';
 import { RowGroup } from '@/src/components/ui/row-group';
-import { usePromotion } from '@/src/hooks/promotions/use-promotion';
 import { usePromotionEditor } from '@/src/hooks/promotions/use-promotion-editor';
 import { useSummaryContext } from '@/src/hooks/promotions/use-summary-context';
-import { useMenu } from '@/src/hooks/use-catalog';
-import { useLastDefined } from '@/src/hooks/use-last-defined';
+import { usePromotion } from '@/src/hooks/queries/promotions';
 import type { PromotionFormDefinition } from '@/src/lib/promotions/forms/form-definition';
-import { KIND_NAMES } from '@/src/lib/promotions/labels';
+import { KIND_NAMES } from '@/src/lib/promotions/kinds';
 import { getPromotionStatus } from '@/src/lib/promotions/status';
 import type { Menu } from '@/src/types/menu';
 import type { PromotionByKind, PromotionKind } from '@/src/types/promotion';
@@ -43,7 +40,7 @@ function PromotionForm<TKind extends PromotionKind, TValues extends FieldValues>
   promotion,
   isDeleted,
 }: PromotionEditorProps<TKind, TValues> & LoadedProps<TKind>): ReactNode {
-  const { editor, saveChanges, publishPromotion } = usePromotionEditor(definition, promotion);
+  const editor = usePromotionEditor(definition, promotion);
   const context = useSummaryContext(promotion ? [promotion] : []);
   const status = promotion ? getPromotionStatus(promotion, context.now) : 'draft';
 
@@ -54,7 +51,12 @@ function PromotionForm<TKind extends PromotionKind, TValues extends FieldValues>
       isDeleted={isDeleted}
       footer={
         status !== 'cancelled' && (
-          <PublishBar status={status} onSave={saveChanges} onPublish={publishPromotion} />
+          <PublishBar
+            kind={definition.kind}
+            status={status}
+            savingIntent={editor.savingIntent}
+            onSubmit={editor.submitForm}
+          />
         )
       }
     >
@@ -81,21 +83,20 @@ export function PromotionEditor<TKind extends PromotionKind, TValues extends Fie
 ): ReactNode {
   const { kind } = props.definition;
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const menu = useMenu();
-  const { promotion: livePromotion, isLoading } = usePromotion(kind, id);
-  const promotion = useLastDefined(livePromotion);
+  const promotion = usePromotion(kind, id);
   const title = `${id ? 'Edit' : 'New'} ${KIND_NAMES[kind]}`;
 
-  if (!menu || (isLoading && !promotion)) return <LoadingScreen title={title} />;
-  if (id && !promotion) return <MissingRecordScreen recordName={KIND_NAMES[kind]} />;
   return (
-    <PromotionForm
-      key={id}
-      {...props}
-      title={title}
-      menu={menu}
-      promotion={promotion}
-      isDeleted={promotion !== livePromotion}
-    />
+    <RecordLoader title={title} recordName={KIND_NAMES[kind]} id={id} liveRecord={promotion}>
+      {({ record, isDeleted, catalog }) => (
+        <PromotionForm
+          {...props}
+          title={title}
+          menu={catalog.menu}
+          promotion={record}
+          isDeleted={isDeleted}
+        />
+      )}
+    </RecordLoader>
   );
 }

@@ -4,7 +4,6 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { promotionLists } from '@/src/api/lists';
 import { LoadingState } from '@/src/components/layout/loading-state';
 import { Button } from '@/src/components/ui/button';
 import { EmptyState } from '@/src/components/ui/empty-state';
@@ -13,11 +12,9 @@ import { RowGroup } from '@/src/components/ui/row-group';
 import { SectionHeading } from '@/src/components/ui/section-heading';
 import { getEditorRoute } from '@/src/hooks/promotions/routes';
 import { useSummaryContext } from '@/src/hooks/promotions/use-summary-context';
-import { useList } from '@/src/hooks/sync/use-list';
-import { usePagedList } from '@/src/hooks/sync/use-paged-list';
+import { useFinishedPromotions, useUnfinishedPromotions } from '@/src/hooks/queries/promotions';
 import { groupByStatus } from '@/src/lib/promotions/agenda';
-import { isHappyHour } from '@/src/lib/promotions/kinds';
-import { KIND_NAMES } from '@/src/lib/promotions/labels';
+import { isHappyHour, KIND_NAMES } from '@/src/lib/promotions/kinds';
 import { isAdvertised } from '@/src/lib/promotions/status';
 import { spacing } from '@/src/theme';
 import type { PromotionKind } from '@/src/types/promotion';
@@ -49,8 +46,8 @@ function EmptyPromotions({ kind }: { kind: PromotionKind }): ReactNode {
 }
 
 export function PromotionList({ kind }: { kind: PromotionKind }): ReactNode {
-  const unfinished = useList(promotionLists[kind].unfinished);
-  const { records: finished, loadNextPage } = usePagedList(promotionLists[kind].finished);
+  const unfinished = useUnfinishedPromotions(kind);
+  const { records: finished, loadNextPage } = useFinishedPromotions(kind);
   // The offline copy of one list can still hold a record that has moved to the other.
   const promotions = uniqBy([...(unfinished ?? []), ...(finished ?? [])], ({ id }) => id);
   const context = useSummaryContext(promotions);

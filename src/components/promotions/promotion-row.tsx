@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '@/src/components/ui/list-row';
 import { getEditorRoute } from '@/src/hooks/promotions/routes';
-import { getPromotionKind } from '@/src/lib/promotions/kinds';
 import { getPromotionStatus } from '@/src/lib/promotions/status';
 import {
   describeBenefit,
@@ -32,7 +31,7 @@ export function PromotionRow({
   isReadOnly,
 }: PromotionRowProps): ReactNode {
   const router = useRouter();
-  const kind = getPromotionKind(promotion);
+  const { kind } = promotion;
   return (
     <ListRow
       icon={KIND_ICONS[kind]}

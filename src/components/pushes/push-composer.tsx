@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { EditorScreen, SubmitButton } from '@/src/components/form/editor-screen';
+import { EditorScreen } from '@/src/components/form/editor-screen';
 import { TextField } from '@/src/components/form/text-field';
+import { SubmitButton } from '@/src/components/form/write-buttons';
 import { Card } from '@/src/components/ui/card';
 import { CountTile, CountTileRow } from '@/src/components/ui/count-tile';
 import { Notice } from '@/src/components/ui/notice';
@@ -12,6 +13,12 @@ import type { Promotion } from '@/src/types/promotion';
 import { NotificationPreview } from './notification-preview';
 import { PushResultScreen } from './push-result-screen';
 
+const CONFLICT_TEXTS = {
+  message: 'The promotion has changed since you wrote this, so your text may be out of date.',
+  loadLabel: 'Use a new text',
+  overwriteLabel: 'Send mine',
+};
+
 export function PushComposer({
   promotion,
   isDeleted,
@@ -19,23 +26,33 @@ export function PushComposer({
   promotion: Promotion;
   isDeleted: boolean;
 }): ReactNode {
-  const { editor, status, problem, result, sendPush } = usePushComposer(promotion);
-  if (result) return <PushResultScreen result={result} />;
+  const { editor, status, blockedMessage, log, composeAgain } = usePushComposer(promotion);
+
+  if (log)
+    return (
+      <PushResultScreen log={log} followerCount={status?.followerCount} onRetry={composeAgain} />
+    );
 
   const footer = (
     <>
-      {problem !== undefined && <Notice tone="warning" message={problem} />}
+      {blockedMessage !== undefined && <Notice tone="warning" message={blockedMessage} />}
       <SubmitButton
         label="Send"
         icon="paper-plane-outline"
-        actionName="send"
-        isDisabled={!status || problem !== undefined}
-        onPress={sendPush}
+        isLoading={editor.isSaving}
+        isDisabled={!status || log === undefined || blockedMessage !== undefined}
+        onPress={editor.submitForm}
       />
     </>
   );
   return (
-    <EditorScreen title="Send a push" editor={editor} isDeleted={isDeleted} footer={footer}>
+    <EditorScreen
+      title="Send a push"
+      editor={editor}
+      isDeleted={isDeleted}
+      conflictTexts={CONFLICT_TEXTS}
+      footer={footer}
+    >
       <NotificationPreview />
       <CountTileRow>
         <CountTile icon="people-outline" label="Followers" count={status?.followerCount} />

@@ -1,44 +1,67 @@
 import { useRouter } from 'expo-router';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Screen } from '@/src/components/layout/screen';
 import { ScrollContent } from '@/src/components/layout/scroll-content';
-import { Button } from '@/src/components/ui/button';
+import { Button, ButtonRow } from '@/src/components/ui/button';
 import { CountTile, CountTileRow } from '@/src/components/ui/count-tile';
 import { EmptyState } from '@/src/components/ui/empty-state';
-import type { PushResult } from '@/src/types/push';
+import type { IconName } from '@/src/components/ui/icon';
+import { ProgressBar } from '@/src/components/ui/progress-bar';
+import { useNow } from '@/src/hooks/use-now';
+import { describeDelivery } from '@/src/lib/pushes/describe-delivery';
+import { getPushLogStatus } from '@/src/lib/pushes/push-log';
+import { formatCount } from '@/src/lib/text';
+import type { Tone } from '@/src/theme';
+import type { PushLog, PushLogStatus } from '@/src/types/push';
 
-function describeResult({ sent, failed }: PushResult): ComponentProps<typeof EmptyState> {
-  if (sent > 0) {
-    const message =
-      failed > 0 ? 'Some followers could not be reached.' : 'It went to all of your followers.';
-    return { icon: 'checkmark-circle-outline', tone: 'success', title: 'Push sent', message };
-  }
-  if (failed > 0) {
-    const message = 'No follower could be reached. Your promotion is still published.';
-    return { icon: 'alert-circle-outline', tone: 'error', title: 'Push not delivered', message };
-  }
-  return {
-    icon: 'time-outline',
-    title: 'Still sending',
-    message: 'The result will appear in your push history.',
-  };
+interface PushResultScreenProps {
+  log: PushLog;
+  followerCount: number | undefined;
+  onRetry(): void;
 }
 
-export function PushResultScreen({ result }: { result: PushResult }): ReactNode {
+function getAppearance(status: PushLogStatus, sentCount: number): { icon: IconName; tone: Tone } {
+  if (status === 'sending') return { icon: 'paper-plane-outline', tone: 'brand' };
+  if (status === 'sent' && sentCount > 0)
+    return { icon: 'checkmark-circle-outline', tone: 'success' };
+  return { icon: 'alert-circle-outline', tone: status === 'rejected' ? 'error' : 'warning' };
+}
+
+export function PushResultScreen({
+  log,
+  followerCount,
+  onRetry,
+}: PushResultScreenProps): ReactNode {
   const router = useRouter();
+  const now = useNow();
+  const status = getPushLogStatus(log, now);
+  const processedCount = log.sentCount + log.failedCount;
+  const footer = (
+    <ButtonRow>
+      <Button
+        label="Done"
+        variant={status === 'rejected' ? 'secondary' : 'primary'}
+        isStretched
+        onPress={router.back}
+      />
+      {status === 'rejected' && <Button label="Try again" isStretched onPress={onRetry} />}
+    </ButtonRow>
+  );
+
   return (
     <Screen title="Push result">
-      <ScrollContent footer={<Button label="Done" onPress={router.back} />}>
-        <EmptyState {...describeResult(result)} />
-        <CountTileRow>
-          <CountTile icon="checkmark" tone="success" label="Sent" count={result.sent} />
-          <CountTile
-            icon="close"
-            tone={result.failed > 0 ? 'error' : 'neutral'}
-            label="Failed"
-            count={result.failed}
+      <ScrollContent footer={footer}>
+        <EmptyState {...getAppearance(status, log.sentCount)} {...describeDelivery(log, now)} />
+        {status === 'sending' && followerCount !== undefined && (
+          <ProgressBar
+            label={`${processedCount.toLocaleString('en')} of ${formatCount(followerCount, 'follower')}`}
+            fraction={processedCount / Math.max(1, followerCount)}
           />
+        )}
+        <CountTileRow>
+          <CountTile icon="checkmark" tone="success" label="Sent" count={log.sentCount} />
+          <CountTile icon="close" tone="neutral" label="Failed" count={log.failedCount} />
         </CountTileRow>
       </ScrollContent>
     </Screen>

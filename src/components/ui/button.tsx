@@ -5,6 +5,7 @@ import { Button as PaperButton } from 'react-native-paper';
 import { colors, fonts, radius, sizes, spacing } from '@/src/theme';
 
 import type { IconName } from './icon';
+import { useTapGuard } from './use-tap-guard';
 
 const VARIANTS = {
   primary: { mode: 'contained', buttonColor: colors.primary, textColor: colors.onPrimary },
@@ -38,6 +39,7 @@ export function Button({
   isDisabled,
   isStretched,
 }: ButtonProps): ReactNode {
+  const handlePress = useTapGuard(onPress, label);
   const isSmall = isCompact || VARIANTS[variant].mode === 'text';
   return (
     <PaperButton
@@ -49,7 +51,7 @@ export function Button({
       accessibilityLabel={accessibilityLabel}
       // The label is a single line, so it cannot grow without limit.
       maxFontSizeMultiplier={1.5}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={[styles.button, isStretched && styles.stretched]}
       contentStyle={isSmall ? styles.smallContent : styles.content}
       labelStyle={styles.label}

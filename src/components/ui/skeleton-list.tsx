@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { useDelayedValue } from '@/src/hooks/use-delayed-value';
+import { useHasElapsed } from '@/src/hooks/use-has-elapsed';
 import { colors, commonStyles, radius, sizes, spacing } from '@/src/theme';
 
 /** A faster load shows no skeleton. */
@@ -16,7 +16,7 @@ const PULSE_DURATION_MS = 750;
 const TITLE_WIDTHS = ['70%', '50%', '80%', '60%'] as const;
 
 export function SkeletonList(): ReactNode {
-  const isVisible = useDelayedValue(true, APPEARANCE_DELAY_MS, false);
+  const isVisible = useHasElapsed(APPEARANCE_DELAY_MS);
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   useEffect(

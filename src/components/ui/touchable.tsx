@@ -3,15 +3,19 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 
 import { commonStyles } from '@/src/theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+import { useTapGuard } from './use-tap-guard';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress(): void;
   style?: StyleProp<ViewStyle>;
 }
 
-/** A `Pressable` with the app's pressed and disabled looks. */
-export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNode {
+export function Touchable({ style, onPress, ...pressableProps }: TouchableProps): ReactNode {
+  const handlePress = useTapGuard(onPress);
   return (
     <Pressable
       role="button"
+      onPress={handlePress}
       style={({ pressed }) => [
         style,
         pressed && commonStyles.pressed,

@@ -1,37 +1,18 @@
+import { useQueryClient, type MutationKey } from '@tanstack/react-query';
 import * as Haptics from 'expo-haptics';
 import { useNavigation, useRouter, type Href } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import type Joi from 'joi';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import type { FieldValues, Path } from 'react-hook-form';
 
-import { useFocusRef } from '@/src/hooks/use-focus-ref';
+import { useExclusiveMutation } from '@/src/hooks/use-exclusive-mutation';
+import { getErrorMessage } from '@/src/lib/error-messages';
+import { ConflictError, FieldError } from '@/src/lib/errors';
+import { isPendingUpload } from '@/src/lib/images';
 import { useFeedback } from '@/src/providers/state-provider';
 
-import { useChangedValues } from './use-changed-values';
-import { useFormDraft } from './use-form-draft';
-import { useValidatedForm, type ValidatedForm } from './use-validated-form';
+import { useDraftForm, type DraftForm, type DraftFormOptions } from './use-draft-form';
 
-interface EditorOptions<TValues> {
-  draftKey: string;
-  /** The stored record as form values, or the defaults of a new one. */
-  savedValues: TValues;
-  createSchema(): Joi.ObjectSchema<TValues>;
-}
-
-export interface Editor<TValues extends FieldValues> extends ValidatedForm<TValues> {
-  /** The id for a new record. It survives retries and restarts. */
-  newRecordId: string;
-  hasChanges: boolean;
-  isFinished: boolean;
-  hasOfferedDraft: boolean;
-  restoreDraft(): void;
-  discardDraft(): void;
-  /** Drops the draft and the unsaved-changes question, and ignores any further submission. */
-  markFinished(): void;
-  /** Calls `markFinished`, shows `message`, and goes back or, if given, to `nextRoute`. */
-  closeEditor(message: string, nextRoute?: Href): void;
-}
+export const PHOTO_PICK_MUTATION_KEY = ['pickPhoto'];
 
 export const DISCARD_CONFIRMATION = {
   title: 'Discard your changes?',
@@ -40,65 +21,130 @@ export const DISCARD_CONFIRMATION = {
   cancelLabel: 'Keep editing',
   isDestructive: true,
 };
+const UNCONFIRMED_SAVE_CONFIRMATION = {
+  title: 'Leave before this is confirmed?',
+  message: 'It may have gone through. If it has not, what you typed is lost when you leave.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Stay',
+};
 
-/** A validated form that keeps a draft and asks before unsaved changes are left behind. */
-export function useEditor<TValues extends FieldValues>({
-  draftKey,
-  savedValues,
-  createSchema,
-}: EditorOptions<TValues>): Editor<TValues> {
+export interface Submission<TValues, TRecord, TIntent = undefined> {
+  values: TValues;
+  /** This identifies the button that submitted the form, if there are several. */
+  intent: TIntent | undefined;
+  newRecordId: string;
+  /** This is the record that the form started from. */
+  baseRecord: TRecord | undefined;
+  /** This is true if the owner has answered a `ConflictError` by keeping the form's version. */
+  shouldOverwrite: boolean;
+}
+
+export interface EditorExit {
+  message: string;
+  /** The default is to go back. */
+  nextRoute?: Href;
+}
+
+interface EditorOptions<TValues, TRecord, TIntent> extends DraftFormOptions<TValues, TRecord> {
+  /** The editor stays open if this resolves to undefined. */
+  saveValues(submission: Submission<TValues, TRecord, TIntent>): Promise<EditorExit | undefined>;
+  onInvalid?(fieldNames: string[]): void;
+}
+
+export interface Editor<
+  TValues extends FieldValues,
+  TIntent = undefined,
+> extends DraftForm<TValues> {
+  /** The editor's other mutations use this key, so that only one write runs at a time. */
+  mutationKey: MutationKey;
+  isSaving: boolean;
+  savingIntent: TIntent | undefined;
+  hasConflict: boolean;
+  submitForm(intent?: TIntent): void;
+  overwriteStoredVersion(): void;
+  loadStoredVersion(): void;
+  closeEditor(exit: EditorExit): void;
+}
+
+/** Adds saving, conflict handling and a confirmation before leaving to `useDraftForm`. */
+export function useEditor<TValues extends FieldValues, TRecord, TIntent = undefined>({
+  saveValues,
+  onInvalid,
+  ...formOptions
+}: EditorOptions<TValues, TRecord, TIntent>): Editor<TValues, TIntent> {
   const router = useRouter();
   const navigation = useNavigation();
-  const isFocused = useFocusRef();
+  const queryClient = useQueryClient();
   const { showToast, requestConfirmation } = useFeedback();
-  const validatedForm = useValidatedForm(savedValues, createSchema);
-  const changedValues = useChangedValues(validatedForm.form, savedValues);
-  const hasChanges = Object.keys(changedValues).length > 0;
-  const draft = useFormDraft(draftKey);
-  const [isFinished, setIsFinished] = useState(false);
-  // Navigation and a second tap can both come before the render that updates `isFinished`.
-  const isFinishedRef = useRef(false);
+  const draftForm = useDraftForm(formOptions);
+  const { form, newRecordId, getDraft, closeForm } = draftForm;
+  const mutationKey = ['editor', newRecordId];
 
-  const storeChanges = useEffectEvent(draft.storeChanges);
-  useEffect(() => {
-    if (!isFinishedRef.current) storeChanges(changedValues);
-  }, [changedValues, draft.hasOfferedDraft]);
-
-  function markFinished(): void {
-    isFinishedRef.current = true;
-    setIsFinished(true);
-    draft.discardDraft();
+  function closeEditor({ message, nextRoute }: EditorExit): void {
+    closeForm();
+    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+    showToast(message);
+    if (!navigation.isFocused()) return;
+    if (nextRoute) router.replace(nextRoute);
+    else router.back();
   }
 
-  usePreventRemove(hasChanges, async ({ data }) => {
-    if (!isFinishedRef.current && !(await requestConfirmation(DISCARD_CONFIRMATION))) return;
-    markFinished();
+  const saveMutation = useExclusiveMutation({
+    mutationKey,
+    meta: { showsErrorInline: true },
+    mutationFn: saveValues,
+    onMutate: () => draftForm.setSubmitted(true),
+    onSuccess: (exit) => exit && closeEditor(exit),
+    onError(error) {
+      if (error instanceof FieldError) {
+        form.setError(
+          error.fieldName as Path<TValues>,
+          { message: error.message },
+          { shouldFocus: true },
+        );
+        onInvalid?.([error.fieldName]);
+      } else if (!(error instanceof ConflictError && navigation.isFocused())) {
+        showToast(getErrorMessage(error));
+      }
+    },
+    onSettled: () => draftForm.setSubmitted(false),
+  });
+
+  function submitValues(intent: TIntent | undefined, shouldOverwrite: boolean): void {
+    const isPickingPhoto = queryClient.isMutating({ mutationKey: PHOTO_PICK_MUTATION_KEY }) > 0;
+    if (isPickingPhoto || Object.values(form.getValues()).some(isPendingUpload)) {
+      showToast('Your photo has to finish uploading first.');
+    }
+    if (isPickingPhoto || draftForm.isClosed) return;
+
+    const baseRecord = (getDraft()?.baseRecord as TRecord | undefined) ?? formOptions.record;
+    void form.handleSubmit(
+      (values) => saveMutation.mutate({ values, intent, newRecordId, baseRecord, shouldOverwrite }),
+      (errors) => onInvalid?.(Object.keys(errors)),
+    )();
+  }
+
+  usePreventRemove(form.formState.isDirty, async ({ data }) => {
+    const draft = getDraft();
+    const confirmation = draft?.isSubmitted ? UNCONFIRMED_SAVE_CONFIRMATION : DISCARD_CONFIRMATION;
+    if (draft && !(await requestConfirmation(confirmation))) return;
+    closeForm();
     navigation.dispatch(data.action);
   });
 
   return {
-    ...validatedForm,
-    newRecordId: draft.recordId,
-    hasChanges,
-    isFinished,
-    hasOfferedDraft: draft.hasOfferedDraft,
-    restoreDraft: () =>
-      validatedForm.form.reset(
-        { ...savedValues, ...draft.takeOfferedDraft() },
-        { keepFieldsRef: true },
-      ),
-    discardDraft: draft.discardDraft,
-    markFinished,
-    submitForm(...submitArguments) {
-      if (!isFinishedRef.current) validatedForm.submitForm(...submitArguments);
+    ...draftForm,
+    mutationKey,
+    isSaving: saveMutation.isPending,
+    savingIntent: saveMutation.isPending ? saveMutation.variables.intent : undefined,
+    hasConflict: saveMutation.error instanceof ConflictError,
+    submitForm: (intent) => submitValues(intent, false),
+    overwriteStoredVersion: () => submitValues(saveMutation.variables?.intent, true),
+    loadStoredVersion() {
+      saveMutation.reset();
+      draftForm.restartForm();
+      if (!formOptions.record) router.setParams({ id: newRecordId });
     },
-    closeEditor(message, nextRoute) {
-      markFinished();
-      void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-      showToast(message);
-      if (!isFocused.current) return;
-      if (nextRoute) router.replace(nextRoute);
-      else router.back();
-    },
+    closeEditor,
   };
 }

@@ -18,6 +18,9 @@ import {
 } from '@/src/services/photos';
 import type { ImagePurpose, ImageValue, PhotoSource } from '@/src/types/image';
 
+import { PHOTO_PICK_MUTATION_KEY } from './use-editor';
+import { SHOULD_DIRTY } from './use-validated-form';
+
 export interface ImageUpload {
   /** From 0 to 1 while a photo is being prepared or uploaded, otherwise undefined. */
   progress: number | undefined;
@@ -49,7 +52,8 @@ export function useImageUpload(name: string, purpose: ImagePurpose): ImageUpload
           throw normalizeError(error);
         });
       // The owner may have removed or replaced the photo meanwhile.
-      if (getValues(name)?.uri === localUri) setValue(name, { uri: url, isUploaded: true });
+      if (getValues(name)?.uri === localUri)
+        setValue(name, { uri: url, isUploaded: true }, SHOULD_DIRTY);
     },
     onError: (error) => {
       if (error instanceof PhotoMissingError) resetField(name);
@@ -65,6 +69,7 @@ export function useImageUpload(name: string, purpose: ImagePurpose): ImageUpload
   }
 
   const pick = useMutation({
+    mutationKey: PHOTO_PICK_MUTATION_KEY,
     meta: { showsErrorInline: true },
     mutationFn: async ({ source, isRecovery }: { source: PhotoSource; isRecovery?: boolean }) => {
       setProgress(0);
@@ -73,7 +78,7 @@ export function useImageUpload(name: string, purpose: ImagePurpose): ImageUpload
       );
       if (!photo) return;
       const localUri = await preparePhoto(photo, source, purpose);
-      setValue(name, { uri: localUri, isUploaded: false });
+      setValue(name, { uri: localUri, isUploaded: false }, SHOULD_DIRTY);
       if (!isOffline) upload.mutate(localUri);
     },
   });
@@ -95,7 +100,7 @@ export function useImageUpload(name: string, purpose: ImagePurpose): ImageUpload
     removePhoto() {
       pick.reset();
       upload.reset();
-      setValue(name, null);
+      setValue(name, null, SHOULD_DIRTY);
     },
   };
 }

@@ -3,38 +3,27 @@ import type Joi from 'joi';
 import { useEffect } from 'react';
 import {
   useForm,
-  type DefaultValues,
   type FieldValues,
   type Path,
-  type SubmitErrorHandler,
+  type UseFormProps,
   type UseFormReturn,
 } from 'react-hook-form';
 
-import { useAction, type ActionRunner } from '@/src/hooks/use-action';
-import { FieldError } from '@/src/lib/errors';
-
-export interface ValidatedForm<TValues extends FieldValues> extends ActionRunner {
-  form: UseFormReturn<TValues>;
-  /** Validates, then runs `onValid` as an action. A `FieldError` from it is shown at its field. */
-  submitForm(
-    actionName: string,
-    onValid: (values: TValues) => Promise<void>,
-    onInvalid?: SubmitErrorHandler<TValues>,
-  ): void;
-}
+/** Pass this to `setValue`, which otherwise leaves `isDirty` unchanged and so stores no draft. */
+export const SHOULD_DIRTY = { shouldDirty: true };
 
 /** `createSchema` runs at each validation, so its rules see the latest records. */
 export function useValidatedForm<TValues extends FieldValues>(
-  defaultValues: TValues,
   createSchema: () => Joi.ObjectSchema<TValues>,
-): ValidatedForm<TValues> {
-  const { pendingAction, runAction } = useAction();
+  formProps: Pick<UseFormProps<NoInfer<TValues>>, 'defaultValues' | 'values'>,
+): UseFormReturn<TValues> {
   const form = useForm<TValues>({
-    defaultValues: defaultValues as DefaultValues<TValues>,
-    resolver: (values, context, options) => joiResolver(createSchema())(values, context, options),
+    ...formProps,
+    resolver: (values, resolverContext, options) =>
+      joiResolver(createSchema())(values, resolverContext, options),
   });
 
-  // An error can depend on other fields, such as an end on its start, so any change re-checks it.
+  // An error can depend on another field, as `end` does on `start`, so each change validates all invalid fields again.
   useEffect(
     () =>
       form.subscribe({
@@ -48,20 +37,5 @@ export function useValidatedForm<TValues extends FieldValues>(
     [form],
   );
 
-  const submitForm: ValidatedForm<TValues>['submitForm'] = (actionName, onValid, onInvalid) => {
-    runAction(actionName, async () => {
-      try {
-        await form.handleSubmit((values) => onValid(values), onInvalid)();
-      } catch (error) {
-        if (!(error instanceof FieldError)) throw error;
-        form.setError(
-          error.fieldName as Path<TValues>,
-          { message: error.message },
-          { shouldFocus: true },
-        );
-      }
-    });
-  };
-
-  return { form, pendingAction, runAction, submitForm };
+  return form;
 }

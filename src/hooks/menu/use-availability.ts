@@ -1,14 +1,16 @@
 import * as Haptics from 'expo-haptics';
 
-import { menuItemList } from '@/src/api/lists';
-import { updateMenuItems } from '@/src/api/menu-items';
-import { useOptimisticUpdates } from '@/src/hooks/sync/use-optimistic-updates';
+import { updateAvailability } from '@/src/api/menu/items';
+import { MENU_ITEMS_QUERY_NAME } from '@/src/hooks/queries/menu';
+import { getErrorMessage } from '@/src/lib/error-messages';
 import { describeSoldOut, getNextRestockInstant } from '@/src/lib/menu/restock';
 import { truncateText } from '@/src/lib/text';
 import { formatInstant } from '@/src/lib/time/format';
 import { useDisplaySettings } from '@/src/providers/restaurant-provider';
 import { useFeedback } from '@/src/providers/state-provider';
 import type { MenuItem } from '@/src/types/menu';
+
+import { useOptimisticUpdates } from './use-optimistic-updates';
 
 const MAX_TOAST_NAME_LENGTH = 24;
 
@@ -24,18 +26,26 @@ export function useAvailability(item: MenuItem): Availability {
   const name = truncateText(item.name, MAX_TOAST_NAME_LENGTH);
   const display = useDisplaySettings();
   const { showToast } = useFeedback();
-  const { pendingUpdates, saveUpdates } = useOptimisticUpdates(menuItemList, updateMenuItems, id);
+  const { pendingUpdates, saveUpdates } = useOptimisticUpdates(
+    MENU_ITEMS_QUERY_NAME,
+    updateAvailability,
+    id,
+  );
+  const showError = (error: unknown): void =>
+    showToast(`${name} was not changed. ${getErrorMessage(error)}`);
 
-  async function scheduleRestock(): Promise<void> {
+  function scheduleRestock(): void {
     const now = new Date();
     const availableAt = getNextRestockInstant(now, display.timeZone);
-    const isSaved = await saveUpdates([{ id, changes: { available: false, availableAt } }]);
-    if (isSaved) showToast(`${name} is back ${formatInstant(availableAt, now, display)}`);
+    saveUpdates([{ id, changes: { available: false, availableAt } }]).then(
+      () => showToast(`${name} is back ${formatInstant(availableAt, now, display)}`),
+      showError,
+    );
   }
 
   function setAvailable(available: boolean): void {
     void Haptics.selectionAsync();
-    void saveUpdates([{ id, changes: { available, availableAt: null } }]);
+    saveUpdates([{ id, changes: { available, availableAt: null } }]).catch(showError);
     if (available) showToast(`${name} is available`);
     else showToast(`${name} is sold out`, { label: 'Back tomorrow', onPress: scheduleRestock });
   }

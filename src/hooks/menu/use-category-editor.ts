@@ -1,50 +1,61 @@
-import { createCategory, deleteCategory, updateCategories } from '@/src/api/categories';
+import { saveCategory } from '@/src/api/menu/categories';
+import { commitMenuChange } from '@/src/api/menu/commit-menu-change';
 import { useEditor, type Editor } from '@/src/hooks/forms/use-editor';
+import { useExclusiveMutation } from '@/src/hooks/use-exclusive-mutation';
 import { createCategorySchema, planCategoryMerge } from '@/src/lib/menu/categories';
-import { getNextSortOrder, sortByOrder } from '@/src/lib/menu/ordering';
-import { useRestaurant } from '@/src/providers/restaurant-provider';
-import { useFirebase } from '@/src/providers/services-provider';
-import type { Menu, MenuCategory } from '@/src/types/menu';
+import { getNextSortOrder } from '@/src/lib/menu/ordering';
+import { useApiClient } from '@/src/providers/account-provider';
+import type { Menu, MenuCategory, MenuChange } from '@/src/types/menu';
 
-interface CategoryEditor {
+interface CategoryEditorState {
   editor: Editor<{ name: string }>;
-  otherCategories: MenuCategory[];
-  saveCategory(): void;
-  /** `targetId` receives the category's items. */
-  removeCategory(targetId: string | undefined): void;
+  isDeleting: boolean;
+  /** The category `targetId` receives the items of the deleted one. */
+  deleteCategory(targetId: string | undefined): void;
 }
 
-/** `category` is undefined for a new one. */
-export function useCategoryEditor(menu: Menu, category: MenuCategory | undefined): CategoryEditor {
-  const { firestore } = useFirebase();
-  const restaurantId = useRestaurant().id;
-  const editor: Editor<{ name: string }> = useEditor({
+/** `category` is undefined for a new category. */
+export function useCategoryEditor(
+  menu: Menu,
+  category: MenuCategory | undefined,
+): CategoryEditorState {
+  const client = useApiClient();
+
+  const editor = useEditor({
     draftKey: `category/${category?.id ?? 'new'}`,
-    savedValues: { name: category?.name ?? '' },
-    createSchema: () => createCategorySchema(otherCategories),
+    record: category,
+    createValues: (record) => ({ name: record?.name ?? '' }),
+    createSchema: (newRecordId) =>
+      createCategorySchema(
+        menu.categories.filter(({ id }) => id !== (category?.id ?? newRecordId)),
+      ),
+    isRecordStored: (newRecordId) => menu.categories.some(({ id }) => id === newRecordId),
+    async saveValues({ values, newRecordId, baseRecord, shouldOverwrite }) {
+      await saveCategory(client, {
+        category: {
+          ...values,
+          id: category?.id ?? newRecordId,
+          restaurantId: client.restaurantId,
+          sortOrder: getNextSortOrder(menu.categories),
+        },
+        baseCategory: baseRecord,
+        shouldOverwrite,
+      });
+      return { message: `${values.name} saved` };
+    },
   });
-  const id = category?.id ?? editor.newRecordId;
-  const otherCategories = sortByOrder(menu.categories).filter((other) => other.id !== id);
 
-  function saveCategory(): void {
-    editor.submitForm('save', async ({ name }) => {
-      const sortOrder = getNextSortOrder(otherCategories);
-      if (category) await updateCategories(firestore, [{ id, changes: { name } }]);
-      else await createCategory(firestore, { id, restaurantId, name, sortOrder });
-      editor.closeEditor(`${name} saved`);
-    });
+  const deleteMutation = useExclusiveMutation({
+    mutationKey: editor.mutationKey,
+    mutationFn: (change: MenuChange) => commitMenuChange(client, change),
+    onSuccess: () => editor.closeEditor({ message: 'Category deleted' }),
+  });
+
+  function deleteCategory(targetId: string | undefined): void {
+    if (!category) return;
+    const itemUpdates = targetId ? planCategoryMerge(menu.items, category.id, targetId) : [];
+    deleteMutation.mutate({ deletedCategoryIds: [category.id], itemUpdates });
   }
 
-  function removeCategory(targetId: string | undefined): void {
-    editor.runAction('delete', async () => {
-      await deleteCategory(
-        firestore,
-        id,
-        targetId ? planCategoryMerge(menu.items, id, targetId) : [],
-      );
-      editor.closeEditor('Category deleted');
-    });
-  }
-
-  return { editor, otherCategories, saveCategory, removeCategory };
+  return { editor, isDeleting: deleteMutation.isPending, deleteCategory };
 }

@@ -1,9 +1,12 @@
-import { updateCategories } from '@/src/api/categories';
-import { categoryList } from '@/src/api/lists';
-import { useOptimisticUpdates } from '@/src/hooks/sync/use-optimistic-updates';
+import { reorderCategories } from '@/src/api/menu/categories';
+import { CATEGORIES_QUERY_NAME } from '@/src/hooks/queries/menu';
+import { getErrorMessage } from '@/src/lib/error-messages';
 import { moveElement, planReorder, sortByOrder } from '@/src/lib/menu/ordering';
-import { applyUpdates } from '@/src/lib/record-updates';
+import { applyUpdates } from '@/src/lib/records/updates';
+import { useFeedback } from '@/src/providers/state-provider';
 import type { MenuCategory } from '@/src/types/menu';
+
+import { useOptimisticUpdates } from './use-optimistic-updates';
 
 interface CategoryOrder {
   orderedCategories: MenuCategory[];
@@ -11,13 +14,18 @@ interface CategoryOrder {
 }
 
 export function useCategoryOrder(categories: MenuCategory[]): CategoryOrder {
-  const { pendingUpdates, saveUpdates } = useOptimisticUpdates(categoryList, updateCategories);
+  const { showToast } = useFeedback();
+  const { pendingUpdates, saveUpdates } = useOptimisticUpdates(
+    CATEGORIES_QUERY_NAME,
+    reorderCategories,
+  );
   const orderedCategories = sortByOrder(applyUpdates(categories, pendingUpdates));
 
   function moveCategory(categoryId: string, offset: number): void {
     const fromIndex = orderedCategories.findIndex(({ id }) => id === categoryId);
     const updates = planReorder(moveElement(orderedCategories, fromIndex, fromIndex + offset));
-    if (updates.length > 0) void saveUpdates(updates);
+    if (updates.length > 0)
+      saveUpdates(updates).catch((error) => showToast(getErrorMessage(error)));
   }
 
   return { orderedCategories, moveCategory };

@@ -1,8 +1,7 @@
-import { useState } from 'react';
-
-import { deleteMenuItem, saveMenuItem } from '@/src/api/menu-items';
+import { commitMenuChange } from '@/src/api/menu/commit-menu-change';
 import { useEditor, type Editor } from '@/src/hooks/forms/use-editor';
-import type { Catalog } from '@/src/hooks/use-catalog';
+import type { Catalog } from '@/src/hooks/queries/catalog';
+import { useExclusiveMutation } from '@/src/hooks/use-exclusive-mutation';
 import {
   createEmptyItemValues,
   createItemSchema,
@@ -12,68 +11,74 @@ import {
 import { sortByOrder } from '@/src/lib/menu/ordering';
 import { planItemSave } from '@/src/lib/menu/plan-item-save';
 import { describeUnlinking } from '@/src/lib/promotions/item-links';
-import { useDisplaySettings, useRestaurant } from '@/src/providers/restaurant-provider';
-import { useFirebase } from '@/src/providers/services-provider';
+import { useApiClient } from '@/src/providers/account-provider';
+import { useDisplaySettings } from '@/src/providers/restaurant-provider';
 import { useFeedback } from '@/src/providers/state-provider';
 import type { MenuItem } from '@/src/types/menu';
 
 import { usePriceContext } from './use-price-context';
 
-interface ItemEditor {
+interface ItemEditorState {
   editor: Editor<ItemFormValues>;
-  saveItem(): void;
+  isDeleting: boolean;
   deleteItem(): Promise<void>;
 }
 
-/** `item` is undefined for a new one, which starts in `initialCategoryId` or the first category. */
+/** `item` is undefined for a new item, which starts in `initialCategoryId` or the first category. */
 export function useItemEditor(
   catalog: Catalog,
   item: MenuItem | undefined,
   initialCategoryId?: string,
-): ItemEditor {
+): ItemEditorState {
   const { menu, promotions } = catalog;
-  const { firestore } = useFirebase();
+  const client = useApiClient();
   const { requestConfirmation } = useFeedback();
-  const restaurantId = useRestaurant().id;
   const money = useDisplaySettings();
   const priceContext = usePriceContext(catalog);
-  const [emptyValues] = useState(() =>
-    createEmptyItemValues(initialCategoryId ?? sortByOrder(menu.categories)[0]?.id),
-  );
-  const originalValues = item && createItemValues(item, money);
 
-  const editor: Editor<ItemFormValues> = useEditor({
+  const editor = useEditor({
     draftKey: `menuItem/${item?.id ?? 'new'}`,
-    savedValues: originalValues ?? emptyValues,
-    createSchema: () => createItemSchema(itemId, menu.categories, priceContext),
+    record: item,
+    createValues: (record) =>
+      record
+        ? createItemValues(record, money)
+        : createEmptyItemValues(initialCategoryId ?? sortByOrder(menu.categories)[0]?.id),
+    createSchema: (newRecordId) =>
+      createItemSchema(item?.id ?? newRecordId, menu.categories, priceContext),
+    isRecordStored: (newRecordId) => menu.items.some(({ id }) => id === newRecordId),
+    async saveValues({ values, newRecordId, baseRecord, shouldOverwrite }) {
+      const ids = {
+        restaurantId: client.restaurantId,
+        itemId: item?.id ?? newRecordId,
+        newCategoryId: newRecordId,
+      };
+      await commitMenuChange(client, {
+        ...planItemSave({ ...ids, values, baseItem: baseRecord, menu, money }),
+        shouldOverwrite,
+      });
+      return { message: `${values.name} saved` };
+    },
   });
-  const itemId = item?.id ?? editor.newRecordId;
 
-  function saveItem(): void {
-    editor.submitForm('save', async (values) => {
-      const ids = { restaurantId, itemId, newCategoryId: editor.newRecordId };
-      await saveMenuItem(firestore, planItemSave({ ...ids, values, originalValues, menu, money }));
-      editor.closeEditor(`${values.name} saved`);
-    });
-  }
+  const deleteMutation = useExclusiveMutation({
+    mutationKey: editor.mutationKey,
+    mutationFn: ({ id }: MenuItem) => commitMenuChange(client, { deletedItemIds: [id] }),
+    onSuccess: (_result, { name }) => editor.closeEditor({ message: `${name} deleted` }),
+  });
 
   async function deleteItem(): Promise<void> {
     if (!item) return;
     const isConfirmed = await requestConfirmation({
       title: `Delete ${item.name}?`,
       message: [
-        ...describeUnlinking(promotions, item.id, new Date()),
+        ...describeUnlinking(promotions, menu.items, [item.id], new Date()),
         'This can’t be undone.',
       ].join('\n'),
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    editor.runAction('delete', async () => {
-      await deleteMenuItem(firestore, item);
-      editor.closeEditor(`${item.name} deleted`);
-    });
+    if (isConfirmed) deleteMutation.mutate(item);
   }
 
-  return { editor, saveItem, deleteItem };
+  return { editor, isDeleting: deleteMutation.isPending, deleteItem };
 }

@@ -1,4 +1,4 @@
-import { useAction } from '@/src/hooks/use-action';
+import { useExclusiveMutation } from '@/src/hooks/use-exclusive-mutation';
 import { formatMenuCsv } from '@/src/lib/menu-csv/format-menu-csv';
 import { useDisplaySettings } from '@/src/providers/restaurant-provider';
 import { useServices } from '@/src/providers/services-provider';
@@ -8,7 +8,8 @@ import type { Menu } from '@/src/types/menu';
 export function useMenuExport(): (menu: Menu) => void {
   const { fileExchange } = useServices();
   const money = useDisplaySettings();
-  const { runAction } = useAction();
-  return (menu) =>
-    runAction('export', () => fileExchange.shareCsv('menu.csv', formatMenuCsv(menu, money)));
+  return useExclusiveMutation({
+    mutationKey: ['exportMenu'],
+    mutationFn: (menu: Menu) => fileExchange.shareCsv('menu.csv', formatMenuCsv(menu, money)),
+  }).mutate;
 }

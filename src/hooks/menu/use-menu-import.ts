@@ -2,17 +2,16 @@ import { useIsMutating } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useMemo, useState } from 'react';
 
-import { importMenu } from '@/src/api/menu-items';
+import { importMenu } from '@/src/api/menu/import-menu';
 import { createRecordId } from '@/src/api/references';
-import { useAction } from '@/src/hooks/use-action';
-import type { Catalog } from '@/src/hooks/use-catalog';
-import { useFocusRef } from '@/src/hooks/use-focus-ref';
+import type { Catalog } from '@/src/hooks/queries/catalog';
+import { useExclusiveMutation } from '@/src/hooks/use-exclusive-mutation';
 import { planImport, type ImportPlan } from '@/src/lib/menu-csv/import-plan';
 import { parseSheet } from '@/src/lib/menu-csv/parse-menu-csv';
 import type { Sheet } from '@/src/lib/menu-csv/sheet';
 import { formatCount } from '@/src/lib/text';
+import { useApiClient } from '@/src/providers/account-provider';
 import { useRestaurant } from '@/src/providers/restaurant-provider';
-import { useFirebase } from '@/src/providers/services-provider';
 import { useFeedback } from '@/src/providers/state-provider';
 
 import { usePriceContext } from './use-price-context';
@@ -32,14 +31,12 @@ interface MenuImport {
 export function useMenuImport(sheet: Sheet, catalog: Catalog): MenuImport {
   const { menu } = catalog;
   const router = useRouter();
-  const isFocused = useFocusRef();
-  const { firestore } = useFirebase();
+  const client = useApiClient();
   const { showToast } = useFeedback();
-  const { pendingAction, runAction } = useAction(IMPORT_MUTATION_KEY);
   const isImportRunning = useIsMutating({ mutationKey: IMPORT_MUTATION_KEY }) > 0;
   const restaurantId = useRestaurant().id;
   const priceContext = usePriceContext(catalog);
-  const [importId] = useState(() => createRecordId(firestore));
+  const [importId] = useState(() => createRecordId(client.firestore));
   const [progress, setProgress] = useState<MenuImport['progress']>();
 
   const parsedMenu = useMemo(
@@ -52,22 +49,23 @@ export function useMenuImport(sheet: Sheet, catalog: Catalog): MenuImport {
   );
   const writeCount = plan.newItems.length + plan.changedItems.length;
 
-  function startImport(): void {
-    runAction('import', async () => {
+  const importMutation = useExclusiveMutation({
+    mutationKey: IMPORT_MUTATION_KEY,
+    async mutationFn() {
       const reportProgress = (savedCount: number): void =>
         setProgress({ savedCount, totalCount: writeCount });
       reportProgress(0);
-      await importMenu(firestore, plan, reportProgress);
+      await importMenu(client, plan, reportProgress);
       showToast(`${formatCount(writeCount, 'item')} imported`);
-      if (isFocused.current) router.dismissTo('/menu');
-    });
-  }
+    },
+  });
 
   return {
     isImportRunning,
     plan,
     writeCount,
-    progress: pendingAction ? progress : undefined,
-    startImport,
+    progress: importMutation.isPending ? progress : undefined,
+    startImport: () =>
+      importMutation.mutate(undefined, { onSuccess: () => router.dismissTo('/menu') }),
   };
 }

@@ -1,8 +1,8 @@
 import { useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 
-import { menuItemList } from '@/src/api/lists';
-import { updateMenuItems } from '@/src/api/menu-items';
-import { useOptimisticUpdates } from '@/src/hooks/sync/use-optimistic-updates';
+import { commitMenuChange } from '@/src/api/menu/commit-menu-change';
+import { MENU_ITEMS_QUERY_NAME } from '@/src/hooks/queries/menu';
+import { getErrorMessage } from '@/src/lib/error-messages';
 import { planItemMove } from '@/src/lib/menu/move-item';
 import {
   buildMenuRows,
@@ -12,8 +12,11 @@ import {
   type MenuFilter,
   type MenuRow,
 } from '@/src/lib/menu/sections';
-import { applyUpdates } from '@/src/lib/record-updates';
-import type { Menu } from '@/src/types/menu';
+import { applyUpdates } from '@/src/lib/records/updates';
+import { useFeedback } from '@/src/providers/state-provider';
+import type { Menu, MenuItemUpdate } from '@/src/types/menu';
+
+import { useOptimisticUpdates } from './use-optimistic-updates';
 
 interface MenuRows {
   rows: MenuRow[];
@@ -22,7 +25,11 @@ interface MenuRows {
 }
 
 export function useMenuRows({ categories, items }: Menu, filter: MenuFilter): MenuRows {
-  const { pendingUpdates, saveUpdates } = useOptimisticUpdates(menuItemList, updateMenuItems);
+  const { showToast } = useFeedback();
+  const { pendingUpdates, saveUpdates } = useOptimisticUpdates<MenuItemUpdate>(
+    MENU_ITEMS_QUERY_NAME,
+    (client, itemUpdates) => commitMenuChange(client, { itemUpdates }),
+  );
   // The search field repaints before the list does.
   const deferredFilter = useDeferredValue(filter);
   const sections = useMemo(
@@ -43,9 +50,10 @@ export function useMenuRows({ categories, items }: Menu, filter: MenuFilter): Me
     (itemId: string, offset: number) => {
       const fromIndex = latestRows.current.findIndex((row) => getMenuRowKey(row) === itemId);
       const updates = planItemMove(latestRows.current, fromIndex, fromIndex + offset);
-      if (updates.length > 0) void saveUpdates(updates);
+      if (updates.length > 0)
+        saveUpdates(updates).catch((error) => showToast(getErrorMessage(error)));
     },
-    [saveUpdates],
+    [saveUpdates, showToast],
   );
 
   return { rows, moveItem };

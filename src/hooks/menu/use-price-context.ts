@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { Catalog } from '@/src/hooks/use-catalog';
+import type { Catalog } from '@/src/hooks/queries/catalog';
 import { useNow } from '@/src/hooks/use-now';
 import type { PriceContext } from '@/src/lib/promotions/price-conflicts';
 import { useDisplaySettings } from '@/src/providers/restaurant-provider';

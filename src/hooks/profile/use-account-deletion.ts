@@ -1,9 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 
-import { deleteAccount } from '@/src/api/account';
-import { confirmPassword, getSignInInstant } from '@/src/api/auth';
-import { useValidatedForm, type ValidatedForm } from '@/src/hooks/forms/use-validated-form';
+import { getSignInInstant, reauthenticateUser } from '@/src/api/auth';
+import { deleteAccount } from '@/src/api/owner';
+import { useValidatedForm } from '@/src/hooks/forms/use-validated-form';
+import { ACCOUNT_DELETED_MESSAGE } from '@/src/hooks/sync/use-account-sync';
+import { useExclusiveMutation } from '@/src/hooks/use-exclusive-mutation';
 import { useNow } from '@/src/hooks/use-now';
 import {
   createDeletionSchema,
@@ -11,54 +14,51 @@ import {
   type DeletionFormValues,
 } from '@/src/lib/credentials';
 import { RefusalError } from '@/src/lib/errors';
-import { useAccount } from '@/src/providers/account-provider';
+import { useApiClient } from '@/src/providers/account-provider';
 import { useServices } from '@/src/providers/services-provider';
 import { useFeedback } from '@/src/providers/state-provider';
 
-interface AccountDeletion extends Pick<ValidatedForm<DeletionFormValues>, 'form'> {
+interface AccountDeletion {
+  form: UseFormReturn<DeletionFormValues>;
   isPasswordRequired: boolean;
   isDeleting: boolean;
   submitDeletion(): void;
 }
 
 export function useAccountDeletion(): AccountDeletion {
-  const services = useServices();
-  const { auth } = services.firebase;
-  const { uid } = useAccount();
+  const client = useApiClient();
+  const { mediaStore } = useServices();
   const { showToast } = useFeedback();
   const now = useNow();
   const { data: signedInAt } = useQuery({
     queryKey: ['signedInAt'],
-    queryFn: () => getSignInInstant(auth),
-    gcTime: 0,
+    queryFn: () => getSignInInstant(client),
   });
-  // The server decides by its own clock, which can differ from the phone's.
-  const [hasServerAskedForPassword, setHasServerAskedForPassword] = useState(false);
+  // The server compares `auth_time` with its own clock, which can differ from `now`.
+  const [isReauthenticationRequired, setIsReauthenticationRequired] = useState(false);
   const isPasswordRequired =
-    hasServerAskedForPassword || (signedInAt !== undefined && !isSignInRecent(signedInAt, now));
+    isReauthenticationRequired || (signedInAt !== undefined && !isSignInRecent(signedInAt, now));
+  const form = useValidatedForm(() => createDeletionSchema(isPasswordRequired), {
+    defaultValues: { confirmation: '', password: '' },
+  });
 
-  const { form, pendingAction, submitForm } = useValidatedForm(
-    { confirmation: '', password: '' },
-    () => createDeletionSchema(isPasswordRequired),
-  );
-
-  async function runDeletion({ password }: DeletionFormValues): Promise<void> {
-    try {
-      if (isPasswordRequired) await confirmPassword(auth, password);
-      await deleteAccount(services, uid);
-      showToast('Your account and data have been deleted');
-    } catch (error) {
-      if (error instanceof RefusalError && error.reason === 'recent-sign-in-required') {
-        setHasServerAskedForPassword(true);
-      }
-      throw error;
-    }
-  }
+  const deleteMutation = useExclusiveMutation({
+    mutationKey: ['deleteAccount'],
+    async mutationFn({ password }: DeletionFormValues) {
+      if (isPasswordRequired) await reauthenticateUser(client, password);
+      await deleteAccount(client, mediaStore);
+    },
+    onSuccess: () => showToast(ACCOUNT_DELETED_MESSAGE),
+    onError(error) {
+      if (error instanceof RefusalError && error.reason === 'recent-sign-in-required')
+        setIsReauthenticationRequired(true);
+    },
+  });
 
   return {
     form,
     isPasswordRequired,
-    isDeleting: pendingAction !== undefined,
-    submitDeletion: () => submitForm('delete', runDeletion),
+    isDeleting: deleteMutation.isPending,
+    submitDeletion: form.handleSubmit((values) => deleteMutation.mutate(values)),
   };
 }

@@ -1,11 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { useDelayedValue } from '@/src/hooks/use-delayed-value';
+import { useDebouncedValue } from '@/src/hooks/use-debounced-value';
 import { useServices } from '@/src/providers/services-provider';
 import type { Place } from '@/src/services/place-search';
 
-/** Long, because the phone's geocoder limits the rate of requests. */
-const SEARCH_DEBOUNCE_MS = 700;
 const MIN_QUERY_LENGTH = 3;
 
 const MANUAL_ENTRY_HINT = 'Type your address below instead.';
@@ -31,7 +29,7 @@ export function usePlaceSuggestions(
   searchText: string,
   onLocated: (place: Place) => void,
 ): PlaceSuggestions {
-  const { placeSearch } = useServices();
+  const { placeSearch, timeouts } = useServices();
   const location = useMutation({
     meta: { showsErrorInline: true, isErrorExpected: true },
     mutationFn: () => placeSearch.locateDevice(),
@@ -44,8 +42,7 @@ export function usePlaceSuggestions(
   const search = useQuery({
     queryKey: ['places', query, origin],
     queryFn: () => placeSearch.searchPlaces(query, origin),
-    enabled: useDelayedValue(query, SEARCH_DEBOUNCE_MS) === query && hasQuery,
-    gcTime: 0,
+    enabled: useDebouncedValue(query, timeouts.searchDebounceMs) === query && hasQuery,
     meta: { isErrorExpected: true },
   });
 

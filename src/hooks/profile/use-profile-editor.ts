@@ -1,10 +1,16 @@
 import { useState } from 'react';
 
 import { resolveTimeZone, updateRestaurant } from '@/src/api/restaurant';
-import { useEditor, type Editor } from '@/src/hooks/forms/use-editor';
-import { useCatalog, type Catalog } from '@/src/hooks/use-catalog';
-import { pickChangedFields } from '@/src/lib/changed-fields';
-import { isOffer } from '@/src/lib/promotions/kinds';
+import {
+  useEditor,
+  type Editor,
+  type EditorExit,
+  type Submission,
+} from '@/src/hooks/forms/use-editor';
+import { useCatalog } from '@/src/hooks/queries/catalog';
+import { listRelocatedPromotions, type RestaurantLocation } from '@/src/lib/promotions/relocation';
+import { parseCoordinates } from '@/src/lib/restaurant/coordinates';
+import { hasStoredAmounts } from '@/src/lib/restaurant/currency-lock';
 import {
   buildProfileFields,
   createProfileSchema,
@@ -12,71 +18,94 @@ import {
   type ProfileFormValues,
 } from '@/src/lib/restaurant/profile-form';
 import { findFirstInvalidSection } from '@/src/lib/restaurant/profile-sections';
+import { formatNames } from '@/src/lib/text';
 import { formatTimeZone } from '@/src/lib/time/format';
+import { useApiClient } from '@/src/providers/account-provider';
 import { useRestaurant } from '@/src/providers/restaurant-provider';
-import { useFirebase } from '@/src/providers/services-provider';
 import { useFeedback } from '@/src/providers/state-provider';
+import type { Restaurant } from '@/src/types/restaurant';
 
-interface ProfileEditor {
+interface ProfileEditorState {
   editor: Editor<ProfileFormValues>;
-  /** Set while any stored amount is in the restaurant's currency. */
+  /** This is the restaurant's currency while any amount is stored in it. */
   lockedCurrency: string | undefined;
   sectionIndex: number;
   setSectionIndex(sectionIndex: number): void;
-  saveProfile(): void;
 }
 
-function hasStoredAmounts({ menu, promotions }: Catalog): boolean {
-  return (
-    menu.items.length > 0 ||
-    promotions.filter(isOffer).some(({ discountType }) => discountType === 'amount')
-  );
-}
-
-export function useProfileEditor(initialSectionIndex: number): ProfileEditor {
-  const firebase = useFirebase();
+export function useProfileEditor(initialSectionIndex: number): ProfileEditorState {
+  const client = useApiClient();
   const restaurant = useRestaurant();
-  const { requestConfirmation } = useFeedback();
-  const [sectionIndex, setSectionIndex] = useState(initialSectionIndex);
   const catalog = useCatalog();
-  const lockedCurrency = !catalog || hasStoredAmounts(catalog) ? restaurant.currency : undefined;
-  const savedValues = createProfileValues(restaurant);
-  const editor = useEditor({
-    draftKey: 'profile',
-    savedValues,
-    createSchema: () => createProfileSchema(restaurant.status === 'published', lockedCurrency),
-  });
+  const { requestChoice } = useFeedback();
+  const [sectionIndex, setSectionIndex] = useState(initialSectionIndex);
+  const lockedCurrency =
+    !catalog || hasStoredAmounts(catalog.menu.items, catalog.promotions)
+      ? restaurant.currency
+      : undefined;
 
-  function confirmTimeZone(timeZone: string): Promise<boolean> {
-    return requestConfirmation({
+  /** Resolves to undefined if the owner cancels the save. */
+  async function askAboutRelocation(
+    newLocation: RestaurantLocation,
+  ): Promise<'relocate' | 'keep' | undefined> {
+    const titles = listRelocatedPromotions(catalog?.promotions ?? [], restaurant, newLocation).map(
+      ({ title }) => `“${title}”`,
+    );
+    const hasNewTimeZone = newLocation.timeZone !== restaurant.timeZone;
+    const zoneText = hasNewTimeZone
+      ? `The new address uses ${formatTimeZone(newLocation.timeZone)} instead of ${formatTimeZone(restaurant.timeZone)}. `
+      : '';
+
+    if (titles.length > 0) {
+      return requestChoice({
+        title: 'Move your promotions too?',
+        message: `${zoneText}${formatNames(titles)} can move to the new address at the same local times.`,
+        options: [
+          { value: 'relocate', label: 'Save and move them' },
+          { value: 'keep', label: 'Save and leave them', variant: 'secondary' },
+        ],
+      });
+    }
+    if (!hasNewTimeZone) return 'keep';
+    return requestChoice({
       title: 'Your time zone will change',
-      message:
-        `The new address uses ${formatTimeZone(timeZone)} instead of ${formatTimeZone(restaurant.timeZone)}. ` +
-        'Opening hours and happy hours keep their clock times. Check the times of your offers and events.',
-      confirmLabel: 'Save anyway',
+      message: `${zoneText}Opening hours and happy hours keep their clock times.`,
+      options: [{ value: 'keep', label: 'Save anyway' }],
     });
   }
 
-  async function saveValues(values: ProfileFormValues): Promise<void> {
-    const fields = buildProfileFields(values);
-    const hasMoved = values.coordinates !== savedValues.coordinates;
-    const timeZone = (hasMoved && (await resolveTimeZone(firebase, fields))) || restaurant.timeZone;
-    if (timeZone !== restaurant.timeZone && !(await confirmTimeZone(timeZone))) return;
+  async function saveValues({
+    values,
+    baseRecord,
+    shouldOverwrite,
+  }: Submission<ProfileFormValues, Restaurant>): Promise<EditorExit | undefined> {
+    const hasCoordinatesChanged =
+      values.coordinates !== createProfileValues(restaurant).coordinates;
+    const newCoordinates = hasCoordinatesChanged ? parseCoordinates(values.coordinates) : null;
+    const timeZone = newCoordinates
+      ? await resolveTimeZone(client, newCoordinates)
+      : restaurant.timeZone;
+    const fields = { ...buildProfileFields(values), timeZone };
+    const relocation = await askAboutRelocation(fields);
+    if (!relocation) return undefined;
 
-    const savedFields = { ...buildProfileFields(savedValues), timeZone: restaurant.timeZone };
-    await updateRestaurant(
-      firebase.firestore,
-      restaurant.id,
-      pickChangedFields(savedFields, { ...fields, timeZone }),
-    );
-    editor.closeEditor('Profile saved');
+    await updateRestaurant(client, {
+      fields,
+      baseRestaurant: baseRecord,
+      shouldOverwrite,
+      shouldRelocatePromotions: relocation === 'relocate',
+    });
+    return { message: 'Profile saved' };
   }
 
-  function saveProfile(): void {
-    editor.submitForm('save', saveValues, (errors) =>
-      setSectionIndex(findFirstInvalidSection(errors)),
-    );
-  }
+  const editor = useEditor({
+    draftKey: 'profile',
+    record: restaurant,
+    createValues: (record = restaurant) => createProfileValues(record),
+    createSchema: () => createProfileSchema(restaurant.status === 'published', lockedCurrency),
+    saveValues,
+    onInvalid: (fieldNames) => setSectionIndex(findFirstInvalidSection(fieldNames)),
+  });
 
-  return { editor, lockedCurrency, sectionIndex, setSectionIndex, saveProfile };
+  return { editor, lockedCurrency, sectionIndex, setSectionIndex };
 }

@@ -1,12 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { getCalendars, getLocales } from 'expo-localization';
-import { useState } from 'react';
+import Joi from 'joi';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
 
-import { callFunction } from '@/src/api/callables';
-import { ownerList } from '@/src/api/lists';
+import { createOwner } from '@/src/api/owner';
 import { createRestaurant, resolveTimeZone } from '@/src/api/restaurant';
 import { useEditor, type Editor } from '@/src/hooks/forms/use-editor';
-import { useList } from '@/src/hooks/sync/use-list';
+import { SHOULD_DIRTY } from '@/src/hooks/forms/use-validated-form';
+import { useOwner } from '@/src/hooks/queries/account';
+import { parseCoordinates } from '@/src/lib/restaurant/coordinates';
 import {
   buildProfileFields,
   createEmptyProfileValues,
@@ -14,73 +17,78 @@ import {
   type ProfileFormValues,
 } from '@/src/lib/restaurant/profile-form';
 import { findFirstInvalidSection, PROFILE_SECTIONS } from '@/src/lib/restaurant/profile-sections';
-import { useAccount } from '@/src/providers/account-provider';
-import { useFirebase } from '@/src/providers/services-provider';
+import { useApiClient } from '@/src/providers/account-provider';
 import { useIsOffline } from '@/src/providers/state-provider';
 
+/** `stepIndex` is a form value, so that the draft restores it. */
+interface SetupFormValues extends ProfileFormValues {
+  stepIndex: number;
+}
+
 interface ProfileSetup {
-  editor: Editor<ProfileFormValues>;
+  editor: Editor<SetupFormValues>;
   stepIndex: number;
   isLastStep: boolean;
   showPreviousStep(): void;
-  /** Validates the step, then shows the next one or saves the restaurant. */
-  completeStep(): Promise<void>;
-}
-
-/** Uploads and writes need the owner record, which only the server can create. */
-function useOwnerCreation(): () => Promise<unknown> {
-  const { functions } = useFirebase();
-  const isOffline = useIsOffline();
-  const hasOwner = useList(ownerList)?.length === 1;
-  const createOwner = async (): Promise<unknown> =>
-    hasOwner || callFunction(functions, 'createOwner', null);
-  useQuery({ queryKey: ['createOwner'], queryFn: createOwner, enabled: !isOffline, gcTime: 0 });
-  return createOwner;
+  /** Does nothing but show the errors if the current step is invalid. */
+  showNextStep(): Promise<void>;
 }
 
 export function useProfileSetup(): ProfileSetup {
-  const firebase = useFirebase();
-  const { uid } = useAccount();
-  const createOwner = useOwnerCreation();
-  const [stepIndex, setStepIndex] = useState(0);
-  const [emptyValues] = useState(() => createEmptyProfileValues(getLocales()[0].currencyCode));
-  const editor = useEditor({
-    draftKey: 'setup',
-    savedValues: emptyValues,
-    createSchema: () => createProfileSchema(false),
+  const client = useApiClient();
+  const owner = useOwner();
+  const isOffline = useIsOffline();
+
+  // The photo upload in the last step needs the owner record, which only the server can create.
+  const { mutate: startOwnerCreation } = useMutation({
+    meta: { showsErrorInline: true },
+    mutationFn: () => createOwner(client),
   });
-  const isLastStep = stepIndex === PROFILE_SECTIONS.length - 1;
+  useEffect(() => {
+    if (owner === null && !isOffline) startOwnerCreation();
+  }, [owner, isOffline, startOwnerCreation]);
 
-  async function saveRestaurant(values: ProfileFormValues): Promise<void> {
-    const fields = buildProfileFields(values);
-    const [resolvedTimeZone] = await Promise.all([
-      resolveTimeZone(firebase, fields),
-      createOwner(),
-    ]);
-    const timeZone = resolvedTimeZone ?? getCalendars()[0].timeZone ?? 'UTC';
-    await createRestaurant(firebase.firestore, uid, { ...fields, timeZone });
-    // The route guard opens the Dashboard when the restaurant's listener delivers it.
-    editor.markFinished();
-  }
+  const editor: Editor<SetupFormValues> = useEditor({
+    draftKey: 'setup',
+    record: undefined,
+    createValues: () => ({
+      ...createEmptyProfileValues(getLocales()[0].currencyCode),
+      stepIndex: 0,
+    }),
+    createSchema: () =>
+      createProfileSchema(false).append<SetupFormValues>({ stepIndex: Joi.number() }),
+    onInvalid: (fieldNames) => showStep(findFirstInvalidSection(fieldNames)),
+    async saveValues({ values }) {
+      if (!owner) await createOwner(client);
+      const coordinates = parseCoordinates(values.coordinates);
+      const timeZone = coordinates
+        ? await resolveTimeZone(client, coordinates)
+        : getCalendars()[0].timeZone;
+      await createRestaurant(client, {
+        ...buildProfileFields(values),
+        timeZone: timeZone ?? 'UTC',
+      });
+      // The route guard opens the Dashboard when `useOptionalRestaurant` returns the new record.
+      editor.closeForm();
+      return undefined;
+    },
+  });
+  const stepIndex = useWatch({ control: editor.form.control, name: 'stepIndex' });
 
-  async function completeStep(): Promise<void> {
-    if (isLastStep) {
-      editor.submitForm('save', saveRestaurant, (errors) =>
-        setStepIndex(findFirstInvalidSection(errors)),
-      );
-      return;
-    }
-    const isValid = await editor.form.trigger(PROFILE_SECTIONS[stepIndex]?.fieldNames, {
-      shouldFocus: true,
-    });
-    if (isValid) setStepIndex(stepIndex + 1);
+  function showStep(newStepIndex: number): void {
+    editor.form.setValue('stepIndex', newStepIndex, SHOULD_DIRTY);
   }
 
   return {
     editor,
     stepIndex,
-    isLastStep,
-    showPreviousStep: () => setStepIndex(stepIndex - 1),
-    completeStep,
+    isLastStep: stepIndex === PROFILE_SECTIONS.length - 1,
+    showPreviousStep: () => showStep(stepIndex - 1),
+    async showNextStep() {
+      const isValid = await editor.form.trigger(PROFILE_SECTIONS[stepIndex]?.fieldNames, {
+        shouldFocus: true,
+      });
+      if (isValid) showStep(stepIndex + 1);
+    },
   };
 }

@@ -1,10 +1,10 @@
 import { useAccount } from '@/src/providers/account-provider';
-import { useFirebase } from '@/src/providers/services-provider';
+import { useAuthClient } from '@/src/providers/services-provider';
 import { useFeedback } from '@/src/providers/state-provider';
 
 /** Returns a function that signs out after confirmation. */
 export function useSignOut(): () => Promise<void> {
-  const { auth } = useFirebase();
+  const { auth } = useAuthClient();
   const { draftStore } = useAccount();
   const { requestConfirmation, showToast } = useFeedback();
 

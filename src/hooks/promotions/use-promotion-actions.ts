@@ -3,29 +3,28 @@ import type { FieldValues } from 'react-hook-form';
 
 import { deletePromotion, saveDuplicate, withdrawPromotion } from '@/src/api/promotions';
 import type { Editor } from '@/src/hooks/forms/use-editor';
+import { useExclusiveMutation } from '@/src/hooks/use-exclusive-mutation';
 import { createDuplicate } from '@/src/lib/promotions/duplicate';
-import { getPromotionKind } from '@/src/lib/promotions/kinds';
-import { KIND_NAMES } from '@/src/lib/promotions/labels';
+import { KIND_NAMES } from '@/src/lib/promotions/kinds';
+import { useApiClient } from '@/src/providers/account-provider';
 import { useDisplaySettings } from '@/src/providers/restaurant-provider';
-import { useFirebase } from '@/src/providers/services-provider';
 import { useFeedback } from '@/src/providers/state-provider';
 import type { Promotion } from '@/src/types/promotion';
 
 import { getEditorRoute } from './routes';
 
-interface PromotionActions {
-  duplicateRecord(): void;
-  /** Archives an offer, cancels an event or pauses a happy hour. */
-  withdrawRecord(): Promise<void>;
-  deleteRecord(): Promise<void>;
+export interface PromotionAction {
+  isPending: boolean;
+  start(): void;
 }
+
+type EditorControls = Pick<Editor<FieldValues>, 'mutationKey' | 'newRecordId' | 'closeEditor'>;
 
 const WITHDRAWN_MESSAGES = {
   offer: 'Offer archived',
   event: 'Event cancelled',
   happyHour: 'Happy hour paused',
 };
-
 const CANCEL_EVENT_CONFIRMATION = {
   title: 'Cancel this event?',
   message: 'Diners will see that it is cancelled. This can’t be undone.',
@@ -34,44 +33,66 @@ const CANCEL_EVENT_CONFIRMATION = {
   isDestructive: true,
 };
 
-export function usePromotionActions<TValues extends FieldValues>(
-  editor: Editor<TValues>,
+export function useDuplicateAction(
+  { mutationKey, newRecordId, closeEditor }: EditorControls,
   promotion: Promotion,
-): PromotionActions {
-  const { firestore } = useFirebase();
+): PromotionAction {
+  const client = useApiClient();
   const { timeZone } = useDisplaySettings();
-  const { showToast, requestConfirmation } = useFeedback();
-  const kind = getPromotionKind(promotion);
-
+  const { mutate, isPending } = useExclusiveMutation({
+    mutationKey,
+    mutationFn: (duplicate: Promotion) => saveDuplicate(client, duplicate),
+    onSuccess: (_result, { kind, id }) =>
+      closeEditor({ message: 'Copied to a new draft', nextRoute: getEditorRoute(kind, id) }),
+  });
   return {
-    duplicateRecord() {
-      editor.runAction('duplicate', async () => {
-        const duplicate = createDuplicate(promotion, editor.newRecordId, new Date(), timeZone);
-        await saveDuplicate(firestore, duplicate);
-        editor.closeEditor('Copied to a new draft', getEditorRoute(kind, duplicate.id));
-      });
-    },
+    isPending,
+    start: () => mutate(createDuplicate(promotion, newRecordId, new Date(), timeZone)),
+  };
+}
 
-    async withdrawRecord() {
-      if (kind === 'event' && !(await requestConfirmation(CANCEL_EVENT_CONFIRMATION))) return;
-      editor.runAction('withdraw', async () => {
-        await withdrawPromotion(firestore, kind, promotion.id);
-        showToast(WITHDRAWN_MESSAGES[kind]);
-      });
+/** Archives an offer, cancels an event or pauses a happy hour. */
+export function useWithdrawAction(
+  { mutationKey }: EditorControls,
+  promotion: Promotion,
+): PromotionAction {
+  const client = useApiClient();
+  const { showToast, requestConfirmation } = useFeedback();
+  const { mutate, isPending } = useExclusiveMutation({
+    mutationKey,
+    mutationFn: () => withdrawPromotion(client, promotion),
+    onSuccess: () => showToast(WITHDRAWN_MESSAGES[promotion.kind]),
+  });
+  return {
+    isPending,
+    async start() {
+      if (promotion.kind !== 'event' || (await requestConfirmation(CANCEL_EVENT_CONFIRMATION)))
+        mutate();
     },
+  };
+}
 
-    async deleteRecord() {
+export function useDeleteAction(
+  { mutationKey, closeEditor }: EditorControls,
+  promotion: Promotion,
+): PromotionAction {
+  const client = useApiClient();
+  const { requestConfirmation } = useFeedback();
+  const { mutate, isPending } = useExclusiveMutation({
+    mutationKey,
+    mutationFn: () => deletePromotion(client, promotion),
+    onSuccess: () => closeEditor({ message: `${upperFirst(KIND_NAMES[promotion.kind])} deleted` }),
+  });
+  return {
+    isPending,
+    async start() {
       const isConfirmed = await requestConfirmation({
         title: `Delete “${promotion.title}”?`,
         message: 'This can’t be undone.',
         confirmLabel: 'Delete',
         isDestructive: true,
       });
-      if (!isConfirmed) return;
-      editor.runAction('delete', async () => {
-        await deletePromotion(firestore, kind, promotion.id);
-        editor.closeEditor(`${upperFirst(KIND_NAMES[kind])} deleted`);
-      });
+      if (isConfirmed) mutate();
     },
   };
 }

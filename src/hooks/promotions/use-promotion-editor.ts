@@ -1,94 +1,92 @@
+import { pick } from 'es-toolkit/object';
 import { upperFirst } from 'es-toolkit/string';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { savePromotion } from '@/src/api/promotions';
-import { useEditor, type Editor } from '@/src/hooks/forms/use-editor';
-import { useItemsById } from '@/src/hooks/use-catalog';
+import {
+  useEditor,
+  type Editor,
+  type EditorExit,
+  type Submission,
+} from '@/src/hooks/forms/use-editor';
+import { useItemsById } from '@/src/hooks/queries/menu';
+import { useUnfinishedPromotions } from '@/src/hooks/queries/promotions';
+import { FieldError, OverlapError } from '@/src/lib/errors';
 import type { PromotionFormDefinition } from '@/src/lib/promotions/forms/form-definition';
-import { KIND_NAMES } from '@/src/lib/promotions/labels';
-import { discountsWholeMenu } from '@/src/lib/promotions/pricing';
+import { KIND_NAMES } from '@/src/lib/promotions/kinds';
 import { isAdvertised } from '@/src/lib/promotions/status';
+import { describeWeeklyTimes } from '@/src/lib/promotions/summaries';
+import { useApiClient } from '@/src/providers/account-provider';
 import { useDisplaySettings, useRestaurant } from '@/src/providers/restaurant-provider';
-import { useFirebase } from '@/src/providers/services-provider';
-import { useFeedback } from '@/src/providers/state-provider';
-import type { PromotionByKind, PromotionFields, PromotionKind } from '@/src/types/promotion';
+import type { PromotionByKind, PromotionKind } from '@/src/types/promotion';
 
 import { getComposerRoute } from './routes';
 
-export interface PromotionEditor<TValues extends FieldValues> {
-  editor: Editor<TValues>;
+/** `save` keeps the status of a stored record, and makes a new record a draft. */
+export type PromotionIntent = 'save' | 'publish' | 'publishAndPush';
 
-  /** Saves without publishing. A published record stays published. */
-  saveChanges(): void;
-  publishPromotion(shouldOpenComposer: boolean): void;
-}
+export type PromotionEditorState<TValues extends FieldValues> = Editor<TValues, PromotionIntent>;
 
-/** `promotion` is undefined for a new one. */
+/** `promotion` is undefined for a new record. */
 export function usePromotionEditor<TKind extends PromotionKind, TValues extends FieldValues>(
   definition: PromotionFormDefinition<TKind, TValues>,
   promotion: PromotionByKind[TKind] | undefined,
-): PromotionEditor<TValues> {
+): PromotionEditorState<TValues> {
   const { kind } = definition;
-  const { firestore } = useFirebase();
-  const { requestConfirmation } = useFeedback();
+  const client = useApiClient();
   const restaurant = useRestaurant();
   const display = useDisplaySettings();
-  const itemsById = useItemsById();
-  const context = { display, itemsById, restaurantAddress: restaurant.address };
-  const [emptyValues] = useState(() => definition.createEmptyValues(context, new Date()));
+  const storedPromotions = useUnfinishedPromotions(kind) ?? [];
+  const context = { display, itemsById: useItemsById(), restaurantAddress: restaurant.address };
+  const [openedAt] = useState(() => new Date());
 
-  const editor = useEditor({
-    draftKey: `${kind}/${promotion?.id ?? 'new'}`,
-    savedValues: promotion ? definition.createValues(promotion, context) : emptyValues,
-    createSchema: () => definition.createSchema(context),
-  });
-  const id = promotion?.id ?? editor.newRecordId;
-  const kindName = upperFirst(KIND_NAMES[kind]);
-
-  /** A stored offer without items may have lost its only item, rather than never having had any. */
-  async function confirmScope(values: TValues): Promise<boolean> {
-    if (!promotion) return true;
-    const edited = { ...promotion, ...definition.buildFields(values, context) };
-    if (!discountsWholeMenu(promotion) || !discountsWholeMenu(edited)) return true;
-    return requestConfirmation({
-      title: 'Discount the whole menu?',
-      message: 'This offer has no items chosen, so it applies to every item.',
-      confirmLabel: 'Yes, publish',
-    });
-  }
-
-  async function saveValues(values: TValues, shouldPublish: boolean): Promise<void> {
+  async function saveValues({
+    values,
+    intent,
+    newRecordId,
+    baseRecord,
+    shouldOverwrite,
+  }: Submission<TValues, PromotionByKind[TKind], PromotionIntent>): Promise<EditorExit> {
+    const id = promotion?.id ?? newRecordId;
     const fields = definition.buildFields(values, context);
+    const shouldPublish = intent !== 'save';
     const now = new Date();
-    const willBeAdvertised = shouldPublish || (promotion && isAdvertised(promotion, now));
-    if (willBeAdvertised) definition.assertPublishable(fields, now);
-    const edit = {
-      kind,
-      id,
-      restaurantId: restaurant.id,
-      originalFields: promotion,
-      shouldPublish,
+    if (shouldPublish || (promotion && isAdvertised(promotion, now)))
+      definition.assertPublishable(fields, now);
+
+    try {
+      await savePromotion(
+        client,
+        { id, fields, basePromotion: baseRecord, shouldPublish, shouldOverwrite },
+        pick(restaurant, ['currency', 'timeZone']),
+      );
+    } catch (error) {
+      if (!(error instanceof OverlapError)) throw error;
+      const happyHour = error.overlappingHappyHour;
+      throw new FieldError(
+        'endTime',
+        `Overlaps “${happyHour.title}” (${describeWeeklyTimes(happyHour, display)})`,
+      );
+    }
+
+    const kindName = upperFirst(KIND_NAMES[kind]);
+    if (!shouldPublish) return { message: promotion ? `${kindName} saved` : 'Draft saved' };
+    return {
+      message: `${kindName} published`,
+      nextRoute: intent === 'publishAndPush' ? getComposerRoute(kind, id) : undefined,
     };
-    await savePromotion(firestore, { ...edit, fields: fields as PromotionFields }, display);
   }
 
-  return {
-    editor,
-
-    saveChanges: () =>
-      editor.submitForm('save', async (values) => {
-        await saveValues(values, false);
-        editor.closeEditor(promotion ? `${kindName} saved` : 'Draft saved');
-      }),
-    publishPromotion: (shouldOpenComposer) =>
-      editor.submitForm('publish', async (values) => {
-        if (!(await confirmScope(values))) return;
-        await saveValues(values, true);
-        editor.closeEditor(
-          `${kindName} published`,
-          shouldOpenComposer ? getComposerRoute(kind, id) : undefined,
-        );
-      }),
-  };
+  return useEditor({
+    draftKey: `${kind}/${promotion?.id ?? 'new'}`,
+    record: promotion,
+    createValues: (record) =>
+      record
+        ? definition.createValues(record, context)
+        : definition.createEmptyValues(context, openedAt),
+    createSchema: () => definition.createSchema(context),
+    isRecordStored: (newRecordId) => storedPromotions.some(({ id }) => id === newRecordId),
+    saveValues,
+  });
 }

@@ -1,4 +1,4 @@
-import { useItemsById } from '@/src/hooks/use-catalog';
+import { useItemsById } from '@/src/hooks/queries/menu';
 import { useNow } from '@/src/hooks/use-now';
 import { listTransitionInstants } from '@/src/lib/promotions/status';
 import type { SummaryContext } from '@/src/lib/promotions/summaries';

@@ -1,75 +1,57 @@
-import { useQuery } from '@tanstack/react-query';
-import { millisecondsInSecond } from 'date-fns/constants';
-import { useState } from 'react';
+import { isEqual } from 'es-toolkit/predicate';
+import { useEffect, useEffectEvent } from 'react';
 
-import { callFunction } from '@/src/api/callables';
+import { sendPush } from '@/src/api/pushes';
 import { useEditor, type Editor } from '@/src/hooks/forms/use-editor';
 import { useSummaryContext } from '@/src/hooks/promotions/use-summary-context';
+import { useMenuItems } from '@/src/hooks/queries/menu';
+import { usePushLog, usePushStatus } from '@/src/hooks/queries/pushes';
 import { getErrorMessage } from '@/src/lib/error-messages';
-import { RefusalError } from '@/src/lib/errors';
-import { getPromotionKind } from '@/src/lib/promotions/kinds';
+import { ConflictError } from '@/src/lib/errors';
+import { indexAvailableItems } from '@/src/lib/menu/restock';
+import { hasItemsToBuy } from '@/src/lib/promotions/item-links';
 import { createDefaultMessage } from '@/src/lib/pushes/default-message';
 import { findPushRefusal } from '@/src/lib/pushes/eligibility';
 import { pushMessageSchema } from '@/src/lib/pushes/message-schema';
 import { listPushWarnings } from '@/src/lib/pushes/warnings';
 import { REFUSAL_MESSAGES } from '@/src/lib/refusal-messages';
 import { formatInstant } from '@/src/lib/time/format';
+import { useApiClient } from '@/src/providers/account-provider';
 import { useRestaurant } from '@/src/providers/restaurant-provider';
-import { useFirebase } from '@/src/providers/services-provider';
-import { useFeedback, useIsOffline } from '@/src/providers/state-provider';
+import { useFeedback } from '@/src/providers/state-provider';
 import type { Promotion } from '@/src/types/promotion';
-import type { PushMessage, PushResult, PushStatus } from '@/src/types/push';
+import type { PushLog, PushMessage, PushStatus } from '@/src/types/push';
 
-const STATUS_RETRY_INTERVAL_MS = 5 * millisecondsInSecond;
-
-interface PushComposer {
+interface PushComposerState {
   editor: Editor<PushMessage>;
   status: PushStatus | undefined;
-  /** Why the push cannot be sent, in the owner's words. */
-  problem: string | undefined;
-  result: PushResult | undefined;
-  sendPush(): void;
+  /** This tells the owner why Send is disabled. */
+  blockedMessage: string | undefined;
+  /** This is the log of the composed message once the server has accepted it, even after a restart. */
+  log: PushLog | null | undefined;
+  /** Returns to the composed message with a new request id, after the gateway has rejected it. */
+  composeAgain(): void;
 }
 
-/** Reloads after a failure, and when the next quota slot becomes free. */
-function usePushStatus(): { status: PushStatus | undefined; error: Error | null; refetch(): void } {
-  const { functions } = useFirebase();
-  const { data, error, refetch } = useQuery({
-    queryKey: ['pushStatus'],
-    queryFn: () => callFunction(functions, 'getPushStatus', null),
-    enabled: !useIsOffline(),
-    gcTime: 0,
-    refetchInterval: ({ state }) => {
-      if (state.error) return STATUS_RETRY_INTERVAL_MS;
-      const nextSlotAt = state.data?.nextSlotAt;
-      return nextSlotAt ? Math.max(millisecondsInSecond, nextSlotAt - state.dataUpdatedAt) : false;
-    },
-  });
-  return { status: data, error, refetch };
-}
-
-export function usePushComposer(promotion: Promotion): PushComposer {
-  const { functions } = useFirebase();
+export function usePushComposer(promotion: Promotion): PushComposerState {
+  const client = useApiClient();
   const { requestConfirmation } = useFeedback();
   const restaurant = useRestaurant();
-  const summaryContext = useSummaryContext([promotion]);
-  const { display, now } = summaryContext;
-  const { status, error, refetch } = usePushStatus();
-  const [defaultMessage] = useState(() => createDefaultMessage(promotion, summaryContext));
-  const [result, setResult] = useState<PushResult>();
-  const editor = useEditor({
-    draftKey: `push/${promotion.id}`,
-    savedValues: defaultMessage,
-    createSchema: () => pushMessageSchema,
-  });
+  const { display, now } = useSummaryContext([promotion]);
+  const itemsById = indexAvailableItems(useMenuItems() ?? [], now);
+  const { data: status, error: statusError, refetch: refetchStatus } = usePushStatus();
+  const defaultMessage = createDefaultMessage(promotion, restaurant, { display, now, itemsById });
 
-  function findProblem(): string | undefined {
-    if (!status) return error ? getErrorMessage(error) : undefined;
+  function getSendBlockedMessage(): string | undefined {
+    if (!status) return statusError ? getErrorMessage(statusError) : undefined;
     const reason = findPushRefusal(restaurant, promotion, status, now);
-    if (reason !== 'push-limit-reached' || !status.nextSlotAt) {
-      return reason && REFUSAL_MESSAGES[reason];
+    if (reason === 'push-limit-reached' && status.nextSlotAt) {
+      return `${REFUSAL_MESSAGES[reason]} You can send the next one ${formatInstant(status.nextSlotAt, now, display)}.`;
     }
-    return `${REFUSAL_MESSAGES[reason]} You can send the next one ${formatInstant(status.nextSlotAt, now, display)}.`;
+    if (reason) return REFUSAL_MESSAGES[reason];
+    return hasItemsToBuy(promotion, itemsById)
+      ? undefined
+      : 'All of its items are sold out, so diners can’t see it right now.';
   }
 
   async function confirmSending(): Promise<boolean> {
@@ -83,24 +65,38 @@ export function usePushComposer(promotion: Promotion): PushComposer {
     });
   }
 
-  async function sendMessage(message: PushMessage): Promise<void> {
-    if (!(await confirmSending())) return;
-    const request = {
-      ...message,
-      sourceType: getPromotionKind(promotion),
-      sourceId: promotion.id,
-      // A retry keeps its id until the app learns that the push went out. Then the owner is warned.
-      requestId: `${editor.newRecordId}-${Math.floor(promotion.pushedAt ?? 0)}`,
-    };
-    try {
-      setResult(await callFunction(functions, 'sendPush', request));
-      editor.markFinished();
-    } catch (sendError) {
-      if (sendError instanceof RefusalError) refetch();
-      throw sendError;
-    }
-  }
+  const editor = useEditor({
+    draftKey: `push/${promotion.id}`,
+    record: defaultMessage,
+    createValues: (message = defaultMessage) => message,
+    createSchema: () => pushMessageSchema,
+    async saveValues({ values, newRecordId, baseRecord, shouldOverwrite }) {
+      if (!shouldOverwrite && !isEqual(baseRecord, defaultMessage)) throw new ConflictError();
+      if (!(await confirmSending())) return undefined;
+      const request = {
+        ...values,
+        sourceType: promotion.kind,
+        sourceId: promotion.id,
+        requestId: newRecordId,
+      };
+      await sendPush(client, request).finally(() => void refetchStatus());
+      return undefined;
+    },
+  });
 
-  const sendPush = (): void => editor.submitForm('send', sendMessage);
-  return { editor, status, problem: findProblem(), result, sendPush };
+  const log = usePushLog(editor.newRecordId);
+
+  const isAccepted = Boolean(log);
+  const closeForm = useEffectEvent(editor.closeForm);
+  useEffect(() => {
+    if (isAccepted) closeForm();
+  }, [isAccepted]);
+
+  return {
+    editor,
+    status,
+    blockedMessage: getSendBlockedMessage(),
+    log,
+    composeAgain: () => editor.restartForm(editor.form.getValues()),
+  };
 }

@@ -1,41 +1,34 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 
-import {
-  categoryList,
-  lastPushList,
-  menuItemList,
-  ownerList,
-  promotionLists,
-  restaurantList,
-} from '@/src/api/lists';
-import { useFirebase } from '@/src/providers/services-provider';
+import { useOwner } from '@/src/hooks/queries/account';
+import { useCatalog } from '@/src/hooks/queries/catalog';
+import { useLastDefined } from '@/src/hooks/use-last-defined';
+import { useApiClient } from '@/src/providers/account-provider';
+import { useFeedback } from '@/src/providers/state-provider';
 
 import { useConnectionMonitor } from './use-connection-monitor';
 import { useEmailSync } from './use-email-sync';
-import { useList, useListSubscription } from './use-list';
 
-/** The ID token outlives the account, so Firebase Auth would not notice for up to an hour. */
+export const ACCOUNT_DELETED_MESSAGE = 'Your account and data have been deleted';
+
+/** Firebase Auth reports a deleted user only when the ID token expires, up to an hour later. */
 function useSignOutOnDeletion(): void {
-  const { auth } = useFirebase();
-  const ownerCount = useList(ownerList)?.length;
-  const hasOwnerExisted = useRef(false);
+  const { auth } = useApiClient();
+  const { showToast } = useFeedback();
+  const owner = useOwner();
+  const hasOwnerExisted = useLastDefined(owner ?? undefined) !== undefined;
+  const isDeleted = hasOwnerExisted && owner === null;
 
   useEffect(() => {
-    if (ownerCount === 1) hasOwnerExisted.current = true;
-    if (ownerCount === 0 && hasOwnerExisted.current) void auth.signOut();
-  }, [ownerCount, auth]);
+    if (!isDeleted) return;
+    showToast(ACCOUNT_DELETED_MESSAGE);
+    void auth.signOut();
+  }, [isDeleted, auth, showToast]);
 }
 
-/** Keeps the lists that every screen shares up to date while an owner is signed in. */
 export function useAccountSync(): void {
-  useListSubscription(ownerList);
-  useListSubscription(restaurantList);
-  useListSubscription(promotionLists.offer.unfinished);
-  useListSubscription(promotionLists.event.unfinished);
-  useListSubscription(promotionLists.happyHour.unfinished);
-  useListSubscription(lastPushList);
-  useListSubscription(categoryList);
-  useListSubscription(menuItemList);
+  // This keeps the catalog's listeners open between screens, so that no navigation reads it again.
+  useCatalog();
   useConnectionMonitor();
   useEmailSync();
   useSignOutOnDeletion();

@@ -1,54 +1,50 @@
 import { useEffect } from 'react';
 
-import { probeServer, reconnectStream, subscribeToStreamLoss } from '@/src/api/connection';
-import { useAccount } from '@/src/providers/account-provider';
+import { probeServer, reconnectStream, subscribeToStreamDisconnect } from '@/src/api/connection';
+import { useApiClient } from '@/src/providers/account-provider';
 import { useServices } from '@/src/providers/services-provider';
 import { useStores } from '@/src/providers/state-provider';
 
-const FIRST_PROBE_DELAY_MS = 1000;
-const MAX_PROBE_DELAY_MS = 16_000;
+const MAX_BACKOFF_FACTOR = 16;
 
 /** Detects a lost connection, and probes until the server answers again. */
 export function useConnectionMonitor(): void {
-  const { firebase, networkMonitor } = useServices();
-  const { firestore } = firebase;
+  const { networkMonitor } = useServices();
   const { connectionStore } = useStores();
-  const { uid } = useAccount();
+  const client = useApiClient();
 
   useEffect(() => {
     let isStopped = false;
     let isProbing = false;
-    let probeDelayMs = FIRST_PROBE_DELAY_MS;
+    let backoffFactor = 1;
     let probeTimer: ReturnType<typeof setTimeout> | undefined;
 
     function scheduleCheck(): void {
       clearTimeout(probeTimer);
-      probeTimer = setTimeout(checkServer, probeDelayMs);
+      probeTimer = setTimeout(checkServer, client.timeouts.probeDelayMs * backoffFactor);
     }
 
     async function checkServer(): Promise<void> {
       if (isProbing || connectionStore.getState().isDeviceOffline) return;
       isProbing = true;
-      const isReachable = await probeServer(firestore, uid);
+      const isReachable = await probeServer(client);
       if (isStopped) return;
 
-      const wasUnreachable = connectionStore.getState().isServerUnreachable;
+      if (isReachable && connectionStore.getState().isServerUnreachable)
+        await reconnectStream(client.firestore);
       connectionStore.setState({ isServerUnreachable: !isReachable });
       isProbing = false;
-      probeDelayMs = isReachable
-        ? FIRST_PROBE_DELAY_MS
-        : Math.min(probeDelayMs * 2, MAX_PROBE_DELAY_MS);
+      backoffFactor = isReachable ? 1 : Math.min(backoffFactor * 2, MAX_BACKOFF_FACTOR);
       if (!isReachable) scheduleCheck();
-      else if (wasUnreachable) await reconnectStream(firestore);
     }
 
     const unsubscribers = [
       networkMonitor.subscribe((isConnected) => {
         connectionStore.setState({ isDeviceOffline: !isConnected });
-        probeDelayMs = FIRST_PROBE_DELAY_MS;
+        backoffFactor = 1;
         void checkServer();
       }),
-      subscribeToStreamLoss(firestore, uid, checkServer),
+      subscribeToStreamDisconnect(client, checkServer),
       connectionStore.subscribe((state, previousState) => {
         if (state.isServerUnreachable && !previousState.isServerUnreachable) scheduleCheck();
       }),
@@ -57,7 +53,6 @@ export function useConnectionMonitor(): void {
       isStopped = true;
       clearTimeout(probeTimer);
       for (const unsubscribe of unsubscribers) unsubscribe();
-      connectionStore.setState(connectionStore.getInitialState());
     };
-  }, [firestore, networkMonitor, connectionStore, uid]);
+  }, [client, networkMonitor, connectionStore]);
 }

@@ -2,14 +2,14 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { subscribeToAccount } from '@/src/api/auth';
-import { useFirebase } from '@/src/providers/services-provider';
+import { useAuthClient } from '@/src/providers/services-provider';
 import { useSessionAccount, useStores } from '@/src/providers/state-provider';
 import { removeOtherAccounts } from '@/src/storage/account-storage';
 
 /** Follows Firebase Auth and erases the data of a signed-out account. Returns true once known. */
 export function useSessionSync(): boolean {
-  const { auth } = useFirebase();
-  const { sessionStore, feedbackStore } = useStores();
+  const { auth } = useAuthClient();
+  const { sessionStore, connectionStore, feedbackStore } = useStores();
   const queryClient = useQueryClient();
   const account = useSessionAccount();
   const isSessionKnown = account !== undefined;
@@ -24,11 +24,12 @@ export function useSessionSync(): boolean {
   useEffect(() => {
     if (!isSessionKnown) return;
     void removeOtherAccounts(uid);
-    const { answerConfirmation, hideToast } = feedbackStore.getState();
-    answerConfirmation?.(false);
+    connectionStore.setState({ isServerUnreachable: false, hasListenerFailed: false });
+    const { resolveChoice, hideToast } = feedbackStore.getState();
+    resolveChoice?.(undefined);
     if (uid) hideToast();
     else queryClient.removeQueries();
-  }, [isSessionKnown, uid, queryClient, feedbackStore]);
+  }, [isSessionKnown, uid, queryClient, connectionStore, feedbackStore]);
 
   return isSessionKnown;
 }

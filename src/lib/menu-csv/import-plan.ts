@@ -1,9 +1,9 @@
-import { pickChangedFields } from '@/src/lib/changed-fields';
 import { MAX_COUNT } from '@/src/lib/limits';
 import { CATEGORY_LIMIT_MESSAGE } from '@/src/lib/menu/categories';
 import { ITEM_LIMIT_MESSAGE } from '@/src/lib/menu/plan-item-save';
 import { buildMenuSections } from '@/src/lib/menu/sections';
-import { findPriceConflicts, type PriceContext } from '@/src/lib/promotions/price-conflicts';
+import { validateNewPrices, type PriceContext } from '@/src/lib/promotions/price-conflicts';
+import { pickChangedFields } from '@/src/lib/records/conflicts';
 import { formatCount } from '@/src/lib/text';
 import type { Menu, MenuCategory, MenuItem, MenuItemUpdate, NewMenuItem } from '@/src/types/menu';
 
@@ -107,7 +107,7 @@ export function planImport(
   const newPrices = changedItems.map(
     ({ id, item, changes }) => [id, changes.priceCents ?? item.priceCents] as const,
   );
-  const conflicts = findPriceConflicts(new Map(newPrices), priceContext);
+  const conflicts = validateNewPrices(new Map(newPrices), priceContext);
   for (const { id, rowNumber, item } of changedItems) {
     if (conflicts.has(id)) {
       rowErrors.push({ rowNumber, name: item.name, message: `${conflicts.get(id)}.` });

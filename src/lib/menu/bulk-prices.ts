@@ -2,10 +2,10 @@ import { MAX_PRICE_CENTS } from '@/src/lib/limits';
 import { getCurrencyExponent } from '@/src/lib/money/currency';
 import { formatPrice } from '@/src/lib/money/format-price';
 import { findPriceProblem, parseValidPrice } from '@/src/lib/money/price-input';
-import { findPriceConflicts, type PriceContext } from '@/src/lib/promotions/price-conflicts';
+import { validateNewPrices, type PriceContext } from '@/src/lib/promotions/price-conflicts';
 import { normalizeDigits } from '@/src/lib/text';
 import type { MoneySettings, Option } from '@/src/types/display';
-import type { Menu, MenuItem } from '@/src/types/menu';
+import type { Menu, MenuChange, MenuItem } from '@/src/types/menu';
 
 import { buildMenuSections, filterMenuSections } from './sections';
 
@@ -84,7 +84,7 @@ function markConflicts(changes: PriceChange[], context: PriceContext): PriceChan
   const newPrices = new Map(
     validChanges.map(({ item, newPriceCents }) => [item.id, newPriceCents]),
   );
-  const conflicts = findPriceConflicts(newPrices, context);
+  const conflicts = validateNewPrices(newPrices, context);
   return changes.map((change) => ({
     ...change,
     problem: change.problem ?? conflicts.get(change.item.id),
@@ -114,18 +114,6 @@ export function planPriceChanges(
   return markConflicts(changes, context);
 }
 
-/** The menu as it would be without those of `changes` that have been stored. */
-export function revertPriceChanges(menu: Menu, changes: PriceChange[]): Menu {
-  const changesById = new Map(changes.map((change) => [change.item.id, change]));
-  const items = menu.items.map((item) => {
-    const change = changesById.get(item.id);
-    return change?.newPriceCents === item.priceCents
-      ? { ...item, priceCents: change.item.priceCents }
-      : item;
-  });
-  return { ...menu, items };
-}
-
 /** Reverses `appliedChanges`, except for items that have been deleted or repriced since. */
 export function planPriceUndo(appliedChanges: PriceChange[], context: PriceContext): PriceChange[] {
   const itemsById = new Map(context.items.map((item) => [item.id, item]));
@@ -135,7 +123,20 @@ export function planPriceUndo(appliedChanges: PriceChange[], context: PriceConte
     if (!item || ![applied.item.priceCents, applied.newPriceCents].includes(item.priceCents)) {
       return [];
     }
-    return { item, newPriceCents: applied.item.priceCents };
+    return {
+      item: { ...item, priceCents: applied.newPriceCents },
+      newPriceCents: applied.item.priceCents,
+    };
   });
   return markConflicts(changes, context).filter(({ problem }) => !problem);
+}
+
+export function createPriceMenuChange(changes: PriceChange[]): MenuChange {
+  return {
+    itemUpdates: changes.map(({ item, newPriceCents }) => ({
+      id: item.id,
+      changes: { priceCents: newPriceCents },
+      baseItem: item,
+    })),
+  };
 }

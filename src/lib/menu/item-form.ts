@@ -4,7 +4,7 @@ import { createImageValue, imageSchema } from '@/src/lib/images';
 import { MAX_COUNT, MAX_LENGTH } from '@/src/lib/limits';
 import { formatPriceInput } from '@/src/lib/money/format-price';
 import { findPriceProblem, parseValidPrice } from '@/src/lib/money/price-input';
-import { findPriceConflicts, type PriceContext } from '@/src/lib/promotions/price-conflicts';
+import { validateNewPrices, type PriceContext } from '@/src/lib/promotions/price-conflicts';
 import { normalizeName } from '@/src/lib/text';
 import { createRule, createTextSchema } from '@/src/lib/validation';
 import type { MoneySettings } from '@/src/types/display';
@@ -95,7 +95,7 @@ export function createItemSchema(
 
   function findItemPriceProblem(text: string): string | undefined {
     return findPriceProblem(text, priceContext.money, (priceCents) =>
-      findPriceConflicts(new Map([[itemId, priceCents]]), priceContext).get(itemId),
+      validateNewPrices(new Map([[itemId, priceCents]]), priceContext).get(itemId),
     );
   }
 

@@ -1,4 +1,4 @@
-import { applyUpdates } from '@/src/lib/record-updates';
+import { applyUpdates } from '@/src/lib/records/updates';
 import { buildCategory, buildMenuItem } from '@/test/support/builders';
 
 import { planItemMove } from './move-item';

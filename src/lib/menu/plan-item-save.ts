@@ -1,9 +1,8 @@
-import { pickChangedFields } from '@/src/lib/changed-fields';
 import { UserError } from '@/src/lib/errors';
 import { MAX_COUNT } from '@/src/lib/limits';
 import { formatCount } from '@/src/lib/text';
 import type { MoneySettings } from '@/src/types/display';
-import type { ItemSave, Menu, MenuCategory } from '@/src/types/menu';
+import type { Menu, MenuCategory, MenuChange, MenuItem } from '@/src/types/menu';
 
 import { listCategoryItems } from './categories';
 import { buildItemFields, findExistingCategoryId, type ItemFormValues } from './item-form';
@@ -14,48 +13,52 @@ export const ITEM_LIMIT_MESSAGE = `A menu can have up to ${formatCount(MAX_COUNT
 interface ItemSaveInput {
   restaurantId: string;
   itemId: string;
-  /** Used only if `values` names a category that does not exist. */
+  /** This is used only if `values` names a category that does not exist. */
   newCategoryId: string;
   values: ItemFormValues;
-  /** The values that the editor opened with. Undefined for a new item. */
-  originalValues: ItemFormValues | undefined;
+  /** This is the item that the form started from, or undefined for a new item. */
+  baseItem: MenuItem | undefined;
   menu: Menu;
   money: MoneySettings;
 }
 
 function resolveCategory({ values, menu, restaurantId, newCategoryId }: ItemSaveInput): {
   categoryId: string;
-  newCategory?: MenuCategory;
+  newCategories: MenuCategory[];
 } {
   const existingId = findExistingCategoryId(values, menu.categories);
-  if (existingId) return { categoryId: existingId };
+  if (existingId) return { categoryId: existingId, newCategories: [] };
   const name = values.newCategoryName;
   const sortOrder = getNextSortOrder(menu.categories);
   return {
     categoryId: newCategoryId,
-    newCategory: { id: newCategoryId, restaurantId, name, sortOrder },
+    newCategories: [{ id: newCategoryId, restaurantId, name, sortOrder }],
   };
 }
 
-export function planItemSave(input: ItemSaveInput): ItemSave {
-  const { restaurantId, itemId, values, originalValues, menu, money } = input;
+export function planItemSave(input: ItemSaveInput): MenuChange {
+  const { restaurantId, itemId, values, baseItem, menu, money } = input;
   const otherItems = menu.items.filter(({ id }) => id !== itemId);
-  if (!originalValues && otherItems.length >= MAX_COUNT.menuItems) {
+  if (!baseItem && otherItems.length >= MAX_COUNT.menuItems)
     throw new UserError(ITEM_LIMIT_MESSAGE);
-  }
 
-  const { categoryId, newCategory } = resolveCategory(input);
-  const fields = buildItemFields({ ...values, categoryId }, money);
+  const { categoryId, newCategories } = resolveCategory(input);
+  const { available, ...fields } = buildItemFields({ ...values, categoryId }, money);
   const sortOrder = getNextSortOrder(listCategoryItems(otherItems, categoryId));
-  if (!originalValues) {
+  if (!baseItem) {
     const { currency } = money;
-    const newItem = { ...fields, id: itemId, restaurantId, currency, availableAt: null, sortOrder };
-    return { newCategory, newItem };
+    return {
+      newCategories,
+      newItems: [
+        { ...fields, id: itemId, restaurantId, currency, available, availableAt: null, sortOrder },
+      ],
+    };
   }
 
-  const changes = pickChangedFields(buildItemFields(originalValues, money), fields);
-  return {
-    newCategory,
-    update: { id: itemId, changes: changes.categoryId ? { ...changes, sortOrder } : changes },
+  const changes = {
+    ...fields,
+    ...(available !== baseItem.available && { available, availableAt: null }),
+    ...(categoryId !== baseItem.categoryId && { sortOrder }),
   };
+  return { newCategories, itemUpdates: [{ id: itemId, changes, baseItem }] };
 }

@@ -1,3 +1,4 @@
+import { indexItemsById, type ItemsById } from '@/src/lib/promotions/item-links';
 import { addLocalDays, getWeekday } from '@/src/lib/time/calendar';
 import { formatTime, getShortWeekdayName } from '@/src/lib/time/format';
 import { convertToInstant, convertToLocal } from '@/src/lib/time/zoned-time';
@@ -23,4 +24,8 @@ export function describeSoldOut(availableAt: Instant | null, display: DisplaySet
   if (availableAt === null) return 'Sold out';
   const { date, time } = convertToLocal(availableAt, display.timeZone);
   return `Back ${getShortWeekdayName(getWeekday(date))} ${formatTime(time, display)}`;
+}
+
+export function indexAvailableItems(items: MenuItem[], now: Date): ItemsById {
+  return indexItemsById(items.filter((item) => isAvailableAt(item, now)));
 }

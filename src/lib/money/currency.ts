@@ -24,6 +24,9 @@ export const CURRENCY_OPTIONS: Option[] = CURRENCIES.filter(
   ({ code }) => !NON_TENDER_CODE.test(code),
 ).map(({ code, currency }) => ({ value: code, label: `${code} · ${currency}` }));
 
+/** ISO 4217 reserves this code for amounts without a currency. */
+export const UNKNOWN_CURRENCY = 'XXX';
+
 export function isKnownCurrency(currency: string): boolean {
   return EXPONENTS.has(currency);
 }

@@ -1,7 +1,16 @@
 import { daysInWeek } from 'date-fns/constants';
 
-import { addLocalDays, countDaysBetween, getLaterDate } from '@/src/lib/time/calendar';
-import { convertToInstant, convertToLocal } from '@/src/lib/time/zoned-time';
+import {
+  addLocalDays,
+  countDaysBetween,
+  getLaterDate,
+  shiftLocalRange,
+} from '@/src/lib/time/calendar';
+import {
+  convertToInstantRange,
+  convertToLocal,
+  convertToLocalRange,
+} from '@/src/lib/time/zoned-time';
 import type { HappyHour, Promotion } from '@/src/types/promotion';
 import type { InstantRange, LocalDate } from '@/src/types/time';
 
@@ -17,22 +26,10 @@ function countShiftDays(startDate: LocalDate, endDate: LocalDate, today: LocalDa
   return Math.ceil(minimumDays / daysInWeek) * daysInWeek;
 }
 
-function shiftRange(
-  { startsAt, endsAt }: InstantRange,
-  today: LocalDate,
-  timeZone: string,
-): InstantRange {
-  const start = convertToLocal(startsAt, timeZone);
-  const end = convertToLocal(endsAt, timeZone);
-  const dayCount = countShiftDays(start.date, end.date, today);
-  const newStartsAt = convertToInstant(
-    { ...start, date: addLocalDays(start.date, dayCount) },
-    timeZone,
-  );
-  const newEndsAt = convertToInstant({ ...end, date: addLocalDays(end.date, dayCount) }, timeZone);
-  // A DST gap can move the start of a short range past its end.
-  const isOrdered = newEndsAt > newStartsAt;
-  return { startsAt: newStartsAt, endsAt: isOrdered ? newEndsAt : newStartsAt + endsAt - startsAt };
+function shiftRange(range: InstantRange, today: LocalDate, timeZone: string): InstantRange {
+  const localRange = convertToLocalRange(range, timeZone);
+  const dayCount = countShiftDays(localRange.start.date, localRange.end.date, today);
+  return convertToInstantRange(shiftLocalRange(localRange, dayCount), timeZone);
 }
 
 function shiftHappyHour(happyHour: HappyHour, today: LocalDate, timeZone: string): HappyHour {

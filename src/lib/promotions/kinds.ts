@@ -2,11 +2,18 @@ import type {
   HappyHour,
   Offer,
   Promotion,
+  PromotionByKind,
   PromotionKind,
   PromotionStatus,
 } from '@/src/types/promotion';
 
 export const PROMOTION_KINDS: PromotionKind[] = ['offer', 'event', 'happyHour'];
+
+export const KIND_NAMES: Record<PromotionKind, string> = {
+  offer: 'offer',
+  event: 'event',
+  happyHour: 'happy hour',
+};
 
 export const PROMOTION_COLLECTIONS = {
   offer: 'offers',
@@ -29,18 +36,20 @@ export const FINISHED_STATUSES: Record<PromotionKind, PromotionStatus[]> = {
 };
 
 export function isOffer(promotion: Promotion): promotion is Offer {
-  return 'discountType' in promotion;
+  return promotion.kind === 'offer';
 }
 
 export function isHappyHour(promotion: Promotion): promotion is HappyHour {
-  return 'weekdays' in promotion;
-}
-
-export function getPromotionKind(promotion: Promotion): PromotionKind {
-  if (isOffer(promotion)) return 'offer';
-  return isHappyHour(promotion) ? 'happyHour' : 'event';
+  return promotion.kind === 'happyHour';
 }
 
 export function parsePromotionKind(text: string | undefined): PromotionKind | undefined {
   return PROMOTION_KINDS.find((kind) => kind === text);
+}
+
+export function hasKind<TKind extends PromotionKind>(
+  promotion: Promotion,
+  kind: TKind,
+): promotion is PromotionByKind[TKind] {
+  return promotion.kind === kind;
 }

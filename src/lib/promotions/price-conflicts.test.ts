@@ -6,7 +6,7 @@ import {
   buildSpecialPriceItem,
 } from '@/test/support/builders';
 
-import { findPriceConflicts } from './price-conflicts';
+import { validateNewPrices } from './price-conflicts';
 
 const item = buildMenuItem({ priceCents: 1000 });
 const otherItem = buildMenuItem({ priceCents: 2000 });
@@ -14,7 +14,7 @@ const happyHour = buildHappyHour({ items: [buildSpecialPriceItem(item, 600)] });
 const offer = buildOffer({ discountType: 'amount', discountValue: 600, itemIds: [item.id] });
 
 function findConflict(newPriceCents, promotion) {
-  return findPriceConflicts(
+  return validateNewPrices(
     new Map([[item.id, newPriceCents]]),
     buildPriceContext([item, otherItem], [promotion]),
   ).get(item.id);

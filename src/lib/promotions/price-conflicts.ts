@@ -1,7 +1,7 @@
 import { formatPrice } from '@/src/lib/money/format-price';
 import type { MoneySettings } from '@/src/types/display';
 import type { MenuItem } from '@/src/types/menu';
-import type { Promotion } from '@/src/types/promotion';
+import type { HappyHour, Offer, Promotion } from '@/src/types/promotion';
 
 import { isHappyHour, isOffer } from './kinds';
 import { isAdvertised } from './status';
@@ -13,39 +13,59 @@ export interface PriceContext {
   now: Date;
 }
 
+interface PriceConflict {
+  promotion: Offer | HappyHour;
+  /** The item's price must be above this. */
+  limitCents: number;
+}
+
 /**
- * Finds the entries of `newPrices` (by item id) that would invalidate a special price or an amount
- * discount of a promotion that diners can see. Returns a message for each, by item id.
+ * Finds the entries of `newPrices` that would invalidate a special price or an amount discount of
+ * a published promotion. Both `newPrices` and the result are keyed by item id.
  */
 export function findPriceConflicts(
   newPrices: Map<string, number>,
-  { items, promotions, money, now }: PriceContext,
-): Map<string, string> {
-  const conflicts = new Map<string, string>();
+  { items, promotions, now }: Omit<PriceContext, 'money'>,
+): Map<string, PriceConflict> {
+  const conflicts = new Map<string, PriceConflict>();
   const currentPrices = new Map(items.map((item) => [item.id, item.priceCents]));
   const getPrice = (itemId: string): number =>
     newPrices.get(itemId) ?? currentPrices.get(itemId) ?? 0;
-  // Only a reduction can invalidate a promotion.
   const isReduced = (itemId: string): boolean =>
     getPrice(itemId) < (currentPrices.get(itemId) ?? 0);
-  const advertised = promotions.filter((promotion) => isAdvertised(promotion, now));
+  const publishedPromotions = promotions.filter((promotion) => isAdvertised(promotion, now));
 
-  for (const { title, items: entries } of advertised.filter(isHappyHour)) {
-    for (const { itemId, specialPriceCents } of entries) {
-      if (specialPriceCents === null || specialPriceCents < getPrice(itemId)) continue;
-      const limit = formatPrice(specialPriceCents, money);
-      const message = `Must stay above ${limit}, its price in the happy hour “${title}”`;
-      if (isReduced(itemId)) conflicts.set(itemId, message);
+  for (const promotion of publishedPromotions.filter(isHappyHour)) {
+    for (const { itemId, specialPriceCents: limitCents } of promotion.items) {
+      if (limitCents !== null && limitCents >= getPrice(itemId) && isReduced(itemId)) {
+        conflicts.set(itemId, { promotion, limitCents });
+      }
     }
   }
 
-  for (const { title, itemIds, discountType, discountValue } of advertised.filter(isOffer)) {
-    if (discountType !== 'amount' || discountValue === null) continue;
-    if (itemIds.some((itemId) => discountValue < getPrice(itemId))) continue;
-    const limit = formatPrice(discountValue, money);
-    for (const itemId of itemIds.filter(isReduced)) {
-      conflicts.set(itemId, `Must stay above ${limit}, the discount in the offer “${title}”`);
-    }
+  for (const promotion of publishedPromotions.filter(isOffer)) {
+    const { itemIds, discountType, discountValue: limitCents } = promotion;
+    if (discountType !== 'amount' || limitCents === null) continue;
+    if (itemIds.some((itemId) => limitCents < getPrice(itemId))) continue;
+    for (const itemId of itemIds.filter(isReduced))
+      conflicts.set(itemId, { promotion, limitCents });
   }
   return conflicts;
+}
+
+/** Returns an error message for each result of `findPriceConflicts`, by item id. */
+export function validateNewPrices(
+  newPrices: Map<string, number>,
+  priceContext: PriceContext,
+): Map<string, string> {
+  const messages = new Map<string, string>();
+  for (const [itemId, { promotion, limitCents }] of findPriceConflicts(newPrices, priceContext)) {
+    const limitName =
+      promotion.kind === 'offer' ? 'the discount in the offer' : 'its price in the happy hour';
+    messages.set(
+      itemId,
+      `Must stay above ${formatPrice(limitCents, priceContext.money)}, ${limitName} “${promotion.title}”`,
+    );
+  }
+  return messages;
 }

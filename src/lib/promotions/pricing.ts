@@ -18,19 +18,13 @@ export function calculateHappyHourItemPrice(priceCents: number, entry: HappyHour
   return entry.specialPriceCents ?? calculateHappyPrice(priceCents, entry.discountPercent ?? 0);
 }
 
-/** Without linked items, a percent applies to every item, but an amount comes off the bill. */
-export function discountsWholeMenu(promotion: Promotion): boolean {
-  return (
-    isOffer(promotion) && promotion.discountType === 'percent' && promotion.itemIds.length === 0
-  );
-}
-
 function calculateOfferPrice({ id, priceCents }: MenuItem, offer: Offer): number {
   const isLinked = offer.itemIds.includes(id);
   const discountValue = offer.discountValue ?? 0;
-  if (offer.discountType === 'percent' && (isLinked || discountsWholeMenu(offer))) {
+  if (offer.discountType === 'percent' && (isLinked || offer.scope === 'menu')) {
     return calculateHappyPrice(priceCents, discountValue);
   }
+  // An amount with the scope `menu` comes off the bill, and changes no item's price.
   if (offer.discountType === 'amount' && isLinked) return Math.max(0, priceCents - discountValue);
   return priceCents;
 }

@@ -42,11 +42,23 @@ export function getPromotionStatus(promotion: Promotion, now: Date): PromotionSt
   return getEventStatus(promotion, now);
 }
 
-/** The status that `promotion` gets if it is published at `now`. */
-export function getPublishedStatus(promotion: Promotion, now: Date): PromotionStatus {
-  if (isOffer(promotion)) return getOfferStatus({ ...promotion, status: 'active' }, now);
-  if (isHappyHour(promotion)) return getHappyHourStatus({ ...promotion, status: 'active' }, now);
-  return getEventStatus({ ...promotion, status: 'upcoming' }, now);
+/** Returns `promotion` with the status that publishing it at `now` gives. */
+export function applyPublishedStatus(promotion: Promotion, now: Date): Promotion {
+  switch (promotion.kind) {
+    case 'offer':
+      return { ...promotion, status: getOfferStatus({ ...promotion, status: 'active' }, now) };
+    case 'event':
+      return { ...promotion, status: getEventStatus({ ...promotion, status: 'upcoming' }, now) };
+    case 'happyHour':
+      return { ...promotion, status: getHappyHourStatus({ ...promotion, status: 'active' }, now) };
+  }
+}
+
+export function applyCurrentStatus<TPromotion extends Promotion>(
+  promotion: TPromotion,
+  now: Date,
+): TPromotion {
+  return { ...promotion, status: getPromotionStatus(promotion, now) };
 }
 
 export function hasEnded(promotion: Pick<Promotion, 'endsAt'>, now: Date): boolean {

@@ -1,6 +1,7 @@
 import { upperFirst } from 'es-toolkit/string';
 
 import { formatPrice } from '@/src/lib/money/format-price';
+import { formatNames } from '@/src/lib/text';
 import {
   formatInstant,
   formatRelativeDate,
@@ -14,7 +15,7 @@ import type { MenuItem } from '@/src/types/menu';
 import type { HappyHour, Offer, Promotion } from '@/src/types/promotion';
 import type { InstantRange } from '@/src/types/time';
 
-import { listLinkedItemIds } from './item-links';
+import { listLinkedItems } from './item-links';
 import { isHappyHour, isOffer } from './kinds';
 
 export interface SummaryContext {
@@ -24,14 +25,14 @@ export interface SummaryContext {
 }
 
 function describeLinkedItems(promotion: Promotion, { itemsById }: SummaryContext): string {
-  const names = listLinkedItemIds(promotion).flatMap((itemId) => itemsById.get(itemId)?.name ?? []);
-  if (names.length > 2) return `${names[0]}, ${names[1]} and ${names.length - 2} more`;
-  return names.join(' and ') || 'selected items';
+  return (
+    formatNames(listLinkedItems(promotion, itemsById).map(({ name }) => name)) || 'selected items'
+  );
 }
 
 function describeOffer(offer: Offer, context: SummaryContext): string {
   if (offer.discountValue === null) return offer.discountText ?? '';
-  const linkedItems = offer.itemIds.length > 0 ? describeLinkedItems(offer, context) : undefined;
+  const linkedItems = offer.scope === 'menu' ? undefined : describeLinkedItems(offer, context);
   return offer.discountType === 'percent'
     ? `${offer.discountValue}% off ${linkedItems ?? 'the whole menu'}`
     : `${formatPrice(offer.discountValue, context.display)} off ${linkedItems ?? 'the bill'}`;

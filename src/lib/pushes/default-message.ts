@@ -1,26 +1,62 @@
 import { MAX_LENGTH } from '@/src/lib/limits';
-import { isOffer } from '@/src/lib/promotions/kinds';
-import { getPromotionStatus } from '@/src/lib/promotions/status';
 import {
   describeBenefit,
-  describeEnd,
-  describeSchedule,
+  describeWeeklyTimes,
   type SummaryContext,
 } from '@/src/lib/promotions/summaries';
 import { truncateText } from '@/src/lib/text';
+import { formatAbsoluteDate, formatTime } from '@/src/lib/time/format';
+import { convertToLocal, convertToLocalRange } from '@/src/lib/time/zoned-time';
 import type { Promotion } from '@/src/types/promotion';
 import type { PushMessage } from '@/src/types/push';
+import type { Restaurant } from '@/src/types/restaurant';
+import type { LocalDateTime } from '@/src/types/time';
 
-export function createDefaultMessage(promotion: Promotion, context: SummaryContext): PushMessage {
-  const isActiveOffer =
-    isOffer(promotion) && getPromotionStatus(promotion, context.now) === 'active';
-  const timing = isActiveOffer
-    ? describeEnd(promotion, context)
-    : describeSchedule(promotion, context);
-  const suffix = ` · ${timing}`;
-  const benefit = describeBenefit(promotion, context);
-  return {
-    title: truncateText(promotion.title, MAX_LENGTH.pushTitle),
-    body: truncateText(benefit, MAX_LENGTH.pushBody - suffix.length) + suffix,
-  };
+/** A longer name would leave no room in `MAX_LENGTH.pushBody` for the discount. */
+const MAX_RESTAURANT_NAME_LENGTH = 50;
+
+/** Uses absolute dates, because a push can be read on a later day. */
+function describeDates(promotion: Promotion, { display, now }: SummaryContext): string {
+  const today = convertToLocal(now, display.timeZone).date;
+  if (promotion.kind === 'happyHour') {
+    const startText =
+      promotion.validFrom > today ? `, from ${formatAbsoluteDate(promotion.validFrom, today)}` : '';
+    return `, ${describeWeeklyTimes(promotion, display).replace('Every', 'every')}${startText}`;
+  }
+
+  const { start, end } = convertToLocalRange(promotion, display.timeZone);
+  const formatDateTime = ({ date, time }: LocalDateTime): string =>
+    `${formatAbsoluteDate(date, today)}, ${formatTime(time, display)}`;
+  if (promotion.startsAt <= now.getTime()) return ` until ${formatDateTime(end)}`;
+  if (start.date === end.date)
+    return ` on ${formatDateTime(start)}–${formatTime(end.time, display)}`;
+  return ` from ${formatDateTime(start)} until ${formatDateTime(end)}`;
+}
+
+/** For example "20% off Hummus at Cedar Grill until Tue 12 Jan, 22:00." */
+export function createDefaultMessage(
+  promotion: Promotion,
+  restaurant: Pick<Restaurant, 'name' | 'address'>,
+  context: SummaryContext,
+): PushMessage {
+  const name = truncateText(restaurant.name, MAX_RESTAURANT_NAME_LENGTH);
+  const datesText = describeDates(promotion, context);
+  const joinBody = (text: string, suffix: string): string =>
+    truncateText(text, MAX_LENGTH.pushBody - suffix.length) + suffix;
+
+  const title = truncateText(promotion.title, MAX_LENGTH.pushTitle);
+  if (promotion.kind !== 'event') {
+    return {
+      title,
+      body: joinBody(
+        describeBenefit(promotion, context).replace(/[.!]+$/, ''),
+        ` at ${name}${datesText}.`,
+      ),
+    };
+  }
+  const invitation =
+    promotion.venue === restaurant.address
+      ? `Join us at ${name}`
+      : `Join ${name} at ${promotion.venue}`;
+  return { title, body: joinBody(invitation, `${datesText}.`) };
 }

@@ -11,6 +11,7 @@ import type { ImageValue } from '@/src/types/image';
 import type { OpeningPeriod, ProfileFields, Restaurant } from '@/src/types/restaurant';
 
 import { formatCoordinates, parseCoordinates } from './coordinates';
+import { describeLockedCurrency } from './currency-lock';
 import { createDefaultHours, findHoursProblem } from './opening-hours';
 
 export interface ProfileFormValues {
@@ -119,7 +120,7 @@ export function createProfileSchema(
     ),
     currency: lockedCurrency
       ? Joi.valid(lockedCurrency).messages({
-          'any.only': `Your prices are in ${lockedCurrency}, so choose that`,
+          'any.only': describeLockedCurrency(lockedCurrency),
         })
       : Joi.string(),
     address: createTextSchema(MAX_LENGTH.address, 'Enter your address'),

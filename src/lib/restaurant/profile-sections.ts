@@ -13,7 +13,9 @@ export const PROFILE_SECTIONS: ProfileSection[] = [
   { id: 'photos', title: 'Photos & hours', fieldNames: ['logo', 'cover', 'openingHours'] },
 ];
 
-/** Returns an index of `PROFILE_SECTIONS`. `errors` is keyed by field name. */
-export function findFirstInvalidSection(errors: object): number {
-  return PROFILE_SECTIONS.findIndex(({ fieldNames }) => fieldNames.some((name) => name in errors));
+/** Returns the index of the first of `PROFILE_SECTIONS` that has any of `invalidFieldNames`. */
+export function findFirstInvalidSection(invalidFieldNames: string[]): number {
+  return PROFILE_SECTIONS.findIndex(({ fieldNames }) =>
+    fieldNames.some((name) => invalidFieldNames.includes(name)),
+  );
 }

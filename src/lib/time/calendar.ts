@@ -4,7 +4,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { LocalDate, LocalDateTime, LocalTime } from '@/src/types/time';
+import type { LocalDate, LocalDateTime, LocalRange, LocalTime } from '@/src/types/time';
 
 import { convertToInstant, convertToLocal } from './zoned-time';
 
@@ -28,10 +28,7 @@ export function getMinuteOfDay(time: LocalTime): number {
 }
 
 /** Returns the end that gives a range starting at `newStart` the duration of `start` to `end`. */
-export function shiftRangeEnd(
-  { start, end }: { start: LocalDateTime; end: LocalDateTime },
-  newStart: LocalDateTime,
-): LocalDateTime {
+export function shiftRangeEnd({ start, end }: LocalRange, newStart: LocalDateTime): LocalDateTime {
   // UTC has no DST, so this is wall-clock arithmetic.
   const endMs = convertToInstant(end, 'UTC');
   const newStartMs = convertToInstant(newStart, 'UTC');
@@ -42,4 +39,16 @@ export function shiftRangeEnd(
 
 export function getLaterDate(first: LocalDate, second: LocalDate): LocalDate {
   return first > second ? first : second;
+}
+
+/** Converts a day that its month lacks, such as 2027-02-30, to the matching day of the next month. */
+export function normalizeLocalDate(date: LocalDate): LocalDate {
+  return addLocalDays(`${date.slice(0, 8)}01`, Number(date.slice(8)) - 1);
+}
+
+export function shiftLocalRange({ start, end }: LocalRange, dayCount: number): LocalRange {
+  return {
+    start: { ...start, date: addLocalDays(start.date, dayCount) },
+    end: { ...end, date: addLocalDays(end.date, dayCount) },
+  };
 }

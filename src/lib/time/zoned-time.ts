@@ -1,7 +1,7 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-import type { Instant, LocalDateTime } from '@/src/types/time';
+import type { Instant, InstantRange, LocalDateTime, LocalRange } from '@/src/types/time';
 
 function getOffsetMs(instant: Instant, timeZone: string): number {
   const offsetMinutes = tzOffset(timeZone, new Date(instant));
@@ -31,4 +31,26 @@ export function convertToInstant(
     (instant) => instant + getOffsetMs(instant, timeZone) === wallClockMs,
   );
   return matches.at(occurrence === 'first' ? 0 : -1) ?? withEarlierOffset;
+}
+
+export function isKnownTimeZone(timeZone: string): boolean {
+  return !Number.isNaN(tzOffset(timeZone, new Date(0)));
+}
+
+export function convertToLocalRange(
+  { startsAt, endsAt }: InstantRange,
+  timeZone: string,
+): LocalRange {
+  return { start: convertToLocal(startsAt, timeZone), end: convertToLocal(endsAt, timeZone) };
+}
+
+export function convertToInstantRange({ start, end }: LocalRange, timeZone: string): InstantRange {
+  const startsAt = convertToInstant(start, timeZone);
+  const endsAt = convertToInstant(end, timeZone);
+  if (endsAt > startsAt) return { startsAt, endsAt };
+  // A DST gap has moved `startsAt` to or past `endsAt`, so the range keeps its wall-clock duration.
+  return {
+    startsAt,
+    endsAt: startsAt + convertToInstant(end, 'UTC') - convertToInstant(start, 'UTC'),
+  };
 }

@@ -8,7 +8,7 @@ import { HomeContent } from '@/src/components/home/home-content';
 import { HomeHeader } from '@/src/components/home/home-header';
 import { ConnectionBanner } from '@/src/components/layout/connection-banner';
 import { LoadingState } from '@/src/components/layout/loading-state';
-import { useCatalog } from '@/src/hooks/use-catalog';
+import { useCatalog } from '@/src/hooks/queries/catalog';
 import { colors } from '@/src/theme';
 
 export default function HomeRoute(): ReactNode {

@@ -8,7 +8,7 @@ import { MenuFilterBar } from '@/src/components/menu/menu-filter-bar';
 import { MenuList } from '@/src/components/menu/menu-list';
 import { IconButton } from '@/src/components/ui/icon-button';
 import { useMenuFilter } from '@/src/hooks/menu/use-menu-filter';
-import { useMenu } from '@/src/hooks/use-catalog';
+import { useMenu } from '@/src/hooks/queries/menu';
 
 export default function MenuRoute(): ReactNode {
   const router = useRouter();

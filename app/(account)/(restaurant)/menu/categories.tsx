@@ -5,7 +5,7 @@ import { LoadingState } from '@/src/components/layout/loading-state';
 import { Screen } from '@/src/components/layout/screen';
 import { CategoryList } from '@/src/components/menu/category-list';
 import { IconButton } from '@/src/components/ui/icon-button';
-import { useMenu } from '@/src/hooks/use-catalog';
+import { useMenu } from '@/src/hooks/queries/menu';
 
 export default function CategoriesRoute(): ReactNode {
   const router = useRouter();

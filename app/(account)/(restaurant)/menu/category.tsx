@@ -1,26 +1,24 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { LoadingScreen } from '@/src/components/layout/loading-state';
-import { MissingRecordScreen } from '@/src/components/layout/missing-record-screen';
+import { RecordLoader } from '@/src/components/layout/record-loader';
 import { CategoryEditor } from '@/src/components/menu/category-editor';
-import { useMenu } from '@/src/hooks/use-catalog';
-import { useLastDefined } from '@/src/hooks/use-last-defined';
+import { useCategories } from '@/src/hooks/queries/menu';
 
 export default function CategoryRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const menu = useMenu();
-  const liveCategory = menu?.categories.find((category) => category.id === id);
-  const category = useLastDefined(liveCategory);
+  const categories = useCategories();
 
-  if (!menu) return <LoadingScreen title="Category" />;
-  if (id && !category) return <MissingRecordScreen recordName="category" />;
   return (
-    <CategoryEditor
-      key={id}
-      menu={menu}
-      category={category}
-      isDeleted={category !== liveCategory}
-    />
+    <RecordLoader
+      title="Category"
+      recordName="category"
+      id={id}
+      liveRecord={categories && (categories.find((category) => category.id === id) ?? null)}
+    >
+      {({ record, isDeleted, catalog }) => (
+        <CategoryEditor menu={catalog.menu} category={record} isDeleted={isDeleted} />
+      )}
+    </RecordLoader>
   );
 }

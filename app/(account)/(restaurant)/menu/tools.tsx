@@ -7,7 +7,7 @@ import { ListRow } from '@/src/components/ui/list-row';
 import { Notice } from '@/src/components/ui/notice';
 import { RowGroup } from '@/src/components/ui/row-group';
 import { useMenuExport } from '@/src/hooks/menu/use-menu-export';
-import { useMenu } from '@/src/hooks/use-catalog';
+import { useMenu } from '@/src/hooks/queries/menu';
 
 export default function MenuToolsRoute(): ReactNode {
   const router = useRouter();

@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { EditorScreen, SubmitButton } from '@/src/components/form/editor-screen';
+import { EditorScreen } from '@/src/components/form/editor-screen';
+import { SubmitButton } from '@/src/components/form/write-buttons';
 import { ProfileFields } from '@/src/components/profile/profile-fields';
 import { Chip, ChipScroller } from '@/src/components/ui/chip';
 import { useProfileEditor } from '@/src/hooks/profile/use-profile-editor';
@@ -13,8 +14,7 @@ export default function EditProfileRoute(): ReactNode {
     0,
     PROFILE_SECTIONS.findIndex(({ id }) => id === section),
   );
-  const { editor, lockedCurrency, sectionIndex, setSectionIndex, saveProfile } =
-    useProfileEditor(initialIndex);
+  const { editor, lockedCurrency, sectionIndex, setSectionIndex } = useProfileEditor(initialIndex);
 
   return (
     <EditorScreen
@@ -34,7 +34,7 @@ export default function EditProfileRoute(): ReactNode {
           ))}
         </ChipScroller>
       }
-      footer={<SubmitButton label="Save" actionName="save" onPress={saveProfile} />}
+      footer={<SubmitButton label="Save" isLoading={editor.isSaving} onPress={editor.submitForm} />}
     >
       <ProfileFields sectionIndex={sectionIndex} lockedCurrency={lockedCurrency} />
     </EditorScreen>

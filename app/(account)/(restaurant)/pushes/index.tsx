@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
-import { pushHistoryList } from '@/src/api/lists';
 import { LoadingScreen } from '@/src/components/layout/loading-state';
 import { Screen } from '@/src/components/layout/screen';
 import { PushLogRow } from '@/src/components/pushes/push-log-row';
@@ -9,13 +8,13 @@ import { Button } from '@/src/components/ui/button';
 import { EmptyState } from '@/src/components/ui/empty-state';
 import { LIST_PROPS } from '@/src/components/ui/list-props';
 import { RowGroup } from '@/src/components/ui/row-group';
-import { usePagedList } from '@/src/hooks/sync/use-paged-list';
+import { usePushHistory } from '@/src/hooks/queries/pushes';
 import { useNow } from '@/src/hooks/use-now';
 import { commonStyles } from '@/src/theme';
 
 export default function PushHistoryRoute(): ReactNode {
   const now = useNow();
-  const { records: logs, loadNextPage } = usePagedList(pushHistoryList);
+  const { records: logs, loadNextPage } = usePushHistory();
   if (!logs) return <LoadingScreen title="Push history" />;
   return (
     <Screen title="Push history">

@@ -1,25 +1,20 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { LoadingScreen } from '@/src/components/layout/loading-state';
-import { MissingRecordScreen } from '@/src/components/layout/missing-record-screen';
+import { RecordLoader } from '@/src/components/layout/record-loader';
 import { PushComposer } from '@/src/components/pushes/push-composer';
-import { usePromotion } from '@/src/hooks/promotions/use-promotion';
-import { useMenu } from '@/src/hooks/use-catalog';
-import { useLastDefined } from '@/src/hooks/use-last-defined';
+import { usePromotion } from '@/src/hooks/queries/promotions';
 import { parsePromotionKind } from '@/src/lib/promotions/kinds';
 
 export default function NewPushRoute(): ReactNode {
-  const { kind, id } = useLocalSearchParams<{ kind?: string; id?: string }>();
-  const { promotion: livePromotion, isLoading } = usePromotion(
-    parsePromotionKind(kind) ?? 'offer',
-    id,
-  );
-  const promotion = useLastDefined(livePromotion);
-  // The prefilled message names the promotion's items.
-  const menu = useMenu();
+  const { kind, id = 'none' } = useLocalSearchParams<{ kind?: string; id?: string }>();
+  const promotion = usePromotion(parsePromotionKind(kind) ?? 'offer', id);
 
-  if (!menu || (isLoading && !promotion)) return <LoadingScreen title="Send a push" />;
-  if (!promotion) return <MissingRecordScreen recordName="promotion" />;
-  return <PushComposer key={id} promotion={promotion} isDeleted={promotion !== livePromotion} />;
+  return (
+    <RecordLoader title="Send a push" recordName="promotion" id={id} liveRecord={promotion}>
+      {({ record, isDeleted }) =>
+        record && <PushComposer promotion={record} isDeleted={isDeleted} />
+      }
+    </RecordLoader>
+  );
 }

@@ -67,6 +67,7 @@ function buildFields(
 ): PromotionFields<'event'> {
   return {
     ...buildDatedFields(values, display.timeZone),
+    kind: 'event',
     category: values.category,
     venue: values.venue,
     capacity: values.capacity === '' ? null : parseWholeNumber(values.capacity),

@@ -113,6 +113,7 @@ function buildFields(
   const sortedEntries = partition(entries, ({ mode }) => mode === 'shared').flat();
   return {
     ...values,
+    kind: 'happyHour',
     items: sortedEntries
       .filter(({ itemId }) => itemsById.has(itemId))
       .map((entry) => buildHappyHourItem(entry, sharedPercent, display)),

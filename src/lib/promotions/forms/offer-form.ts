@@ -1,5 +1,6 @@
 import Joi from 'joi';
 
+import { FieldError } from '@/src/lib/errors';
 import { MAX_COUNT, MAX_LENGTH, MAX_OFFER_PERCENT } from '@/src/lib/limits';
 import { formatPrice, formatPriceInput } from '@/src/lib/money/format-price';
 import { findPriceProblem, parseValidPrice } from '@/src/lib/money/price-input';
@@ -11,7 +12,7 @@ import {
   findWholeNumberProblem,
   parseWholeNumber,
 } from '@/src/lib/validation';
-import type { DiscountType, Offer, PromotionFields } from '@/src/types/promotion';
+import type { DiscountType, Offer, OfferScope, PromotionFields } from '@/src/types/promotion';
 
 import {
   assertNotEnded,
@@ -28,6 +29,7 @@ export interface OfferFormValues extends DatedFormValues {
   percent: string;
   amount: string;
   discountText: string;
+  scope: OfferScope | null;
   itemIds: string[];
   terms: string;
 }
@@ -46,19 +48,21 @@ function createEmptyValues({ display }: PromotionFormContext, now: Date): OfferF
     percent: '',
     amount: '',
     discountText: '',
+    scope: 'menu',
     itemIds: [],
     terms: '',
   };
 }
 
 function createValues(offer: Offer, { display }: PromotionFormContext): OfferFormValues {
-  const { discountType, discountValue, discountText, itemIds, terms } = offer;
+  const { discountType, discountValue, discountText, scope, itemIds, terms } = offer;
   return {
     ...createDatedValues(offer, display.timeZone),
     discountType,
     percent: discountType === 'percent' ? String(discountValue) : '',
     amount: discountType === 'amount' ? formatPriceInput(discountValue ?? 0, display) : '',
     discountText: discountText ?? '',
+    scope,
     itemIds,
     terms,
   };
@@ -71,19 +75,17 @@ function createSchema({
   const listPrices = (itemIds: string[]): number[] =>
     itemIds.flatMap((itemId) => itemsById.get(itemId)?.priceCents ?? []);
 
-  function findAmountProblem(text: string, { itemIds }: OfferFormValues): string | undefined {
+  function findAmountProblem(
+    text: string,
+    { scope, itemIds }: OfferFormValues,
+  ): string | undefined {
     return findPriceProblem(text, display, (amountCents) => {
       if (amountCents === 0) return 'Enter an amount above zero';
-      const prices = listPrices(itemIds);
+      const prices = scope === 'items' ? listPrices(itemIds) : [];
       const highestPrice = Math.max(...prices);
       if (prices.length === 0 || amountCents < highestPrice) return undefined;
       return `Must be less than ${formatPrice(highestPrice, display)}, the highest item price`;
     });
-  }
-
-  function findItemsProblem(itemIds: string[]): string | undefined {
-    const areAllDeleted = itemIds.length > 0 && listPrices(itemIds).length === 0;
-    return areAllDeleted ? 'Its items are no longer on the menu. Choose others.' : undefined;
   }
 
   return Joi.object({
@@ -103,10 +105,10 @@ function createSchema({
       is: 'text',
       then: createTextSchema(MAX_LENGTH.discountText, 'Say what diners get'),
     }),
+    scope: Joi.any(),
     itemIds: Joi.array()
       .items(Joi.string())
       .max(MAX_COUNT.promotionItems)
-      .custom(createRule(findItemsProblem))
       .messages({ 'array.max': 'Choose up to {#limit} items' }),
     terms: createTextSchema(MAX_LENGTH.terms),
   });
@@ -126,12 +128,25 @@ function buildFields(
 ): PromotionFields<'offer'> {
   return {
     ...buildDatedFields(values, context.display.timeZone),
+    kind: 'offer',
     discountType: values.discountType,
     discountValue: parseDiscountValue(values, context),
     discountText: values.discountType === 'text' ? values.discountText : null,
-    itemIds: values.itemIds,
+    scope: values.scope,
+    itemIds:
+      values.scope === 'items'
+        ? values.itemIds.filter((itemId) => context.itemsById.has(itemId))
+        : [],
     terms: values.terms,
   };
+}
+
+function assertPublishable(fields: PromotionFields<'offer'>, now: Date): void {
+  if (fields.scope === null) throw new FieldError('scope', 'Choose what the offer applies to');
+  if (fields.scope === 'items' && fields.itemIds.length === 0) {
+    throw new FieldError('itemIds', 'Choose at least one item');
+  }
+  assertNotEnded(fields, now);
 }
 
 export const offerForm: PromotionFormDefinition<'offer', OfferFormValues> = {
@@ -140,5 +155,5 @@ export const offerForm: PromotionFormDefinition<'offer', OfferFormValues> = {
   createValues,
   createSchema,
   buildFields,
-  assertPublishable: assertNotEnded,
+  assertPublishable,
 };

@@ -1,0 +1,57 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { millisecondsInSecond } from 'date-fns/constants';
+
+import { subscribeToRecord } from '@/src/api/listeners';
+import { fetchPushStatus, subscribeToPushLogs } from '@/src/api/pushes';
+import { getPushLogId } from '@/src/lib/pushes/push-log';
+import { useApiClient } from '@/src/providers/account-provider';
+import { useIsOffline } from '@/src/providers/state-provider';
+import { openListCopy } from '@/src/storage/offline-copy';
+import type { PushLog, PushStatus } from '@/src/types/push';
+
+import { useLiveQuery } from './use-live-query';
+import { usePagedQuery, type PagedList } from './use-paged-query';
+
+const STATUS_RETRY_INTERVAL_MS = 5000;
+
+export function useLastPush(): PushLog | undefined {
+  const name = 'pushLogs-last';
+  return useLiveQuery<PushLog[]>({
+    name,
+    subscribe: (client, observer) => subscribeToPushLogs(client, 1, observer),
+    openOfflineCopy: (uid) => openListCopy(uid, 'pushLogs', name),
+  })?.[0];
+}
+
+export function usePushHistory(): PagedList<PushLog> {
+  const name = 'pushLogs-history';
+  return usePagedQuery({
+    name,
+    subscribe: subscribeToPushLogs,
+    openOfflineCopy: (uid) => openListCopy(uid, 'pushLogs', name),
+  });
+}
+
+/** Returns undefined while loading, and null until the server has accepted `requestId`. */
+export function usePushLog(requestId: string): PushLog | null | undefined {
+  return useLiveQuery<PushLog | null>({
+    name: `pushLogs/${requestId}`,
+    subscribe: (client, observer) =>
+      subscribeToRecord(client, 'pushLogs', getPushLogId(client.restaurantId, requestId), observer),
+  });
+}
+
+/** Fetches again after a failure, and at `nextSlotAt`. */
+export function usePushStatus(): UseQueryResult<PushStatus> {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: ['pushStatus'],
+    queryFn: () => fetchPushStatus(client),
+    enabled: !useIsOffline(),
+    refetchInterval: ({ state }) => {
+      if (state.error) return STATUS_RETRY_INTERVAL_MS;
+      const nextSlotAt = state.data?.nextSlotAt;
+      return nextSlotAt ? Math.max(millisecondsInSecond, nextSlotAt - state.dataUpdatedAt) : false;
+    },
+  });
+}

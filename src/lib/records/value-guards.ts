@@ -1,0 +1,26 @@
+// The security rules check only the size of a list, so the decoders check its entries with these.
+
+import { WEEKDAYS } from '@/src/lib/time/calendar';
+import type { HappyHourItem } from '@/src/types/promotion';
+import type { OpeningPeriod } from '@/src/types/restaurant';
+
+export function isLocalTime(value: unknown): boolean {
+  return typeof value === 'string' && /^([01]\d|2[0-3]):[0-5]\d$/.test(value);
+}
+
+export function isOpeningPeriod(period: OpeningPeriod | null): boolean {
+  return (
+    period !== null &&
+    WEEKDAYS.includes(period.weekday) &&
+    isLocalTime(period.open) &&
+    isLocalTime(period.close)
+  );
+}
+
+export function isHappyHourItem(entry: HappyHourItem | null): boolean {
+  if (typeof entry?.itemId !== 'string') return false;
+  const { discountPercent, specialPriceCents } = entry;
+  return discountPercent === null
+    ? Number.isInteger(specialPriceCents)
+    : Number.isInteger(discountPercent) && specialPriceCents === null;
+}
