@@ -1,17 +1,18 @@
-const { emulators } = require('./firebase.test.json');
+const { availableParallelism } = require('node:os');
 
 Object.assign(process.env, {
   // Without this, Expo replaces `fetch` with a native module and Firebase Auth cannot connect.
   EXPO_PUBLIC_USE_RN_FETCH: '1',
-  // Keeps the Admin SDK on the emulators, however Jest was started.
-  FIREBASE_AUTH_EMULATOR_HOST: `${emulators.auth.host}:${emulators.auth.port}`,
-  FIRESTORE_EMULATOR_HOST: `${emulators.firestore.host}:${emulators.firestore.port}`,
-  METADATA_SERVER_DETECTION: 'none',
   // killApp unmounts instead, before it stops Firebase.
   RNTL_SKIP_AUTO_CLEANUP: 'true',
   // The phone's zone. No test restaurant is in it, so any use of it shows.
   TZ: 'America/Los_Angeles',
 });
+
+const EMULATOR_SETUP = {
+  globalSetup: '<rootDir>/test/support/global-setup.js',
+  globalTeardown: '<rootDir>/test/support/global-teardown.js',
+};
 
 function createNodeProject(displayName, testMatch) {
   return {
@@ -24,6 +25,7 @@ function createNodeProject(displayName, testMatch) {
 
 function createPhoneProject(platform, screenTestNames) {
   return {
+    ...EMULATOR_SETUP,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: [
@@ -39,14 +41,15 @@ function createPhoneProject(platform, screenTestNames) {
 }
 
 module.exports = {
-  // The first test of a run also waits for Babel to transform the app.
   testTimeout: 60_000,
-  // Parallel workers would disturb each other's listeners in the Firestore emulator.
-  maxWorkers: 1,
+  maxWorkers: Math.min(3, availableParallelism()),
   workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject('unit', ['<rootDir>/{src/lib,functions/src}/**/*.test.ts']),
-    createNodeProject('server', ['<rootDir>/test/{api,functions,rules}/**/*.test.ts']),
+    {
+      ...createNodeProject('server', ['<rootDir>/test/{api,functions,rules}/**/*.test.ts']),
+      ...EMULATOR_SETUP,
+    },
     createPhoneProject('ios', '*'),
     // Deep links and pickers take other code paths on Android.
     createPhoneProject('android', '{auth,setup,item-editor,events}'),

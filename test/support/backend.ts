@@ -12,6 +12,13 @@ import { queryByRestaurant } from '@/functions/src/admin';
 import { decodeInstants, encodeRecord } from '@/src/lib/records/encoding';
 
 import { buildCategory, buildOwner, buildRestaurant, DEFAULT_CATEGORY_ID } from './builders';
+import { EMULATOR_HOST, EMULATOR_PORTS } from './client';
+
+Object.assign(process.env, {
+  FIREBASE_AUTH_EMULATOR_HOST: `${EMULATOR_HOST}:${EMULATOR_PORTS.auth.port}`,
+  FIRESTORE_EMULATOR_HOST: `${EMULATOR_HOST}:${EMULATOR_PORTS.firestore.port}`,
+  METADATA_SERVER_DETECTION: 'none',
+});
 
 export function createCredentials() {
   return { email: `${randomUUID()}@example.com`, password: 'correct horse' };

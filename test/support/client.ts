@@ -6,11 +6,12 @@ import { getFirestore, setLogLevel } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
 import { connectEmulators, EMULATOR_APP_OPTIONS, getEmulatorFunctionsUrl } from '@/dev/emulators';
-import firebaseConfig from '@/firebase.test.json';
 import { DEFAULT_TIMEOUTS } from '@/src/services/timeouts';
 
+import { getWorkerEmulators } from './emulators';
+
 export const EMULATOR_HOST = '127.0.0.1';
-export const EMULATOR_PORTS = firebaseConfig.emulators;
+export const EMULATOR_PORTS = getWorkerEmulators();
 export const FUNCTIONS_URL = getEmulatorFunctionsUrl(EMULATOR_HOST, EMULATOR_PORTS);
 
 // Tests cause denials and lost connections on purpose.

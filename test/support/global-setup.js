@@ -1,0 +1,5 @@
+const { startEmulators } = require('./emulators');
+
+module.exports = async ({ maxWorkers }) => {
+  globalThis.stopEmulators = await startEmulators(maxWorkers);
+};
