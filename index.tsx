@@ -4,7 +4,7 @@ import { initializeApp } from 'firebase/app';
 import { AppRoot } from '@/src/components/app-root';
 import { NativeDateTimePicker } from '@/src/components/form/native-date-time-picker';
 import { startCrashReporter } from '@/src/services/crash-reporter';
-import { deviceFileExchange } from '@/src/services/file-exchange';
+import { deviceFileService } from '@/src/services/file-service';
 import { createFirebaseServices } from '@/src/services/firebase';
 import { createFunctionMediaStore, uploadDeviceFile } from '@/src/services/media-store';
 import { deviceNetworkMonitor } from '@/src/services/network-monitor';
@@ -29,7 +29,7 @@ const services: Services = {
   timeouts: DEFAULT_TIMEOUTS,
   placeSearch: geocoderPlaceSearch,
   networkMonitor: deviceNetworkMonitor,
-  fileExchange: deviceFileExchange,
+  fileService: deviceFileService,
   DateTimePicker: NativeDateTimePicker,
 };
 

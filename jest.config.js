@@ -3,9 +3,9 @@ const { availableParallelism } = require('node:os');
 Object.assign(process.env, {
   // Without this, Expo replaces `fetch` with a native module and Firebase Auth cannot connect.
   EXPO_PUBLIC_USE_RN_FETCH: '1',
-  // killApp unmounts instead, before it stops Firebase.
+  // `killApp` unmounts the app itself, before it deletes the Firebase app.
   RNTL_SKIP_AUTO_CLEANUP: 'true',
-  // The phone's zone. No test restaurant is in it, so any use of it shows.
+  // No test restaurant is in this zone, so code that uses the phone's zone produces a wrong time.
   TZ: 'America/Los_Angeles',
 });
 

@@ -2,7 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { requestPasswordReset } from '@/src/api/auth';
-import { AuthScreen } from '@/src/components/auth/auth-screen';
+import { CredentialsScreen } from '@/src/components/auth/credentials-screen';
 import { EmailField } from '@/src/components/form/credential-fields';
 import { useValidatedForm } from '@/src/hooks/forms/use-validated-form';
 import { useExclusiveMutation } from '@/src/hooks/use-exclusive-mutation';
@@ -27,7 +27,7 @@ export default function ResetPasswordRoute(): ReactNode {
   const submitEmail = form.handleSubmit((values) => resetMutation.mutate(values.email));
 
   return (
-    <AuthScreen
+    <CredentialsScreen
       title="Reset your password"
       message="We will e-mail you a link for choosing a new one."
       form={form}
@@ -36,6 +36,6 @@ export default function ResetPasswordRoute(): ReactNode {
       onSubmit={submitEmail}
     >
       <EmailField returnKeyType="send" onSubmitEditing={submitEmail} />
-    </AuthScreen>
+    </CredentialsScreen>
   );
 }

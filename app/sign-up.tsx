@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 
 import { signUp } from '@/src/api/auth';
-import { AuthScreen } from '@/src/components/auth/auth-screen';
+import { CredentialsScreen } from '@/src/components/auth/credentials-screen';
 import { EmailField, PasswordField } from '@/src/components/form/credential-fields';
 import { Button } from '@/src/components/ui/button';
 import { useValidatedForm } from '@/src/hooks/forms/use-validated-form';
@@ -24,7 +24,7 @@ export default function SignUpRoute(): ReactNode {
   const submitCredentials = form.handleSubmit((values) => signUpMutation.mutate(values));
 
   return (
-    <AuthScreen
+    <CredentialsScreen
       title="Create your account"
       message="Next, you set up your restaurant in three short steps."
       form={form}
@@ -47,6 +47,6 @@ export default function SignUpRoute(): ReactNode {
         variant="link"
         onPress={() => Linking.openURL(privacyPolicyUrl)}
       />
-    </AuthScreen>
+    </CredentialsScreen>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { signIn } from '@/src/api/auth';
-import { AuthScreen } from '@/src/components/auth/auth-screen';
+import { CredentialsScreen } from '@/src/components/auth/credentials-screen';
 import { EmailField, PasswordField } from '@/src/components/form/credential-fields';
 import { Button } from '@/src/components/ui/button';
 import { Card } from '@/src/components/ui/card';
@@ -21,11 +21,11 @@ export default function WelcomeRoute(): ReactNode {
     mutationFn: (credentials: Credentials) => signIn(client, credentials),
   });
   const submitCredentials = form.handleSubmit((values) => signInMutation.mutate(values));
-  const openWithEmail = (pathname: string): void =>
+  const openWithEmail = (pathname: '/reset-password' | '/sign-up'): void =>
     router.navigate({ pathname, params: { email: form.getValues('email') } });
 
   return (
-    <AuthScreen
+    <CredentialsScreen
       title="Welcome"
       message="Run your menu, offers and happy hours, and tell your followers."
       form={form}
@@ -59,7 +59,7 @@ export default function WelcomeRoute(): ReactNode {
           onPress={() => openWithEmail('/sign-up')}
         />
       </Card>
-    </AuthScreen>
+    </CredentialsScreen>
   );
 }
 

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { ConnectionError, PhotoMissingError } from '@/src/lib/errors';
-import type { FileExchange } from '@/src/services/file-exchange';
+import type { FileService } from '@/src/services/file-service';
 import type { FileUploader } from '@/src/services/media-store';
 import type { NetworkMonitor } from '@/src/services/network-monitor';
 
@@ -33,7 +33,7 @@ export const uploadBrowserFile: FileUploader = async (localUri, url, headers, on
   });
 };
 
-export const browserFileExchange: FileExchange = {
+export const browserFileService: FileService = {
   async pickFile() {
     const { assets } = await getDocumentAsync();
     return assets?.[0]?.file ?? null;

@@ -4,7 +4,7 @@ import { AppRoot } from '@/src/components/app-root';
 
 import { devServices } from './dev-services';
 
-// Apart from the entry point, so that Fast Refresh of a route does not start Firebase again.
+// `DevApp` has its own module, so that Fast Refresh of a route does not run `initializeApp` again.
 export function DevApp(): ReactNode {
   return <AppRoot services={devServices} routes={require.context('../app')} />;
 }

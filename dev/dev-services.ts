@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import firebaseConfig from '@/firebase.dev.json';
 import { NativeDateTimePicker } from '@/src/components/form/native-date-time-picker';
-import { deviceFileExchange } from '@/src/services/file-exchange';
+import { deviceFileService } from '@/src/services/file-service';
 import { createFirebaseServices } from '@/src/services/firebase';
 import { createFunctionMediaStore, uploadDeviceFile } from '@/src/services/media-store';
 import { deviceNetworkMonitor } from '@/src/services/network-monitor';
@@ -13,7 +13,7 @@ import { geocoderPlaceSearch } from '@/src/services/place-search';
 import type { Services } from '@/src/services/services';
 import { DEFAULT_TIMEOUTS } from '@/src/services/timeouts';
 
-import { browserFileExchange, browserNetworkMonitor, uploadBrowserFile } from './browser-stand-ins';
+import { browserFileService, browserNetworkMonitor, uploadBrowserFile } from './browser-stand-ins';
 import { connectEmulators, EMULATOR_APP_OPTIONS, getEmulatorFunctionsUrl } from './emulators';
 import { fakePlaceSearch } from './fakes/fake-place-search';
 import { TextDateTimePicker } from './fakes/text-date-time-picker';
@@ -50,7 +50,7 @@ function createPhoneServices(): Services {
     ),
     placeSearch: geocoderPlaceSearch,
     networkMonitor: deviceNetworkMonitor,
-    fileExchange: deviceFileExchange,
+    fileService: deviceFileService,
     DateTimePicker: NativeDateTimePicker,
   };
 }
@@ -68,7 +68,7 @@ function createBrowserServices(): Services {
     ),
     placeSearch: fakePlaceSearch,
     networkMonitor: browserNetworkMonitor,
-    fileExchange: browserFileExchange,
+    fileService: browserFileService,
     DateTimePicker: TextDateTimePicker,
   };
 }

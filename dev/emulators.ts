@@ -6,7 +6,7 @@ import type { FirebaseServices } from '@/src/services/firebase';
 
 import { DEMO_PROJECT_ID } from './settings';
 
-/** As in the `emulators` section of a Firebase configuration file. */
+/** This has the shape of the `emulators` section of a Firebase configuration file. */
 export type EmulatorPorts = Record<keyof FirebaseServices, { port: number }>;
 
 /** The emulators accept any API key. */

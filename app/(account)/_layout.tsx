@@ -1,11 +1,11 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { DeletionProgressScreen } from '@/src/components/account/deletion-progress-screen';
+import { useSignOut } from '@/src/components/account/use-sign-out';
 import { LoadingScreen } from '@/src/components/layout/loading-state';
 import { STACK_OPTIONS } from '@/src/components/layout/stack-options';
-import { DeletionProgressScreen } from '@/src/components/profile/deletion-progress-screen';
 import { IconButton } from '@/src/components/ui/icon-button';
-import { useSignOut } from '@/src/hooks/profile/use-sign-out';
 import { useOptionalRestaurant, useOwner } from '@/src/hooks/queries/account';
 import { useAccountSync } from '@/src/hooks/sync/use-account-sync';
 import { useLastDefined } from '@/src/hooks/use-last-defined';

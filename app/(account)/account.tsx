@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { AccountRows } from '@/src/components/account/account-rows';
+import { useAccountBack } from '@/src/components/account/use-account-back';
 import { Screen } from '@/src/components/layout/screen';
 import { ScrollContent } from '@/src/components/layout/scroll-content';
-import { AccountRows } from '@/src/components/profile/account-rows';
-import { useAccountBack } from '@/src/hooks/profile/use-account-back';
 
-/** Reached from the setup, where there is no Profile tab yet. */
+/** The setup links to this route, because the Profile tab does not exist yet. */
 export default function AccountRoute(): ReactNode {
   const goBack = useAccountBack();
   return (

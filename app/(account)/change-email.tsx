@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { requestEmailChange } from '@/src/api/auth';
+import { useAccountBack } from '@/src/components/account/use-account-back';
 import { EmailField, PasswordField } from '@/src/components/form/credential-fields';
 import { WriteButton } from '@/src/components/form/write-buttons';
 import { Screen } from '@/src/components/layout/screen';
 import { ScrollContent } from '@/src/components/layout/scroll-content';
-import { AppText } from '@/src/components/ui/app-text';
 import { Button } from '@/src/components/ui/button';
 import { EmptyState } from '@/src/components/ui/empty-state';
+import { Typography } from '@/src/components/ui/typography';
 import { useValidatedForm } from '@/src/hooks/forms/use-validated-form';
-import { useAccountBack } from '@/src/hooks/profile/use-account-back';
 import { useExclusiveMutation } from '@/src/hooks/use-exclusive-mutation';
 import { createEmailChangeSchema, type Credentials } from '@/src/lib/credentials';
 import { useAccount, useApiClient } from '@/src/providers/account-provider';
@@ -49,7 +49,7 @@ export default function ChangeEmailRoute(): ReactNode {
               />
             }
           >
-            <AppText>{`You sign in with ${account.email} until you confirm the new address.`}</AppText>
+            <Typography>{`You sign in with ${account.email} until you confirm the new address.`}</Typography>
             <EmailField label="New e-mail" />
             <PasswordField onSubmitEditing={submitChange} />
           </ScrollContent>

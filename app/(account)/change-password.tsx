@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 
 import { changePassword } from '@/src/api/auth';
+import { useAccountBack } from '@/src/components/account/use-account-back';
 import { PasswordField } from '@/src/components/form/credential-fields';
 import { WriteButton } from '@/src/components/form/write-buttons';
 import { Screen } from '@/src/components/layout/screen';
 import { ScrollContent } from '@/src/components/layout/scroll-content';
 import { useValidatedForm } from '@/src/hooks/forms/use-validated-form';
-import { useAccountBack } from '@/src/hooks/profile/use-account-back';
 import { useExclusiveMutation } from '@/src/hooks/use-exclusive-mutation';
 import { passwordChangeSchema, type PasswordChange } from '@/src/lib/credentials';
 import { MIN_PASSWORD_LENGTH } from '@/src/lib/limits';

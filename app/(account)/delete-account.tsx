@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 
+import { useAccountBack } from '@/src/components/account/use-account-back';
+import { useAccountDeletion } from '@/src/components/account/use-account-deletion';
 import { PasswordField } from '@/src/components/form/credential-fields';
 import { TextField } from '@/src/components/form/text-field';
 import { WriteButton } from '@/src/components/form/write-buttons';
 import { Screen } from '@/src/components/layout/screen';
 import { ScrollContent } from '@/src/components/layout/scroll-content';
 import { Notice } from '@/src/components/ui/notice';
-import { useAccountBack } from '@/src/hooks/profile/use-account-back';
-import { useAccountDeletion } from '@/src/hooks/profile/use-account-deletion';
 
 export default function DeleteAccountRoute(): ReactNode {
   const { form, isPasswordRequired, isDeleting, submitDeletion } = useAccountDeletion();

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { EditorScreen } from '@/src/components/form/editor-screen';
 import { SubmitButton } from '@/src/components/form/write-buttons';
-import { ProfileFields } from '@/src/components/profile/profile-fields';
+import { ProfileSections } from '@/src/components/profile/profile-sections';
+import { useProfileSetup } from '@/src/components/profile/use-profile-setup';
 import { Button } from '@/src/components/ui/button';
 import { IconButton } from '@/src/components/ui/icon-button';
 import { ProgressBar } from '@/src/components/ui/progress-bar';
-import { useProfileSetup } from '@/src/hooks/profile/use-profile-setup';
 import { useAndroidBack } from '@/src/hooks/use-android-back';
 import { PROFILE_SECTIONS } from '@/src/lib/restaurant/profile-sections';
 import { commonStyles, spacing } from '@/src/theme';
@@ -50,7 +50,7 @@ export default function SetupRoute(): ReactNode {
         )
       }
     >
-      <ProfileFields sectionIndex={stepIndex} />
+      <ProfileSections sectionIndex={stepIndex} />
     </EditorScreen>
   );
 }

@@ -11,7 +11,7 @@ interface FakeMediaStore extends MediaStore {
   files: { path: string; url: string }[];
 }
 
-/** Keeps files in memory. An upload breaks off as soon as `shouldFail` returns true. */
+/** Stores files in memory. `upload` rejects as soon as `shouldFail` returns true. */
 export function createFakeMediaStore(shouldFail: () => boolean): FakeMediaStore {
   const files: FakeMediaStore['files'] = [];
   return {

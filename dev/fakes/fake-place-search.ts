@@ -1,4 +1,4 @@
-import { sortByDistance } from '@/src/lib/restaurant/coordinates';
+import { sortPointsByDistance } from '@/src/lib/restaurant/coordinates';
 import { normalizeSearchText } from '@/src/lib/text';
 import type { Place, PlaceSearch } from '@/src/services/place-search';
 
@@ -30,7 +30,7 @@ export const fakePlaceSearch: PlaceSearch = {
     const matches = PLACES.filter(({ address }) =>
       words.some((word) => normalizeSearchText(address).includes(word)),
     );
-    return sortByDistance(matches, origin);
+    return sortPointsByDistance(matches, origin);
   },
   locateDevice: async () => ({ status: 'located', place: DEVICE_PLACE }),
 };

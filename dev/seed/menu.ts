@@ -3,7 +3,7 @@ import { deburr, kebabCase } from 'es-toolkit/string';
 import type { Menu } from '@/src/types/menu';
 import type { Restaurant } from '@/src/types/restaurant';
 
-import { drawDish, type DishShape } from './pictures';
+import { drawDish, type DishShape } from './images';
 
 type Dish = [
   name: string,

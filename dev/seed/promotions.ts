@@ -2,21 +2,21 @@ import { kebabCase } from 'es-toolkit/string';
 
 import { calculateEndsAt } from '@/src/lib/promotions/happy-hour-schedule';
 import { addLocalDays } from '@/src/lib/time/calendar';
-import { convertToInstant, convertToLocal } from '@/src/lib/time/zoned-time';
+import { convertToInstant, convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import type { HappyHour, HappyHourItem, Offer, RestaurantEvent } from '@/src/types/promotion';
 import type { Restaurant } from '@/src/types/restaurant';
 import type { InstantRange, LocalTime } from '@/src/types/time';
 
-// Each kind of promotion in each of its states. A record's id is its title in kebab case.
+// The demo has each kind of promotion in each status. A record's `id` is its title in kebab case.
 
-/** A day, counted from today, and a time on it. */
+/** `dayOffset` is the number of days after today. */
 type RelativeTime = [dayOffset: number, time: LocalTime];
 
 function createRangeFactory(
   { timeZone }: Restaurant,
   now: Date,
 ): (start: RelativeTime, end: RelativeTime) => InstantRange {
-  const today = convertToLocal(now, timeZone).date;
+  const today = convertToLocalDateTime(now, timeZone).date;
   const getInstant = ([dayOffset, time]: RelativeTime): number =>
     convertToInstant({ date: addLocalDays(today, dayOffset), time }, timeZone);
   return (start, end) => ({ startsAt: getInstant(start), endsAt: getInstant(end) });
@@ -109,7 +109,7 @@ export function buildDemoHappyHours(
   { id: restaurantId, timeZone }: Restaurant,
   now: Date,
 ): HappyHour[] {
-  const today = convertToLocal(now, timeZone).date;
+  const today = convertToLocalDateTime(now, timeZone).date;
   function buildHappyHour(title: string, fields: Partial<HappyHour>): HappyHour {
     const happyHour: HappyHour = {
       kind: 'happyHour',

@@ -5,15 +5,15 @@ import type { AdminServices } from '@/functions/src/admin';
 import type { PushLog } from '@/src/types/push';
 import type { Owner, Restaurant } from '@/src/types/restaurant';
 
+import { drawCover, drawLogo } from './images';
 import { buildDemoMenu } from './menu';
-import { drawCover, drawLogo } from './pictures';
 import { buildDemoEvents, buildDemoHappyHours, buildDemoOffers } from './promotions';
 import { writeRecords } from './write-records';
 
 const DEMO_UID = 'demo-owner';
 const FOLLOWER_COUNT = 248;
 const INVALID_TOKEN_COUNT = 3;
-/** By weekday, from Sunday. */
+/** The index is the weekday, and 0 is Sunday. */
 const CLOSING_TIMES = ['21:00', '22:30', '22:30', '22:30', '22:30', '01:00', '01:00'];
 
 function buildDemoRestaurant(now: Date): Restaurant {

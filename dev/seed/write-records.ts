@@ -3,10 +3,11 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { encodeRecord } from '@/src/lib/records/encoding';
 
-// Batches, not a BulkWriter: the emulator runs every listener's query again after each commit.
+// Large batches are faster than a BulkWriter, because the emulator runs every listener's query
+// after each commit.
 const WRITES_PER_COMMIT = 500;
 
-/** Writes with the Admin SDK, past the security rules. */
+/** Writes with the Admin SDK, which bypasses the security rules. */
 export async function writeRecords(
   db: Firestore,
   recordsByCollection: Record<string, { id: string }[]>,

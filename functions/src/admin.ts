@@ -53,7 +53,8 @@ export async function deleteDocuments(query: Query): Promise<void> {
       writer.delete(ref).catch((error) => errors.push(error));
     }
   } finally {
-    await writer.close(); // Resolves even if a write failed.
+    // `close` resolves even if a write has failed, so `errors` collects the failures.
+    await writer.close();
   }
   if (errors.length > 0) throw new AggregateError(errors, `${errors.length} deletions failed.`);
 }

@@ -19,7 +19,7 @@ export interface Caller {
 interface CallableDefinition<TName extends keyof Callables> {
   options?: CallableOptions;
   schema: Joi.Schema;
-  handle(
+  handleRequest(
     caller: Caller,
     request: Callables[TName]['request'],
   ): Promise<Callables[TName]['response']>;
@@ -30,17 +30,17 @@ export const emptyRequestSchema = Joi.valid(null);
 /** Excludes slashes and Firestore's reserved names, so an id cannot alter a document path. */
 export const documentIdSchema = Joi.string().pattern(/^[A-Za-z0-9][\w-]{0,127}$/, 'document id');
 
-/** A callable that requires a password sign-in and a payload that matches `schema`. */
+/** Creates a callable that requires a password sign-in and a payload that matches `schema`. */
 export function createCallable<TName extends keyof Callables>({
   options = {},
   schema,
-  handle,
+  handleRequest,
 }: CallableDefinition<TName>): HttpsFunction {
   return onCall(options, ({ auth, data }) => {
     if (!auth) throw new HttpsError('unauthenticated', 'The request has no valid ID token.');
     assertPasswordSignIn(auth.token);
     const { value, error } = schema.validate(data, { presence: 'required' });
     if (error) throw new HttpsError('invalid-argument', error.message);
-    return handle({ uid: auth.uid, signedInAt: auth.token.auth_time * 1000 }, value);
+    return handleRequest({ uid: auth.uid, signedInAt: auth.token.auth_time * 1000 }, value);
   });
 }

@@ -26,16 +26,16 @@ import { runStatusJob } from './status-job';
 import { coordinatesSchema, findTimeZone } from './time-zone';
 
 interface FunctionDependencies {
-  /** Null if no gateway is configured. */
+  /** This is null if `PUSH_GATEWAY_URL` is not set. */
   pushSender: PushSender | null;
-  /** The secrets that `pushSender` reads. */
+  /** A function can read only the secrets that it declares, so this names those of `pushSender`. */
   pushSecretNames?: string[];
 }
 
 type FunctionName =
   keyof Callables | 'uploadImage' | 'getImage' | 'runStatusJob' | 'deleteUnusedImages';
 
-const LONG_RUNNING = { memory: '512MiB', timeoutSeconds: 540 } as const;
+const LONG_RUNNING_OPTIONS = { memory: '512MiB', timeoutSeconds: 540 } as const;
 
 export function createFunctions({
   pushSender,
@@ -48,23 +48,23 @@ export function createFunctions({
   return {
     createOwner: createCallable<'createOwner'>({
       schema: emptyRequestSchema,
-      handle: ({ uid }) => createOwner(admin, uid, new Date()),
+      handleRequest: ({ uid }) => createOwner(admin, uid, new Date()),
     }),
     updateOwnerEmail: createCallable<'updateOwnerEmail'>({
       schema: emptyRequestSchema,
-      handle: ({ uid }) => updateOwnerEmail(admin, uid),
+      handleRequest: ({ uid }) => updateOwnerEmail(admin, uid),
     }),
     resolveTimeZone: createCallable<'resolveTimeZone'>({
       options: { memory: '512MiB' },
       schema: coordinatesSchema,
-      handle: async (_caller, { lat, lng }) => ({ timeZone: findTimeZone(lat, lng) }),
+      handleRequest: async (_caller, { lat, lng }) => ({ timeZone: findTimeZone(lat, lng) }),
     }),
     getPushStatus: createCallable<'getPushStatus'>({
       schema: emptyRequestSchema,
-      handle: ({ uid }) => getPushStatus({ db, pushSender }, uid, new Date()),
+      handleRequest: ({ uid }) => getPushStatus({ db, pushSender }, uid, new Date()),
     }),
     sendPush: createCallable<'sendPush'>({
-      // Each call holds its restaurant's tokens in memory.
+      // `concurrency` is low because each call holds all tokens of its restaurant in memory.
       options: {
         memory: '512MiB',
         timeoutSeconds: SEND_PUSH_TIMEOUT_SECONDS,
@@ -72,9 +72,9 @@ export function createFunctions({
         secrets: pushSecretNames,
       },
       schema: pushRequestSchema,
-      handle: ({ uid }, request) => sendPush({ db, pushSender }, uid, request, new Date()),
+      handleRequest: ({ uid }, request) => sendPush({ db, pushSender }, uid, request, new Date()),
     }),
-    // Each call holds up to 10 MB in memory.
+    // `concurrency` is limited because each call holds up to `MAX_IMAGE_BYTES` in memory.
     uploadImage: onRequest({ memory: '512MiB', concurrency: 10 }, (request, response) =>
       handleUploadImage(admin, request, response),
     ),
@@ -83,23 +83,23 @@ export function createFunctions({
     ),
     startAccountDeletion: createCallable<'startAccountDeletion'>({
       schema: emptyRequestSchema,
-      handle: (caller) => startAccountDeletion(db, caller, new Date()),
+      handleRequest: (caller) => startAccountDeletion(db, caller, new Date()),
     }),
     deleteAccountImages: createCallable<'deleteAccountImages'>({
-      options: LONG_RUNNING,
+      options: LONG_RUNNING_OPTIONS,
       schema: Joi.object({ restaurantId: documentIdSchema }),
-      handle: (caller, { restaurantId }) =>
+      handleRequest: (caller, { restaurantId }) =>
         deleteAccountImages(db, caller, restaurantId, new Date()),
     }),
     deleteAccount: createCallable<'deleteAccount'>({
-      options: LONG_RUNNING,
+      options: LONG_RUNNING_OPTIONS,
       schema: emptyRequestSchema,
-      handle: (caller) => deleteAccount(admin, caller, new Date()),
+      handleRequest: (caller) => deleteAccount(admin, caller, new Date()),
     }),
-    runStatusJob: onSchedule({ ...LONG_RUNNING, schedule: 'every 5 minutes' }, () =>
+    runStatusJob: onSchedule({ ...LONG_RUNNING_OPTIONS, schedule: 'every 5 minutes' }, () =>
       runStatusJob(admin, new Date()),
     ),
-    deleteUnusedImages: onSchedule({ ...LONG_RUNNING, schedule: 'every day 03:00' }, () =>
+    deleteUnusedImages: onSchedule({ ...LONG_RUNNING_OPTIONS, schedule: 'every day 03:00' }, () =>
       deleteUnusedImages(db, new Date()),
     ),
   };

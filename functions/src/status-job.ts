@@ -19,7 +19,8 @@ const STATUS_TRANSITIONS = [
 ] as const;
 
 function logUpdateFailure(error: FirebaseFirestore.BulkWriterError): void {
-  // The owner edited the record after it was read. If it is still due, the next run updates it.
+  // FAILED_PRECONDITION means that the owner edited the record after it was read; the next run
+  // retries it.
   if (error.code === GrpcStatus.FAILED_PRECONDITION) return;
   logger.error(`Updating ${error.documentRef.path} failed.`, error);
 }
@@ -35,7 +36,10 @@ async function queueUpdates(
   }
 }
 
-/** Stores the status that the clock gives each due promotion, and restocks due items. */
+/**
+ * Stores `getPromotionStatus` for each due promotion, and restocks items whose `availableAt` has
+ * passed.
+ */
 export async function updateDueRecords(db: Firestore, now: Date): Promise<void> {
   const writer = db.bulkWriter();
   const statusScans = STATUS_TRANSITIONS.map(({ collectionName, status, dueField }) =>

@@ -1,4 +1,5 @@
-// The default import merges zones that agree since 1970, such as Amsterdam into Europe/Brussels.
+// `geo-tz/all` is needed because the default export merges zones, such as Amsterdam into
+// Europe/Brussels.
 import { find } from 'geo-tz/all';
 import Joi from 'joi';
 

@@ -14,7 +14,7 @@ import {
   PROMOTION_COLLECTIONS,
   UNFINISHED_STATUSES,
 } from '@/src/lib/promotions/kinds';
-import { hasEnded, isAdvertised } from '@/src/lib/promotions/status';
+import { hasEnded, isPublishedAndUnfinished } from '@/src/lib/promotions/status';
 import { assertSettingsUnchanged } from '@/src/lib/records/conflicts';
 import type { HappyHour, Offer, Promotion, PromotionKind } from '@/src/types/promotion';
 import type { Restaurant } from '@/src/types/restaurant';
@@ -107,7 +107,7 @@ export function savePromotion(
     const storedPromotion = await transaction.get(collectionName, edit.id);
     let promotion = applyPromotionEdit(storedPromotion, edit, restaurant.id, now);
 
-    if (isItemPromotion(promotion) && isAdvertised(promotion, now)) {
+    if (isItemPromotion(promotion) && isPublishedAndUnfinished(promotion, now)) {
       promotion = await checkLinkedItems(transaction, promotion);
     }
     if (promotion.kind === 'happyHour' && promotion.status === 'active') {

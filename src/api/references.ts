@@ -33,7 +33,7 @@ export function queryByRestaurant(
   );
 }
 
-/** A random id. The SDK generates it locally, and the collection does not affect it. */
+/** The SDK generates the id locally, and the collection name does not affect it. */
 export function createRecordId(firestore: Firestore): string {
   return doc(collection(firestore, 'ids')).id;
 }

@@ -5,12 +5,12 @@ import { FunctionsError } from 'firebase/functions';
 import {
   ConnectionError,
   getErrorCode,
-  RefusalError,
+  RejectionError,
   ServerError,
   UnknownOutcomeError,
   UserError,
 } from '@/src/lib/errors';
-import type { RefusalReason } from '@/src/types/callables';
+import type { RejectionReason } from '@/src/types/callables';
 
 import type { ApiClient } from './client';
 
@@ -22,7 +22,7 @@ function getHttpStatus(error: unknown): number | undefined {
   return Number(/\[(\d+)\]$/.exec(error.message)?.[1] ?? 0);
 }
 
-/** Converts an SDK error to a `ConnectionError` or a `RefusalError` where it is one. */
+/** Converts an SDK error to a `ConnectionError`, `ServerError` or `RejectionError` if it is one. */
 export function normalizeError(error: unknown): unknown {
   const code = getErrorCode(error);
   const httpStatus = getHttpStatus(error);
@@ -32,8 +32,8 @@ export function normalizeError(error: unknown): unknown {
   if (httpStatus && httpStatus >= 500) {
     return new ServerError(`Callable returned HTTP ${httpStatus}.`, { cause: error });
   }
-  const reason = (error as { details?: { reason?: RefusalReason } } | null)?.details?.reason;
-  return reason ? new RefusalError(reason) : error;
+  const reason = (error as { details?: { reason?: RejectionReason } } | null)?.details?.reason;
+  return reason ? new RejectionError(reason) : error;
 }
 
 /** The timeout is needed because the SDKs wait indefinitely on a silently stalled connection. */

@@ -23,11 +23,11 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
 
 interface AppRootProps {
   services: Services;
-  /** The modules of the `app` directory. */
+  /** This is the `require.context` of the `app` directory. */
   routes: ComponentProps<typeof ExpoRoot>['context'];
 }
 
-/** Keeps the splash screen up until the fonts have loaded and the route guards can decide. */
+/** Hides the splash screen once the fonts have loaded and `useSessionSync` returns true. */
 function Router({ routes }: Pick<AppRootProps, 'routes'>): ReactNode {
   const [areFontsLoaded, fontError] = useFonts({ ...fontFiles, ...iconFontFiles });
   const isSessionKnown = useSessionSync();

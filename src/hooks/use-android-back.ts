@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** Makes Android's back button go back a step within a screen. Without `onBack` it acts as usual. */
+/** Calls `onBack`, if it is defined, instead of the default action of Android's back button. */
 export function useAndroidBack(onBack: (() => void) | undefined): void {
   useFocusEffect(
     useCallback(() => {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-/** Keeps a record on screen after it has been deleted. */
+/** Returns `value` or, while that is undefined, its last defined value. */
 export function useLastDefined<TValue>(value: TValue | undefined): TValue | undefined {
   const [lastValue, setLastValue] = useState(value);
   if (value !== undefined && value !== lastValue) setLastValue(value);

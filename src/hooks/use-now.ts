@@ -5,7 +5,10 @@ import { AppState } from 'react-native';
 
 import type { Instant } from '@/src/types/time';
 
-/** The current time. Updates each minute, at each of `instants`, and when the app returns. */
+/**
+ * Returns the current time, and updates each minute, at each of `instants` and on an `AppState`
+ * change.
+ */
 export function useNow(instants: Instant[] = []): Date {
   const [now, setNow] = useState(() => new Date());
   const nextMinute = addMinutes(startOfMinute(now), 1).getTime();

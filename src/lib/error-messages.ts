@@ -1,13 +1,39 @@
+import type { RejectionReason } from '@/src/types/callables';
+
 import {
   ConnectionError,
   getErrorCode,
   RecordDeletedError,
-  RefusalError,
+  RejectionError,
   ServerError,
   UnknownOutcomeError,
   UserError,
 } from './errors';
-import { REFUSAL_MESSAGES } from './refusal-messages';
+import {
+  MAX_COUNT,
+  MAX_IMAGE_BYTES,
+  MAX_RESTAURANT_IMAGE_BYTES,
+  MEGABYTE,
+  UNUSED_IMAGE_RETENTION_DAYS,
+} from './limits';
+
+export const REJECTION_MESSAGES: Record<RejectionReason, string> = {
+  'account-deleted': 'This account is being deleted.',
+  'password-account-required': 'Sign in with your e-mail and password.',
+  'recent-sign-in-required': 'Enter your password to continue.',
+  'restaurant-not-published': 'Publish your restaurant before you send a push.',
+  'promotion-not-found': 'This promotion has been deleted.',
+  'promotion-not-pushable': 'Only active, scheduled or upcoming promotions can be pushed.',
+  'push-limit-reached': `You have sent ${MAX_COUNT.pushesPerDay} pushes in the last 24 hours.`,
+  'no-followers': 'Nobody follows your restaurant yet, so there is no one to send this to.',
+  'gateway-not-configured':
+    'Push delivery is not switched on yet. Diners can still see your promotion.',
+  'image-too-large': `This photo is over ${MAX_IMAGE_BYTES / MEGABYTE} MB. Choose a smaller one.`,
+  'image-type-unsupported': 'Choose a JPEG, PNG or HEIC photo.',
+  'image-storage-full':
+    `Your ${MAX_RESTAURANT_IMAGE_BYTES / MEGABYTE} MB of photo storage is full. ` +
+    `Unused photos are cleared once they are ${UNUSED_IMAGE_RETENTION_DAYS} days old.`,
+};
 
 const WRONG_CREDENTIALS_MESSAGE = 'Wrong e-mail or password';
 const SESSION_EXPIRED_MESSAGE = 'Your session has expired. Sign out and sign in again.';
@@ -37,7 +63,7 @@ export function getErrorMessage(error: unknown): string {
   if (error instanceof UnknownOutcomeError) return UNKNOWN_OUTCOME_MESSAGE;
   if (error instanceof ConnectionError) return 'No connection';
   if (error instanceof ServerError) return 'Something went wrong on our side. Try again.';
-  if (error instanceof RefusalError) return REFUSAL_MESSAGES[error.reason];
+  if (error instanceof RejectionError) return REJECTION_MESSAGES[error.reason];
   return MESSAGES_BY_CODE[getErrorCode(error)] ?? UNEXPECTED_ERROR_MESSAGE;
 }
 

@@ -1,12 +1,12 @@
-import type { RefusalReason } from '@/src/types/callables';
+import type { RejectionReason } from '@/src/types/callables';
 import type { HappyHour } from '@/src/types/promotion';
 
-/** An expected failure whose `message` is written for the owner and is shown as it is. */
+/** The `message` of this error is shown to the owner unchanged. */
 export class UserError extends Error {
   override name = 'UserError';
 }
 
-/** A `UserError` that is shown at the form field `fieldName` instead of in a toast. */
+/** This error is shown at the form field `fieldName` instead of in a toast. */
 export class FieldError extends UserError {
   override name = 'FieldError';
   readonly fieldName: string;
@@ -41,13 +41,13 @@ export class PhotoMissingError extends UserError {
   }
 }
 
-/** A function received the request and declined it. */
-export class RefusalError extends Error {
+/** A function has rejected the request with `reason`, and has changed nothing. */
+export class RejectionError extends Error {
   override name = 'RefusalError';
-  readonly reason: RefusalReason;
+  readonly reason: RejectionReason;
 
-  constructor(reason: RefusalReason) {
-    super(`The server refused the request with reason "${reason}".`);
+  constructor(reason: RejectionReason) {
+    super(`Request rejected: reason="${reason}".`);
     this.reason = reason;
   }
 }
@@ -78,7 +78,7 @@ export class RecordDeletedError extends UserError {
   }
 }
 
-/** The `code` of a Firebase error. Empty for other errors. */
+/** Returns the `code` of a Firebase error, or '' for an error without one. */
 export function getErrorCode(error: unknown): string {
   return String((error as { code?: unknown } | null)?.code ?? '');
 }

@@ -2,8 +2,8 @@ import Joi from 'joi';
 
 import type { ImagePurpose, ImageValue } from '@/src/types/image';
 
+import { REJECTION_MESSAGES } from './error-messages';
 import { MAX_IMAGE_BYTES, MAX_IMAGE_SIDE_PIXELS } from './limits';
-import { REFUSAL_MESSAGES } from './refusal-messages';
 import { createRule } from './validation';
 
 export interface ImageSize {
@@ -14,9 +14,9 @@ export interface ImageSize {
 // Android reports HEIC files as image/heif.
 const ACCEPTED_MIME_TYPES = ['image/jpeg', 'image/png', 'image/heic', 'image/heif'];
 
-export function findImageProblem(mimeType: string, byteCount: number): string | undefined {
-  if (!ACCEPTED_MIME_TYPES.includes(mimeType)) return REFUSAL_MESSAGES['image-type-unsupported'];
-  if (byteCount > MAX_IMAGE_BYTES) return REFUSAL_MESSAGES['image-too-large'];
+export function validateImage(mimeType: string, byteCount: number): string | undefined {
+  if (!ACCEPTED_MIME_TYPES.includes(mimeType)) return REJECTION_MESSAGES['image-type-unsupported'];
+  if (byteCount > MAX_IMAGE_BYTES) return REJECTION_MESSAGES['image-too-large'];
   return undefined;
 }
 

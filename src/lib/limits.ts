@@ -5,7 +5,7 @@ export const MEGABYTE = 1024 * 1024;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MIN_RESTAURANT_NAME_LENGTH = 2;
 
-/** In UTF-16 code units. */
+/** These lengths are in UTF-16 code units. */
 export const MAX_LENGTH = {
   restaurantName: 80,
   tag: 30,

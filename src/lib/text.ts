@@ -57,12 +57,15 @@ function convertDigitToAscii(digit: string): string {
 
 /** Converts the digits of any script to ASCII, and drops invisible direction marks. */
 export function normalizeDigits(text: string): string {
-  return text
-    .replace(/[\p{No}]/gu, '?') // NFKC would turn a superscript or a fraction into more digits.
-    .normalize('NFKC')
-    .replace(/(?![0-9])\p{Nd}/gu, convertDigitToAscii)
-    .replaceAll('٫', '.')
-    .replaceAll('٬', ' ')
-    .replace(/\p{Cf}/gu, '')
-    .trim();
+  return (
+    text
+      // Superscripts and fractions are replaced first, because NFKC would convert them to digits.
+      .replace(/[\p{No}]/gu, '?')
+      .normalize('NFKC')
+      .replace(/(?![0-9])\p{Nd}/gu, convertDigitToAscii)
+      .replaceAll('٫', '.')
+      .replaceAll('٬', ' ')
+      .replace(/\p{Cf}/gu, '')
+      .trim()
+  );
 }

@@ -7,12 +7,12 @@ import { normalizeDigits } from './text';
  * `parent` is the object that holds the value.
  */
 export function createRule<TValue, TParent = unknown>(
-  findProblem: (value: TValue, parent: TParent) => string | undefined,
+  validateValue: (value: TValue, parent: TParent) => string | undefined,
 ): Joi.CustomValidator<TValue> {
   return (value, helpers) => {
-    const problem = findProblem(value, helpers.state.ancestors[0]);
-    // Passed as a variable, because joi would evaluate braces in the owner's text as a template.
-    return problem ? helpers.message({ custom: '{#problem}' }, { problem }) : value;
+    const errorMessage = validateValue(value, helpers.state.ancestors[0]);
+    // `errorMessage` is a template variable, because joi would evaluate braces in the owner's text.
+    return errorMessage ? helpers.message({ custom: '{#errorMessage}' }, { errorMessage }) : value;
   };
 }
 
@@ -26,13 +26,13 @@ export function createTextSchema(maxLength: number, requiredMessage?: string): J
 }
 
 /** Reads "20", "20 %" and "1,000". Returns NaN for anything else. */
-export function parseWholeNumber(text: string): number {
+export function parseInteger(text: string): number {
   const match = /^(\d+|[1-9]\d{0,2}(?:[., ]\d{3})+) ?%?$/.exec(normalizeDigits(text));
   return Number(match?.[1]?.replace(/\D/g, ''));
 }
 
-export function findWholeNumberProblem(text: string, max: number): string | undefined {
-  const value = parseWholeNumber(text);
+export function validateInteger(text: string, max: number): string | undefined {
+  const value = parseInteger(text);
   if (value >= 1 && value <= max) return undefined;
   return `Enter a whole number from 1 to ${max.toLocaleString('en')}`;
 }

@@ -19,7 +19,7 @@ interface AccountScope extends Account {
 
 const AccountContext = createContext<AccountScope | null>(null);
 
-/** Must be keyed by `account.uid`. */
+/** The parent has to pass `account.uid` as `key`, because `resources` is created only once. */
 export function AccountProvider({
   account,
   children,

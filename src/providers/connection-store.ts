@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 export interface ConnectionState {
   isDeviceOffline: boolean;
-  /** Set when a request ends in a `ConnectionError`, and cleared when a probe gets an answer. */
+  /** A `ConnectionError` sets this, and a successful `probeServer` clears it. */
   isServerUnreachable: boolean;
   /** This is true while the app waits for a connection to read the outcome of a write. */
   hasUnconfirmedWrite: boolean;

@@ -7,7 +7,8 @@ import type { Restaurant } from '@/src/types/restaurant';
 import { useRequiredContext } from './required-context';
 
 const RestaurantContext = createContext<Restaurant | null>(null);
-// Separate, so that menu rows do not re-render when another field of the restaurant changes.
+// `DisplayContext` is separate, so that menu rows do not re-render when `restaurant.revision`
+// changes.
 const DisplayContext = createContext<DisplaySettings | null>(null);
 
 export function useClockSettings(): ClockSettings {
@@ -22,14 +23,14 @@ export function RestaurantProvider({
   const { currency, timeZone } = restaurant;
   const [{ languageTag: locale }] = useLocales();
   const { uses24HourClock } = useClockSettings();
-  const display = useMemo(
+  const displaySettings = useMemo(
     () => ({ currency, timeZone, locale, uses24HourClock }),
     [currency, timeZone, locale, uses24HourClock],
   );
 
   return (
     <RestaurantContext value={restaurant}>
-      <DisplayContext value={display}>{children}</DisplayContext>
+      <DisplayContext value={displaySettings}>{children}</DisplayContext>
     </RestaurantContext>
   );
 }

@@ -4,25 +4,25 @@ import { startCrashReporter } from './crash-reporter';
 
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 
-const PRIVATE = 'owner@example.com';
+const USER_CONTENT = 'owner@example.com';
 const FRAME = { filename: 'app:///main.jsbundle', function: 'saveItem', lineno: 1, colno: 20 };
 const CRASH_EVENT = {
   release: '1.0.0',
-  user: { email: PRIVATE },
-  message: PRIVATE,
-  transaction: PRIVATE,
-  tags: { route: PRIVATE },
-  extra: { values: PRIVATE },
-  breadcrumbs: [{ message: PRIVATE }],
-  request: { headers: { Authorization: PRIVATE } },
-  contexts: { device: { model: 'Pixel 9', name: PRIVATE }, state: { draft: PRIVATE } },
+  user: { email: USER_CONTENT },
+  message: USER_CONTENT,
+  transaction: USER_CONTENT,
+  tags: { route: USER_CONTENT },
+  extra: { values: USER_CONTENT },
+  breadcrumbs: [{ message: USER_CONTENT }],
+  request: { headers: { Authorization: USER_CONTENT } },
+  contexts: { device: { model: 'Pixel 9', name: USER_CONTENT }, state: { draft: USER_CONTENT } },
   exception: {
     values: [
       {
         type: 'TypeError',
-        value: PRIVATE,
-        mechanism: { type: 'onerror', handled: false, data: { url: PRIVATE } },
-        stacktrace: { frames: [{ ...FRAME, vars: { email: PRIVATE } }] },
+        value: USER_CONTENT,
+        mechanism: { type: 'onerror', handled: false, data: { url: USER_CONTENT } },
+        stacktrace: { frames: [{ ...FRAME, vars: { email: USER_CONTENT } }] },
       },
     ],
   },
@@ -33,7 +33,7 @@ function processEvent(event) {
   return Sentry.init.mock.calls[0][0].beforeSend(event);
 }
 
-test('without a DSN, Sentry stays off', () => {
+test('Sentry is not called without a DSN', () => {
   startCrashReporter(undefined).reportError(new Error('crash'));
 
   expect(Sentry.init).not.toHaveBeenCalled();
@@ -41,7 +41,7 @@ test('without a DSN, Sentry stays off', () => {
 });
 
 test('a report holds no user content', () => {
-  expect(JSON.stringify(processEvent(CRASH_EVENT))).not.toContain(PRIVATE);
+  expect(JSON.stringify(processEvent(CRASH_EVENT))).not.toContain(USER_CONTENT);
 });
 
 test('a report keeps the release, the error type and the stack', () => {

@@ -6,7 +6,7 @@ export interface CrashReporter {
   reportError(error: unknown): void;
 }
 
-/** An allowlist. Error messages are dropped too, because any of them can quote user content. */
+/** Keeps only the listed fields, and omits error messages, which can quote user content. */
 function scrubEvent(event: Sentry.ErrorEvent): Sentry.ErrorEvent | null {
   if (!event.exception?.values) return null;
   const values = event.exception.values.map(({ type, stacktrace, mechanism }) => ({
@@ -32,7 +32,7 @@ export function startCrashReporter(dsn: string | undefined): CrashReporter {
   Sentry.init({
     dsn,
     beforeSend: scrubEvent,
-    // Reports of the native SDKs would bypass beforeSend.
+    // Reports from the native SDKs would bypass `beforeSend`.
     enableNativeCrashHandling: false,
     enableWatchdogTerminationTracking: false,
     maxBreadcrumbs: 0,

@@ -10,7 +10,7 @@ import { getFirestore, type Firestore } from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 declare module 'firebase/auth' {
-  // Exported by the React Native build, but missing from the package's type declarations.
+  // The React Native build exports this function, but the package's type declarations lack it.
   function getReactNativePersistence(storage: typeof AsyncStorage): Persistence;
 }
 

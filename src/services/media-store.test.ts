@@ -54,13 +54,13 @@ test('progress is reported as a fraction', async () => {
   expect(onProgress).toHaveBeenCalledWith(0.5);
 });
 
-test('a refusal carries its reason', async () => {
+test('a rejected upload rejects with its reason', async () => {
   const { uploadFile } = await setUpStore(createUploader(Buffer.from('GIF89a')));
 
   await expect(uploadFile()).rejects.toMatchObject({ reason: 'image-type-unsupported' });
 });
 
-test('a broken transfer is a ConnectionError', async () => {
+test('a transport failure rejects with ConnectionError', async () => {
   const { uploadFile } = await setUpStore(() => Promise.reject(new Error('connection lost')));
 
   await expect(uploadFile()).rejects.toThrow(ConnectionError);

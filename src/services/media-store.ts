@@ -2,7 +2,7 @@ import { debounce } from 'es-toolkit/function';
 import { File } from 'expo-file-system';
 import { httpsCallable } from 'firebase/functions';
 
-import { ConnectionError, PhotoMissingError, RefusalError, ServerError } from '@/src/lib/errors';
+import { ConnectionError, PhotoMissingError, RejectionError, ServerError } from '@/src/lib/errors';
 
 import type { FirebaseServices } from './firebase';
 
@@ -23,7 +23,7 @@ export type FileUploader = (
   onProgress: ProgressListener,
 ) => Promise<{ status: number; body: string }>;
 
-/** A slow upload may take any time; only one that stops making progress is abandoned. */
+/** An upload has no overall timeout, and is aborted only after this long without progress. */
 const STALL_TIMEOUT_MS = 30_000;
 
 export const uploadDeviceFile: FileUploader = async (localUri, url, headers, onProgress) => {
@@ -70,7 +70,7 @@ export function createFunctionMediaStore(
       if (status >= 500) throw new ServerError(`uploadImage returned HTTP ${status}.`);
 
       const { imageId, error } = JSON.parse(body);
-      if (error?.details?.reason) throw new RefusalError(error.details.reason);
+      if (error?.details?.reason) throw new RejectionError(error.details.reason);
       if (!imageId) throw new Error(`uploadImage returned HTTP ${status} without imageId.`);
       return `${functionsUrl}/getImage/${imageId}`;
     },

@@ -2,7 +2,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import { UserError } from '@/src/lib/errors';
-import { calculateOutputSize, findImageProblem, shouldKeepPng } from '@/src/lib/images';
+import { calculateOutputSize, validateImage, shouldKeepPng } from '@/src/lib/images';
 import type { ImagePurpose, PhotoSource } from '@/src/types/image';
 
 export type PickedPhoto = ImagePicker.ImagePickerAsset;
@@ -16,9 +16,9 @@ export async function requestPhotoPermission(source: PhotoSource): Promise<boole
   return granted;
 }
 
-/** Re-encodes even a small photo: that applies its EXIF rotation and drops its location. */
+/** Re-encodes even a small photo, which applies its EXIF rotation and removes its location. */
 async function convertPhoto(uri: string, format: SaveFormat): Promise<string> {
-  // The picker's own width and height can describe the photo before its rotation.
+  // The size comes from `decodedImage`, because the picker can report the size before rotation.
   const decodedImage = await ImageManipulator.manipulate(uri).renderAsync();
   const resizedImage = await ImageManipulator.manipulate(decodedImage)
     .resize(calculateOutputSize(decodedImage))
@@ -47,9 +47,9 @@ export async function preparePhoto(
   source: PhotoSource,
   purpose: ImagePurpose,
 ): Promise<string> {
-  // The owner cannot choose a smaller file from the camera, and conversion shrinks it.
-  const problem = findImageProblem(mimeType, source === 'camera' ? 0 : fileSize);
-  if (problem) throw new UserError(problem);
+  // `fileSize` is ignored for the camera, because the owner cannot make it take a smaller file.
+  const errorMessage = validateImage(mimeType, source === 'camera' ? 0 : fileSize);
+  if (errorMessage) throw new UserError(errorMessage);
   try {
     return await convertPhoto(
       uri,

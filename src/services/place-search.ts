@@ -4,11 +4,11 @@ import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 
 import { applyHouseNumber, type GeocodedAddress } from '@/src/lib/restaurant/address';
-import { sortByDistance } from '@/src/lib/restaurant/coordinates';
+import { sortPointsByDistance } from '@/src/lib/restaurant/coordinates';
 import type { Coordinates } from '@/src/types/restaurant';
 
 export interface Place extends Coordinates {
-  /** Empty if no address is known for the coordinates. */
+  /** This is '' if no address is known for the coordinates. */
   address: string;
   placeId: string | null;
 }
@@ -70,7 +70,7 @@ async function requestPermissionOnce(): Promise<void> {
 export const geocoderPlaceSearch: PlaceSearch = {
   async searchPlaces(query, origin) {
     if (Platform.OS === 'android') await requestPermissionOnce();
-    return sortByDistance(await geocodeQuery(query), origin);
+    return sortPointsByDistance(await geocodeQuery(query), origin);
   },
 
   async locateDevice() {

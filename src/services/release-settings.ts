@@ -7,7 +7,7 @@ interface ReleaseSettings {
 }
 
 export function readReleaseSettings(): ReleaseSettings {
-  // Expo inlines a variable only where it is spelled out in full.
+  // Expo inlines a variable only where the code contains the full `process.env.NAME` expression.
   const settings = {
     EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { CrashReporter } from './crash-reporter';
-import type { FileExchange } from './file-exchange';
+import type { FileService } from './file-service';
 import type { FirebaseServices } from './firebase';
 import type { MediaStore } from './media-store';
 import type { NetworkMonitor } from './network-monitor';
@@ -12,20 +12,20 @@ import type { Timeouts } from './timeouts';
 export interface DateTimePickerProps {
   title: string;
   mode: 'date' | 'time';
-  /** A `LocalDate` or a `LocalTime`, according to `mode`. */
+  /** This is a `LocalDate` or a `LocalTime`, according to `mode`. */
   value: string;
   uses24HourClock: boolean;
   onSelect(value: string): void;
   onDismiss(): void;
 }
 
-/** What an entry point hands to the app. */
+/** Each entry point creates these and passes them to `AppRoot`. */
 export interface Services {
   firebase: FirebaseServices;
   mediaStore: MediaStore;
   placeSearch: PlaceSearch;
   networkMonitor: NetworkMonitor;
-  fileExchange: FileExchange;
+  fileService: FileService;
   crashReporter: CrashReporter;
   privacyPolicyUrl: string;
   timeouts: Timeouts;

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { range } from 'es-toolkit/math';
 
+import { buildMenuItem } from '@/test/support/builders';
+
 import { createListWriter, loadList } from './list-persister';
 
 const records = range(120).map((id) => ({ id }));
@@ -10,7 +12,7 @@ test('a list that was never stored is undefined', async () => {
 });
 
 test.each([0, 49, 50, 120])(
-  'a list that shrinks to %d records is loaded as such',
+  'loadList returns %d records after the list is truncated to them',
   async (recordCount) => {
     const writeList = createListWriter('list');
     await writeList(records);
@@ -38,4 +40,14 @@ test('the write after a failed one stores everything', async () => {
   await writeList(records);
 
   expect(await loadList('list')).toEqual(records);
+});
+
+test('no value exceeds the 2 MB that Android can read for 2,000 items with full descriptions', async () => {
+  await createListWriter('list')(
+    range(2000).map(() => buildMenuItem({ description: 'ก'.repeat(300) })),
+  );
+
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+
+  expect(Math.max(...entries.map(([, value]) => Buffer.byteLength(value)))).toBeLessThan(2_000_000);
 });

@@ -11,7 +11,7 @@ export interface Account {
 }
 
 export interface SessionState {
-  /** Null when signed out, and undefined until that is known. */
+  /** This is undefined until the session is known, and null when signed out. */
   account: Account | null | undefined;
 }
 
@@ -30,9 +30,9 @@ export function createSessionStore(): StoreApi<SessionState> {
         const { account } = format1State as SessionState;
         return { account: account && { ...account, isEmailVerified: true } };
       },
-      // If Firebase Auth has already answered, its answer wins.
-      merge: (stored, current) =>
-        current.account === undefined && stored ? (stored as SessionState) : current,
+      // `storedState` is ignored if `onAuthStateChanged` has already set `account`.
+      merge: (storedState, current) =>
+        current.account === undefined && storedState ? (storedState as SessionState) : current,
     }),
   );
 }

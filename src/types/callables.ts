@@ -1,7 +1,7 @@
 import type { PushRequest, PushResult, PushStatus } from './push';
 import type { Coordinates } from './restaurant';
 
-/** The contract between the app and the callable functions. The restaurant is the caller's own. */
+/** Every callable acts on the restaurant whose id is the caller's uid. */
 export interface Callables {
   createOwner: { request: null; response: unknown };
   updateOwnerEmail: { request: null; response: unknown };
@@ -13,8 +13,8 @@ export interface Callables {
   deleteAccount: { request: null; response: unknown };
 }
 
-/** Sent as `details.reason` with a function's refusal, so that the app can word it. */
-export type RefusalReason =
+/** A function sends this as `details.reason`, and the app looks it up in `REJECTION_MESSAGES`. */
+export type RejectionReason =
   | 'account-deleted'
   | 'password-account-required'
   | 'recent-sign-in-required'

@@ -1,4 +1,4 @@
-/** Currency and time zone come from the restaurant; locale and clock style from the phone. */
+/** `currency` and `timeZone` come from the restaurant, and the other settings from the phone. */
 export interface DisplaySettings {
   currency: string;
   timeZone: string;

@@ -1,4 +1,4 @@
-/** An image in a form: `uri` is a local file until `isUploaded`, then the stored URL. */
+/** `uri` is a local file while `isUploaded` is false, and then the stored URL. */
 export interface ImageValue {
   uri: string;
   isUploaded: boolean;

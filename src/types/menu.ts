@@ -13,19 +13,18 @@ export interface MenuItem {
   categoryId: string;
   name: string;
   description: string;
-  /** In the minor unit of `currency`. */
+  /** This is in the minor unit of `currency`. */
   priceCents: number;
   currency: string;
   imageUrl: string | null;
   dietaryTags: string[];
   available: boolean;
-  /** When the status job makes a sold-out item available again. */
+  /** The status job sets `available` to true at this instant. */
   availableAt: Instant | null;
   sortOrder: number;
   updatedAt: Instant;
 }
 
-/** The fields that the item editor sets. */
 export type MenuItemFields = Pick<
   MenuItem,
   'categoryId' | 'name' | 'description' | 'priceCents' | 'imageUrl' | 'dietaryTags' | 'available'

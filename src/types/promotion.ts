@@ -14,9 +14,9 @@ export interface Offer {
   description: string;
   imageUrl: string | null;
   discountType: DiscountType;
-  /** A whole percent, an amount in minor units, or null for a `text` discount. */
+  /** This is a percent, an amount in minor units, or null if `discountType` is `text`. */
   discountValue: number | null;
-  /** Null unless `discountType` is `text`. */
+  /** This is null unless `discountType` is `text`. */
   discountText: string | null;
   /** This is null only in a draft whose owner has not chosen yet. */
   scope: OfferScope | null;
@@ -70,7 +70,7 @@ export interface HappyHour {
   validUntil: LocalDate | null;
   items: HappyHourItem[];
   status: HappyHourStatus;
-  /** The end of the last window, or null without `validUntil`. The status job queries it. */
+  /** The status job queries this end of the last window, which is null if `validUntil` is null. */
   endsAt: Instant | null;
   pushedAt: Instant | null;
 }

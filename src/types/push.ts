@@ -25,7 +25,7 @@ export type DeliveryCounts = Pick<PushLog, 'sentCount' | 'failedCount' | 'unconf
 export type PushMessage = Pick<PushLog, 'title' | 'body'>;
 
 export interface PushRequest extends PushMessage {
-  /** Chosen by the client. A repeated id sends nothing more. */
+  /** This is the idempotency key: a request with a known `requestId` sends nothing. */
   requestId: string;
   sourceType: PromotionKind;
   sourceId: string;
@@ -40,6 +40,6 @@ export interface PushStatus {
   isGatewayConfigured: boolean;
   followerCount: number;
   remainingCount: number;
-  /** When a quota slot becomes free. Null while `remainingCount` is above 0. */
+  /** A quota slot becomes free at this instant, which is null while `remainingCount` is above 0. */
   nextSlotAt: Instant | null;
 }

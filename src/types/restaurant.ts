@@ -25,14 +25,14 @@ export interface OpeningPeriod {
 }
 
 export interface Restaurant {
-  /** Equal to the owner's uid. */
+  /** This equals the owner's uid. */
   id: string;
   ownerId: string;
   name: string;
   cuisineTags: string[];
   phone: string;
   address: string;
-  /** Null only while `status` is `draft`, as is `lng`. */
+  /** `lat` and `lng` can be null only while `status` is `draft`. */
   lat: number | null;
   lng: number | null;
   placeId: string | null;
@@ -40,9 +40,9 @@ export interface Restaurant {
   coverUrl: string | null;
   openingHours: OpeningPeriod[];
   status: 'draft' | 'published';
-  /** IANA name. */
+  /** This is an IANA name, such as `Europe/London`. */
   timeZone: string;
-  /** ISO 4217 code. */
+  /** This is an ISO 4217 code, such as `GBP`. */
   currency: string;
   /** `commitRestaurantWrites` increments this, so that concurrent transactions conflict. */
   revision: number;
@@ -51,7 +51,6 @@ export interface Restaurant {
   updatedAt: Instant;
 }
 
-/** The fields that the profile form sets. */
 export type ProfileFields = Pick<
   Restaurant,
   | 'name'

@@ -1,10 +1,10 @@
-/** Epoch milliseconds. Firestore stores it as a Timestamp. */
+/** An instant is in epoch milliseconds, and Firestore stores it as a Timestamp. */
 export type Instant = number;
 
-/** `YYYY-MM-DD` in the restaurant's time zone. */
+/** This is a `YYYY-MM-DD` date in the restaurant's time zone. */
 export type LocalDate = string;
 
-/** `HH:mm` in the restaurant's time zone. */
+/** This is an `HH:mm` time in the restaurant's time zone. */
 export type LocalTime = string;
 
 export interface LocalDateTime {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeMediaStore } from '@/dev/fakes/fake-media-store';
-import { launchApp, launchAsOwner } from '@/test/support/app';
+import { launchApp, launchAppAsOwner } from '@/test/support/app';
 import { createCredentials } from '@/test/support/backend';
 import { buildRecordsOfEveryKind } from '@/test/support/builders';
 import { fillField, fillFields, pressButton } from '@/test/support/interactions';
@@ -34,7 +34,7 @@ test('1. a new owner signs up, completes the setup and gets an empty Dashboard',
 test('11. a deleted account cannot sign in and leaves no records or images', async () => {
   const records = buildRecordsOfEveryKind();
   const mediaStore = createFakeMediaStore(() => false);
-  const { account } = await launchAsOwner('/profile', records, { mediaStore });
+  const { account } = await launchAppAsOwner('/profile', records, { mediaStore });
   await mediaStore.upload('file:///dish.jpg', `${account.uid}/menuItem`, jest.fn());
 
   await pressButton('Delete account and data');

@@ -2,14 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeMediaStore } from '@/dev/fakes/fake-media-store';
-import { killApp, launchApp, launchAsOwner } from '@/test/support/app';
+import { killApp, launchApp, launchAppAsOwner } from '@/test/support/app';
 import { buildMenuItem } from '@/test/support/builders';
 import { fillField, findButton, pressButton, pressControl } from '@/test/support/interactions';
 import { backend } from '@/test/support/shared-backend';
 
-test('2. a second device shows an edited price', async () => {
+test('2. a second device shows an edited price within 5 seconds', async () => {
   const item = buildMenuItem({ name: 'Lamb Kofta', priceCents: 1250 });
-  const { account } = await launchAsOwner('/menu', { menuItems: [item] });
+  const { account } = await launchAppAsOwner('/menu', { menuItems: [item] });
 
   await pressButton('Lamb Kofta');
   await fillField('Price', '14.00');
@@ -19,13 +19,13 @@ test('2. a second device shows an edited price', async () => {
   await AsyncStorage.clear();
   await launchApp({ route: '/menu', account });
 
-  expect(await screen.findByText('$14.00')).toBeVisible();
+  expect(await screen.findByText('$14.00', {}, { timeout: 5000 })).toBeVisible();
   expect(await backend.getRecord('menuItems', item.id)).toMatchObject({ priceCents: 1400 });
 });
 
 test('3. the availability switch saves without a further step', async () => {
   const item = buildMenuItem({ name: 'Lamb Kofta', available: true });
-  await launchAsOwner('/menu', { menuItems: [item] });
+  await launchAppAsOwner('/menu', { menuItems: [item] });
 
   await pressControl('switch', 'Lamb Kofta available');
 
@@ -35,10 +35,10 @@ test('3. the availability switch saves without a further step', async () => {
 });
 
 test('9. a failed upload blocks Save until a retry succeeds', async () => {
-  let isNetworkCut = true;
+  let isNetworkDown = true;
   const item = buildMenuItem();
-  const mediaStore = createFakeMediaStore(() => isNetworkCut);
-  await launchAsOwner(`/menu/item?id=${item.id}`, { menuItems: [item] }, { mediaStore });
+  const mediaStore = createFakeMediaStore(() => isNetworkDown);
+  await launchAppAsOwner(`/menu/item?id=${item.id}`, { menuItems: [item] }, { mediaStore });
 
   await pressButton('Photo: Library');
   await screen.findByText(/not been uploaded. No connection/);
@@ -47,7 +47,7 @@ test('9. a failed upload blocks Save until a retry succeeds', async () => {
   expect(screen.getByLabelText('Photo preview')).toBeVisible();
   expect(await findButton('Save')).toBeDisabled();
 
-  isNetworkCut = false;
+  isNetworkDown = false;
   await pressButton('Retry');
   await pressButton('Save');
   await screen.findByText('Lamb Kofta saved');

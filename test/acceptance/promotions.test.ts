@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { launchAsOwner } from '@/test/support/app';
+import { launchAppAsOwner } from '@/test/support/app';
 import {
   buildEvent,
   buildFollower,
@@ -22,7 +22,7 @@ import {
 import { backend } from '@/test/support/shared-backend';
 
 test('4. an offer that ends before it starts is not saved', async () => {
-  const { account } = await launchAsOwner('/promotions/offer');
+  const { account } = await launchAppAsOwner('/promotions/offer');
 
   await fillFields({ Title: 'Lunch deal', Discount: '20' });
   await pickDateOrTime('Start date', '2040-05-10');
@@ -37,7 +37,7 @@ test('4. an offer that ends before it starts is not saved', async () => {
 
 test('5. an active offer moves under Expired when its end passes', async () => {
   const offer = buildOffer({ title: 'Lunch deal', status: 'active' });
-  await launchAsOwner('/promotions', { offers: [offer] });
+  await launchAppAsOwner('/promotions', { offers: [offer] });
   await screen.findByText('Active');
 
   await backend.updateRecord('offers', offer.id, { endsAt: Date.now() + 1500 });
@@ -54,7 +54,7 @@ test('6. an overlapping happy hour is blocked, and the error names the first', a
     startTime: '15:00',
     endTime: '17:00',
   });
-  const { account } = await launchAsOwner('/promotions/happy-hour', {
+  const { account } = await launchAppAsOwner('/promotions/happy-hour', {
     menuItems: [buildMenuItem()],
     happyHours: [existing],
   });
@@ -73,7 +73,7 @@ test('6. an overlapping happy hour is blocked, and the error names the first', a
 });
 
 test('7. the preview shows 799 for 20% off 999', async () => {
-  await launchAsOwner('/promotions/happy-hour', {
+  await launchAppAsOwner('/promotions/happy-hour', {
     menuItems: [buildMenuItem({ priceCents: 999 })],
   });
 
@@ -85,7 +85,7 @@ test('7. the preview shows 799 for 20% off 999', async () => {
 
 test('8. after three pushes in 24 hours, Send is disabled and none remain', async () => {
   const pushLogs = [buildPushLog(), buildPushLog(), buildPushLog()];
-  await launchAsOwner('/promotions', {
+  await launchAppAsOwner('/promotions', {
     offers: [buildOffer()],
     followers: [buildFollower()],
     pushLogs,
@@ -100,7 +100,7 @@ test('8. after three pushes in 24 hours, Send is disabled and none remain', asyn
 
 test('10. a cancelled event cannot be promoted', async () => {
   const event = buildEvent({ status: 'upcoming' });
-  await launchAsOwner(`/promotions/event?id=${event.id}`, { events: [event] });
+  await launchAppAsOwner(`/promotions/event?id=${event.id}`, { events: [event] });
   await findButton('Promote');
 
   await pressButton('Cancel event');

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync, statSync } from 'node:fs';
 import { test } from 'node:test';
 
-// Checks the output of `expo export`.
+// These tests read the output of `expo export`.
 
 const MAX_BYTECODE_BYTES = 8_000_000;
 

@@ -16,7 +16,7 @@ const PUSH_REQUEST = {
 
 afterEach(disconnectClients);
 
-async function callAs(account, name, payload = null) {
+async function callFunctionAs(account, name, payload = null) {
   const { functions } = await connectClient(account);
   return (await httpsCallable(functions, name)(payload)).data;
 }
@@ -29,7 +29,7 @@ test.each([
   'deleteAccountImages',
   'deleteAccount',
 ])('%s rejects a missing sign-in', async (name) => {
-  await expect(callAs(undefined, name)).rejects.toMatchObject({
+  await expect(callFunctionAs(undefined, name)).rejects.toMatchObject({
     code: 'functions/unauthenticated',
   });
 });
@@ -49,8 +49,8 @@ test.each([
   ['sendPush', { ...PUSH_REQUEST, restaurantId: 'other-owner' }],
   ['deleteAccountImages', {}],
   ['deleteAccount', { uid: 'other-owner' }],
-])('%s rejects malformed payload %#', async (name, payload) => {
-  await expect(callAs(await backend.seedAccount(), name, payload)).rejects.toMatchObject({
+])('%s rejects the payload %j', async (name, payload) => {
+  await expect(callFunctionAs(await backend.seedAccount(), name, payload)).rejects.toMatchObject({
     code: 'functions/invalid-argument',
   });
 });
@@ -61,7 +61,7 @@ test('sendPush rejects the promotion of another owner', async () => {
   const account = await backend.seedAccount({ followers: [buildFollower()] });
 
   await expect(
-    callAs(account, 'sendPush', { ...PUSH_REQUEST, sourceId: offer.id }),
+    callFunctionAs(account, 'sendPush', { ...PUSH_REQUEST, sourceId: offer.id }),
   ).rejects.toMatchObject({ code: 'functions/not-found' });
 });
 
@@ -69,14 +69,14 @@ test('deleteAccountImages rejects the restaurant of another owner', async () => 
   const payload = { restaurantId: (await backend.seedAccount()).uid };
 
   await expect(
-    callAs(await backend.seedAccount(), 'deleteAccountImages', payload),
+    callFunctionAs(await backend.seedAccount(), 'deleteAccountImages', payload),
   ).rejects.toMatchObject({ code: 'functions/permission-denied' });
 });
 
 test('getPushStatus returns the follower count and no token', async () => {
   const account = await backend.seedAccount({ followers: [buildFollower(), buildFollower()] });
 
-  expect(await callAs(account, 'getPushStatus')).toEqual({
+  expect(await callFunctionAs(account, 'getPushStatus')).toEqual({
     isGatewayConfigured: true,
     followerCount: 2,
     remainingCount: 3,
@@ -88,7 +88,7 @@ test('createOwner stores the owner of a new account', async () => {
   const credentials = createCredentials();
   const { uid } = await backend.auth.createUser(credentials);
 
-  await callAs(credentials, 'createOwner');
+  await callFunctionAs(credentials, 'createOwner');
 
   expect(await backend.getRecord('owners', uid)).toEqual({
     id: uid,
@@ -103,7 +103,7 @@ test('createOwner leaves an existing owner unchanged', async () => {
   const account = await backend.seedAccount();
   const expected = await backend.getRecord('owners', account.uid);
 
-  await callAs(account, 'createOwner');
+  await callFunctionAs(account, 'createOwner');
 
   expect(await backend.getRecord('owners', account.uid)).toEqual(expected);
 });

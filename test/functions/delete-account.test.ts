@@ -21,17 +21,17 @@ async function seedCaller() {
   return { uid, signedInAt: now.getTime() };
 }
 
-/** The collections, of all that exist, that hold something of the account, and its Auth user. */
-async function listRemains({ uid }) {
-  const remains = [];
+/** Lists each collection that has a document of the account, and 'user' if its Auth user exists. */
+async function listRemainingCollections({ uid }) {
+  const remainingCollections = [];
   for (const collection of await backend.db.listCollections()) {
     const { docs } = await collection.get();
     if (docs.some((record) => record.id === uid || record.get('restaurantId') === uid)) {
-      remains.push(collection.id);
+      remainingCollections.push(collection.id);
     }
   }
   const { users } = await backend.auth.getUsers([{ uid }]);
-  return users.length > 0 ? [...remains, 'user'] : remains;
+  return users.length > 0 ? [...remainingCollections, 'user'] : remainingCollections;
 }
 
 function failDeletionsIn(collectionName) {
@@ -62,12 +62,12 @@ async function interruptDeletion(injectFailure) {
   return caller;
 }
 
-test('leaves nothing of the account', async () => {
+test('deletes every document and the Auth user of the account', async () => {
   const caller = await seedCaller();
 
   await deleteAccount(backend, caller, now);
 
-  expect(await listRemains(caller)).toEqual([]);
+  expect(await listRemainingCollections(caller)).toEqual([]);
 });
 
 test('deletes the follower records of the account at other restaurants', async () => {
@@ -82,33 +82,33 @@ test('deletes the follower records of the account at other restaurants', async (
 
 test('leaves other restaurants untouched', async () => {
   const [caller, otherCaller] = [await seedCaller(), await seedCaller()];
-  const expected = await listRemains(otherCaller);
+  const expected = await listRemainingCollections(otherCaller);
 
   await deleteAccount(backend, caller, now);
 
-  expect(await listRemains(otherCaller)).toEqual(expected);
+  expect(await listRemainingCollections(otherCaller)).toEqual(expected);
 });
 
-test('refuses a sign-in older than 5 minutes and deletes nothing', async () => {
+test('rejects a sign-in older than 5 minutes without deleting anything', async () => {
   const caller = { ...(await seedCaller()), signedInAt: now.getTime() - 5 * MINUTE_MS - 1 };
-  const expected = await listRemains(caller);
+  const expected = await listRemainingCollections(caller);
 
   await expect(deleteAccount(backend, caller, now)).rejects.toMatchObject({
     details: { reason: 'recent-sign-in-required' },
   });
-  expect(await listRemains(caller)).toEqual(expected);
+  expect(await listRemainingCollections(caller)).toEqual(expected);
 });
 
-test('deletes no record until the images are gone', async () => {
+test('deletes no record if deleting the images fails', async () => {
   const caller = await interruptDeletion(() => failDeletionsIn('imageChunks'));
 
-  expect(await listRemains(caller)).toEqual(
+  expect(await listRemainingCollections(caller)).toEqual(
     expect.arrayContaining(Object.keys(buildRecordsOfEveryKind())),
   );
 });
 
 test('deletes the Auth user after every record', async () => {
-  expect(await listRemains(await interruptDeletion(failUserDeletion))).toEqual([
+  expect(await listRemainingCollections(await interruptDeletion(failUserDeletion))).toEqual([
     'accountDeletions',
     'user',
   ]);
@@ -125,7 +125,7 @@ describe.each([
 
     await deleteAccount(backend, caller, now);
 
-    expect(await listRemains(caller)).toEqual([]);
+    expect(await listRemainingCollections(caller)).toEqual([]);
   });
 
   test('is completed by the status job', async () => {
@@ -133,7 +133,7 @@ describe.each([
 
     await runStatusJob(backend, new Date(now.getTime() + 5 * MINUTE_MS));
 
-    expect(await listRemains(caller)).toEqual([]);
+    expect(await listRemainingCollections(caller)).toEqual([]);
   });
 });
 
@@ -152,7 +152,7 @@ describe.each([
   test.each([
     ['an upload', (uid) => saveImage(backend.db, uid, IMAGE, now)],
     ['createOwner', (uid) => createOwner(backend, uid, now)],
-  ])('%s is refused', async (_name, runWrite) => {
+  ])('%s is rejected with account-deleted', async (_name, runWrite) => {
     const caller = await seedCaller();
     await runDeletion(caller);
 
@@ -164,9 +164,9 @@ describe.each([
 
 test('deleteAccountImages deletes only the images', async () => {
   const caller = await seedCaller();
-  const expected = without(await listRemains(caller), 'images', 'imageChunks');
+  const expected = without(await listRemainingCollections(caller), 'images', 'imageChunks');
 
   await deleteAccountImages(backend.db, caller, caller.uid, now);
 
-  expect(await listRemains(caller)).toEqual(expected);
+  expect(await listRemainingCollections(caller)).toEqual(expected);
 });

@@ -78,12 +78,15 @@ test.each([
     { records: { images: [{ id: randomUUID(), byteCount: MAX_RESTAURANT_IMAGE_BYTES - 99 }] } },
     { details: { reason: 'image-storage-full' } },
   ],
-])('an upload with %s is refused and stores nothing', async (_description, options, expected) => {
-  const { account, error } = await uploadImage(options);
+])(
+  'an upload with %s is rejected without storing a chunk',
+  async (_description, options, expected) => {
+    const { account, error } = await uploadImage(options);
 
-  expect(error).toMatchObject(expected);
-  expect(await backend.listRecords('imageChunks', account)).toEqual([]);
-});
+    expect(error).toMatchObject(expected);
+    expect(await backend.listRecords('imageChunks', account)).toEqual([]);
+  },
+);
 
 test('uploadImage rejects an anonymous account', async () => {
   const { user } = await signInAnonymously((await connectClient()).auth);

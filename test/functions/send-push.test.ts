@@ -72,15 +72,34 @@ test('sets pushedAt on the promotion', async () => {
   expect(await backend.getRecord('offers', offer.id)).toMatchObject({ pushedAt: now.getTime() });
 });
 
-test('a retried request to tokens A, A and B makes two messages and takes one quota slot', async () => {
-  const { account, pushSender, services, sendRequest } = await setUpPush({
-    followers: buildFollowers('A', 'A', 'B'),
-  });
+test('a token that two followers share gets one message', async () => {
+  const { pushSender, sendRequest } = await setUpPush({ followers: buildFollowers('A', 'A', 'B') });
+
   await sendRequest();
 
-  expect(await sendRequest()).toEqual({ sent: 2, failed: 0 });
   expect(pushSender.messages.map(({ token }) => token).sort()).toEqual(['A', 'B']);
-  expect(await getPushStatus(services, account.uid, now)).toMatchObject({ remainingCount: 2 });
+});
+
+describe('a repeated requestId', () => {
+  async function sendRequestTwice() {
+    const push = await setUpPush();
+    await push.sendRequest();
+    return { ...push, secondResult: await push.sendRequest() };
+  }
+
+  test('returns the first result', async () => {
+    expect((await sendRequestTwice()).secondResult).toEqual({ sent: 1, failed: 0 });
+  });
+
+  test('sends no second message', async () => {
+    expect((await sendRequestTwice()).pushSender.messages).toHaveLength(1);
+  });
+
+  test('takes no second quota slot', async () => {
+    const { services, account } = await sendRequestTwice();
+
+    expect(await getPushStatus(services, account.uid, now)).toMatchObject({ remainingCount: 2 });
+  });
 });
 
 test('of 20 concurrent calls, exactly 3 succeed', async () => {
@@ -94,7 +113,7 @@ test('of 20 concurrent calls, exactly 3 succeed', async () => {
   expect(results.filter(({ reason }) => reason?.code === 'resource-exhausted')).toHaveLength(17);
 });
 
-test('a push leaves the quota after 24 hours', async () => {
+test('a push that is 24 hours old does not count toward the limit', async () => {
   const { sendRequest } = await setUpPush({ pushLogs: buildLogs(HOUR_MS, 2 * HOUR_MS, DAY_MS) });
 
   expect(await sendRequest()).toEqual({ sent: 1, failed: 0 });
@@ -111,7 +130,7 @@ test('at the limit, the status gives the time of the next free slot', async () =
   });
 });
 
-test('without a gateway, the status says so', async () => {
+test('getPushStatus returns isGatewayConfigured false when pushSender is null', async () => {
   const { account, services } = await setUpPush({ pushSender: null });
 
   expect(await getPushStatus(services, account.uid, now)).toMatchObject({
@@ -129,7 +148,7 @@ test.each([
   ['no followers', { followers: [] }, 'no-followers'],
   ['no gateway', { pushSender: null }, 'gateway-not-configured'],
   ['a draft restaurant', { restaurant: { status: 'draft' } }, 'restaurant-not-published'],
-])('refuses a push with %s and uses no quota', async (_description, options, reason) => {
+])('rejects a push with %s without creating a log', async (_description, options, reason) => {
   const { account, sendRequest } = await setUpPush(options);
 
   await expect(sendRequest()).rejects.toMatchObject({ details: { reason } });
@@ -137,14 +156,15 @@ test.each([
 });
 
 test.each([
-  ['event', buildEvent({ status: 'upcoming' }), 'fulfilled'],
-  ['event', buildEvent({ status: 'cancelled' }), 'rejected'],
-  ['event', buildEvent({ status: 'live', startsAt: 0 }), 'rejected'],
-  ['happyHour', buildHappyHour({ status: 'active' }), 'fulfilled'],
-  ['happyHour', buildHappyHour({ status: 'paused' }), 'rejected'],
+  { promotion: buildEvent({ status: 'upcoming' }), expected: 'fulfilled' },
+  { promotion: buildEvent({ status: 'cancelled' }), expected: 'rejected' },
+  { promotion: buildEvent({ status: 'live', startsAt: 0 }), expected: 'rejected' },
+  { promotion: buildHappyHour({ status: 'active' }), expected: 'fulfilled' },
+  { promotion: buildHappyHour({ status: 'paused' }), expected: 'rejected' },
 ])(
-  'the state of an %s decides whether it is pushed: case %#',
-  async (sourceType, promotion, expected) => {
+  'a push for a $promotion.kind with status $promotion.status is $expected',
+  async ({ promotion, expected }) => {
+    const sourceType = promotion.kind;
     const { sendRequest } = await setUpPush({ [`${sourceType}s`]: [promotion] });
 
     const [result] = await Promise.allSettled([

@@ -2,6 +2,7 @@ import { Query } from 'firebase-admin/firestore';
 
 import { finishInterruptedPushes } from '@/functions/src/pushes/finish-push';
 import { updateDueRecords } from '@/functions/src/status-job';
+import { PROMOTION_COLLECTIONS } from '@/src/lib/promotions/kinds';
 import {
   buildEvent,
   buildHappyHour,
@@ -15,42 +16,46 @@ import { backend } from '@/test/support/isolated-backend';
 jest.mock('firebase-functions/logger');
 
 const now = new Date(5000);
-const PAST = { startsAt: 1000, endsAt: 2000 };
-const CURRENT = { startsAt: 1000, endsAt: 9000 };
-const FUTURE = { startsAt: 8000, endsAt: 9000 };
+const PAST_RANGE = { startsAt: 1000, endsAt: 2000 };
+const CURRENT_RANGE = { startsAt: 1000, endsAt: 9000 };
+const FUTURE_RANGE = { startsAt: 8000, endsAt: 9000 };
 
-/** Runs `interfere` after the job has read the document `id`, and before it writes. */
-function interfereAfterRead(id, interfere) {
+/** Runs `runConcurrentWrite` after the job has read the document `id`, and before it writes. */
+function injectWriteAfterRead(id, runConcurrentWrite) {
   const { stream } = Query.prototype;
   jest.spyOn(Query.prototype, 'stream').mockImplementation(async function* () {
     for await (const snapshot of stream.call(this)) {
-      if (snapshot.id === id) await interfere();
+      if (snapshot.id === id) await runConcurrentWrite();
       yield snapshot;
     }
   });
 }
 
 test.each([
-  ['offers', buildOffer({ ...CURRENT, status: 'scheduled' }), 'active'],
-  ['offers', buildOffer({ ...PAST, status: 'scheduled' }), 'expired'],
-  ['offers', buildOffer({ ...PAST, status: 'active' }), 'expired'],
-  ['offers', buildOffer({ ...FUTURE, status: 'scheduled' }), 'scheduled'],
-  ['offers', buildOffer({ ...PAST, status: 'draft' }), 'draft'],
-  ['offers', buildOffer({ ...PAST, status: 'archived' }), 'archived'],
-  ['events', buildEvent({ ...CURRENT, status: 'upcoming' }), 'live'],
-  ['events', buildEvent({ ...PAST, status: 'live' }), 'ended'],
-  ['events', buildEvent({ ...PAST, status: 'cancelled' }), 'cancelled'],
-  ['happyHours', buildHappyHour({ endsAt: 2000, status: 'active', items: [null] }), 'ended'],
-  ['happyHours', buildHappyHour({ endsAt: 2000, status: 'paused' }), 'ended'],
-  ['happyHours', buildHappyHour({ endsAt: 9000, status: 'paused' }), 'paused'],
-  ['happyHours', buildHappyHour({ endsAt: null, status: 'active' }), 'active'],
-])('stores the current status in %s: case %#', async (collectionName, record, expected) => {
-  await backend.seedAccount({ [collectionName]: [record] });
+  { record: buildOffer({ ...CURRENT_RANGE, status: 'scheduled' }), expected: 'active' },
+  { record: buildOffer({ ...PAST_RANGE, status: 'scheduled' }), expected: 'expired' },
+  { record: buildOffer({ ...PAST_RANGE, status: 'active' }), expected: 'expired' },
+  { record: buildOffer({ ...FUTURE_RANGE, status: 'scheduled' }), expected: 'scheduled' },
+  { record: buildOffer({ ...PAST_RANGE, status: 'draft' }), expected: 'draft' },
+  { record: buildOffer({ ...PAST_RANGE, status: 'archived' }), expected: 'archived' },
+  { record: buildEvent({ ...CURRENT_RANGE, status: 'upcoming' }), expected: 'live' },
+  { record: buildEvent({ ...PAST_RANGE, status: 'live' }), expected: 'ended' },
+  { record: buildEvent({ ...PAST_RANGE, status: 'cancelled' }), expected: 'cancelled' },
+  { record: buildHappyHour({ endsAt: 2000, status: 'active', items: [null] }), expected: 'ended' },
+  { record: buildHappyHour({ endsAt: 2000, status: 'paused' }), expected: 'ended' },
+  { record: buildHappyHour({ endsAt: 9000, status: 'paused' }), expected: 'paused' },
+  { record: buildHappyHour({ endsAt: null, status: 'active' }), expected: 'active' },
+])(
+  '$record.kind with status $record.status and endsAt $record.endsAt gets status $expected',
+  async ({ record, expected }) => {
+    const collectionName = PROMOTION_COLLECTIONS[record.kind];
+    await backend.seedAccount({ [collectionName]: [record] });
 
-  await updateDueRecords(backend.db, now);
+    await updateDueRecords(backend.db, now);
 
-  expect(await backend.getRecord(collectionName, record.id)).toMatchObject({ status: expected });
-});
+    expect(await backend.getRecord(collectionName, record.id)).toMatchObject({ status: expected });
+  },
+);
 
 test.each([
   [5000, { available: true, availableAt: null }],
@@ -66,9 +71,9 @@ test.each([
 });
 
 test('does not overwrite a concurrent edit', async () => {
-  const offer = buildOffer({ ...CURRENT, status: 'scheduled' });
+  const offer = buildOffer({ ...CURRENT_RANGE, status: 'scheduled' });
   await backend.seedAccount({ offers: [offer] });
-  interfereAfterRead(offer.id, () =>
+  injectWriteAfterRead(offer.id, () =>
     backend.updateRecord('offers', offer.id, { status: 'archived' }),
   );
 
@@ -77,10 +82,10 @@ test('does not overwrite a concurrent edit', async () => {
   expect(await backend.getRecord('offers', offer.id)).toMatchObject({ status: 'archived' });
 });
 
-test('a record that cannot be written does not stop the rest', async () => {
-  const offers = [buildOffer({ ...PAST, endsAt: 1500 }), buildOffer(PAST)];
+test('a failed update does not prevent the other updates', async () => {
+  const offers = [buildOffer({ ...PAST_RANGE, endsAt: 1500 }), buildOffer(PAST_RANGE)];
   await backend.seedAccount({ offers });
-  interfereAfterRead(offers[0].id, () => backend.deleteRecord('offers', offers[0].id));
+  injectWriteAfterRead(offers[0].id, () => backend.deleteRecord('offers', offers[0].id));
 
   await updateDueRecords(backend.db, now);
 

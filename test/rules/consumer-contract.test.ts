@@ -29,9 +29,9 @@ import {
   seedRecords,
 } from '@/test/support/rules-environment';
 
-// Runs each query and write of docs/consumer-contract.md.
+// These tests run each query and write of docs/consumer-contract.md.
 
-const buildWithStatuses = (buildRecord, statuses) =>
+const buildRecordsWithStatuses = (buildRecord, statuses) =>
   statuses.map((status) => buildRecord({ id: status, status }));
 
 const QUERIES = [
@@ -45,20 +45,20 @@ const QUERIES = [
   {
     name: 'offers',
     filters: [where('status', 'in', ['scheduled', 'active', 'expired'])],
-    visible: buildWithStatuses(buildOffer, ['active', 'expired', 'scheduled']),
-    hidden: buildWithStatuses(buildOffer, ['draft', 'archived']),
+    visible: buildRecordsWithStatuses(buildOffer, ['active', 'expired', 'scheduled']),
+    hidden: buildRecordsWithStatuses(buildOffer, ['draft', 'archived']),
   },
   {
     name: 'events',
     filters: [where('status', 'in', ['upcoming', 'live', 'ended', 'cancelled'])],
-    visible: buildWithStatuses(buildEvent, ['cancelled', 'ended', 'live', 'upcoming']),
-    hidden: buildWithStatuses(buildEvent, ['draft']),
+    visible: buildRecordsWithStatuses(buildEvent, ['cancelled', 'ended', 'live', 'upcoming']),
+    hidden: buildRecordsWithStatuses(buildEvent, ['draft']),
   },
   {
     name: 'happyHours',
     filters: [where('status', 'in', ['active', 'ended'])],
-    visible: buildWithStatuses(buildHappyHour, ['active', 'ended']),
-    hidden: buildWithStatuses(buildHappyHour, ['draft', 'paused']),
+    visible: buildRecordsWithStatuses(buildHappyHour, ['active', 'ended']),
+    hidden: buildRecordsWithStatuses(buildHappyHour, ['draft', 'paused']),
   },
 ];
 const RESTAURANT_FILTER = where('restaurantId', '==', OWNER);
@@ -102,15 +102,16 @@ describe.each(QUERIES)('$name', ({ name, filters, visible, hidden }) => {
   });
 });
 
-test.each(QUERIES.flatMap(({ name, hidden }) => hidden.map((record) => [name, record])))(
-  'a diner cannot get or list an unpublished record in %s: case %#',
-  async (name, record) => {
-    await seedRecords({ [name]: [record] });
+test.each(
+  QUERIES.flatMap(({ name, hidden }) =>
+    hidden.map((record) => ({ name, record, state: record.status ?? 'unavailable' })),
+  ),
+)('a diner cannot read a record in $name that is $state', async ({ name, record }) => {
+  await seedRecords({ [name]: [record] });
 
-    expect(await isAllowed(getDoc(doc(getFirestoreAs(DINER), name, record.id)))).toBe(false);
-    expect(await isAllowed(listIds(name, RESTAURANT_FILTER))).toBe(false);
-  },
-);
+  expect(await isAllowed(getDoc(doc(getFirestoreAs(DINER), name, record.id)))).toBe(false);
+  expect(await isAllowed(listIds(name, RESTAURANT_FILTER))).toBe(false);
+});
 
 describe('following', () => {
   const id = `${OWNER}_${DINER}`;

@@ -59,7 +59,7 @@ describe.each(PROMOTIONS)('a record in %s', (collectionName, record) => {
     expect(await canUpdate(collectionName, record.id, { title: 'New title' })).toBe(true);
   });
 
-  test('can only be a draft while the restaurant is one', async () => {
+  test('is denied a non-draft status when the restaurant status is draft', async () => {
     await backend.updateRecord('restaurants', OWNER, { status: 'draft' });
 
     expect(await canCreate({})).toBe(false);
@@ -104,14 +104,14 @@ test.each(['upcoming', 'draft'])('a cancelled event cannot become %s', async (st
 test('activating a happy hour requires the next happyHourRevision', async () => {
   const firestore = getFirestoreAs(OWNER);
   const happyHour = buildHappyHour({ status: 'active' });
-  const saveWithRevision = (happyHourRevision) =>
+  const saveHappyHourWithRevision = (happyHourRevision) =>
     writeBatch(firestore)
       .set(doc(firestore, 'happyHours', happyHour.id), encodeRecord(happyHour))
       .update(doc(firestore, 'restaurants', OWNER), { happyHourRevision })
       .commit();
 
-  expect(await isAllowed(saveWithRevision(0))).toBe(false);
-  expect(await isAllowed(saveWithRevision(1))).toBe(true);
+  expect(await isAllowed(saveHappyHourWithRevision(0))).toBe(false);
+  expect(await isAllowed(saveHappyHourWithRevision(1))).toBe(true);
 });
 
 test('an anonymous account cannot write a restaurant, even with an owner record', async () => {

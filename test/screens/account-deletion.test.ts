@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { deleteAccount } from '@/functions/src/accounts/delete-account';
-import { killApp, launchApp, launchAsOwner } from '@/test/support/app';
+import { killApp, launchApp, launchAppAsOwner } from '@/test/support/app';
 import { expectText, fillField, fillFields, pressButton } from '@/test/support/interactions';
 import { backend } from '@/test/support/shared-backend';
 
@@ -24,7 +24,7 @@ async function backdateStoredSignIn() {
 }
 
 test('nothing is deleted without the word DELETE', async () => {
-  const { account } = await launchAsOwner('/delete-account');
+  const { account } = await launchAppAsOwner('/delete-account');
 
   await fillField('Type DELETE to confirm', 'yes');
   await pressButton('Delete everything');
@@ -34,7 +34,7 @@ test('nothing is deleted without the word DELETE', async () => {
 });
 
 test('an account can be deleted from the setup', async () => {
-  await launchAsOwner('/', { restaurant: null });
+  await launchAppAsOwner('/', { restaurant: null });
 
   await pressButton('Account');
   await pressButton('Delete account and data');
@@ -47,8 +47,8 @@ test('an account can be deleted from the setup', async () => {
 test.each([
   ['the right password', '', DELETED_MESSAGE],
   ['a wrong password', 'x', 'Wrong e-mail or password'],
-])('after an old sign-in, %s is checked', async (_description, passwordSuffix, expected) => {
-  const { account } = await launchAsOwner('/');
+])('reauthentication with %s shows its result', async (_description, passwordSuffix, expected) => {
+  const { account } = await launchAppAsOwner('/');
   await screen.findByText('Cedar Grill');
   await killApp();
   await backdateStoredSignIn();
@@ -64,7 +64,7 @@ test.each([
 });
 
 test('a second device returns to Welcome, even from a form with changes', async () => {
-  const { account } = await launchAsOwner('/menu/item');
+  const { account } = await launchAppAsOwner('/menu/item');
   await fillField('Name', 'Hummus');
 
   await deleteAccount(backend, { uid: account.uid, signedInAt: Date.now() }, new Date());

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { AppState, Linking } from 'react-native';
 
-import { launchApp, launchAsOwner } from '@/test/support/app';
+import { launchApp, launchAppAsOwner } from '@/test/support/app';
 import { expectRecord } from '@/test/support/assertions';
 import { createCredentials } from '@/test/support/backend';
 import { expectTextRemoval, fillFields, pressButton } from '@/test/support/interactions';
@@ -62,7 +62,7 @@ describe('the verification notice', () => {
 });
 
 test('Change e-mail sends a link to the new address', async () => {
-  const { account } = await launchAsOwner('/profile');
+  const { account } = await launchAppAsOwner('/profile');
   const newEmail = createCredentials().email;
   await pressButton('Change e-mail');
   await fillFields({ 'New e-mail': newEmail, Password: account.password });
@@ -83,7 +83,7 @@ test('the owner record gets a changed address at the next sign-in', async () => 
 });
 
 test('Change password makes the new password valid', async () => {
-  const { account, firebase } = await launchAsOwner('/change-password');
+  const { account, firebase } = await launchAppAsOwner('/change-password');
   await fillFields({ 'Current password': account.password, 'New password': 'battery staple' });
 
   await pressButton('Save password');
@@ -96,7 +96,7 @@ test('Change password makes the new password valid', async () => {
 
 test.each([
   ['sign-up', () => launchApp({ route: '/sign-up' })],
-  ['the Profile tab', () => launchAsOwner('/profile')],
+  ['the Profile tab', () => launchAppAsOwner('/profile')],
 ])('%s links to privacyPolicyUrl', async (_screenName, launchScreen) => {
   const { privacyPolicyUrl } = await launchScreen();
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { launchApp, launchAsOwner } from '@/test/support/app';
+import { launchApp, launchAppAsOwner } from '@/test/support/app';
 import { buildMenuItem } from '@/test/support/builders';
 import { fillField, fillFields, pressButton, pressTab } from '@/test/support/interactions';
 import { backend } from '@/test/support/shared-backend';
@@ -54,7 +54,7 @@ test('invalid sign-up fields get inline errors', async () => {
   expect(screen.getByText('Use at least 8 characters')).toBeVisible();
 });
 
-test('signing up with a used e-mail says so', async () => {
+test('signing up with a registered e-mail shows an error', async () => {
   const { email, password } = await backend.seedAccount();
   await launchApp({ route: '/sign-up' });
 
@@ -101,7 +101,7 @@ describe('a deep link', () => {
   );
 
   test('to an editor opens the setup for an owner without a restaurant', async () => {
-    await launchAsOwner('/promotions/offer', { restaurant: null });
+    await launchAppAsOwner('/promotions/offer', { restaurant: null });
 
     expect(await screen.findByText('Profile setup')).toBeVisible();
   });
@@ -109,7 +109,7 @@ describe('a deep link', () => {
   test.each(['/setup', '/welcome', '/unknown'])(
     'to %s opens the Dashboard for an owner with a restaurant',
     async (route) => {
-      await launchAsOwner(route);
+      await launchAppAsOwner(route);
 
       expect(await screen.findByLabelText('Active offers: 0')).toBeVisible();
     },
@@ -118,7 +118,7 @@ describe('a deep link', () => {
   test.each(['/menu/item', '/delete-account'])(
     'to %s goes back to the Dashboard',
     async (route) => {
-      await launchAsOwner(route);
+      await launchAppAsOwner(route);
       await screen.findByText(/^(Save|Delete everything)$/);
 
       await pressButton('Back');
@@ -127,8 +127,8 @@ describe('a deep link', () => {
     },
   );
 
-  test.each(['missing', 'a%2Fb'])('to the offer %p says that it does not exist', async (id) => {
-    await launchAsOwner(`/promotions/offer?id=${id}`);
+  test.each(['missing', 'a%2Fb'])('to the offer %p shows the not-found screen', async (id) => {
+    await launchAppAsOwner(`/promotions/offer?id=${id}`);
 
     expect(await screen.findByText('This offer no longer exists')).toBeVisible();
   });
@@ -136,7 +136,7 @@ describe('a deep link', () => {
 
 describe('signing out', () => {
   test('erases the lists and drafts of the account', async () => {
-    await launchAsOwner('/menu/item', { menuItems: [buildMenuItem()] });
+    await launchAppAsOwner('/menu/item', { menuItems: [buildMenuItem()] });
     await fillField('Name', 'Secret dish');
     await launchApp({ route: '/profile' });
 
@@ -145,8 +145,8 @@ describe('signing out', () => {
     await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual(['session']));
   });
 
-  test('leaves nothing for the next account to see', async () => {
-    await launchAsOwner('/profile', { menuItems: [buildMenuItem()] });
+  test('clears the query cache before the next account signs in', async () => {
+    await launchAppAsOwner('/profile', { menuItems: [buildMenuItem()] });
     await signOut();
 
     await signIn(await backend.seedAccount());
@@ -155,8 +155,8 @@ describe('signing out', () => {
     expect(await screen.findByText('Your menu is empty')).toBeVisible();
   });
 
-  test('is possible from the setup', async () => {
-    const { firebase } = await launchAsOwner('/', { restaurant: null });
+  test('from the setup clears auth.currentUser', async () => {
+    const { firebase } = await launchAppAsOwner('/', { restaurant: null });
     await pressButton('Account');
 
     await signOut();

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { launchAsOwner } from '@/test/support/app';
+import { launchAppAsOwner } from '@/test/support/app';
 import { expectRecord } from '@/test/support/assertions';
 import {
   buildCategory,
@@ -16,7 +16,7 @@ async function launchBulkPrices() {
   const kofta = buildMenuItem({ priceCents: 1250 });
   const tea = buildMenuItem({ name: 'Tea', priceCents: 300, categoryId: drinks.id });
   const happyHour = buildHappyHour({ title: 'Tea time', items: [buildSpecialPriceItem(tea, 250)] });
-  await launchAsOwner('/menu/prices', {
+  await launchAppAsOwner('/menu/prices', {
     menuCategories: [drinks],
     menuItems: [kofta, tea],
     happyHours: [happyHour],

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { launchAsOwner } from '@/test/support/app';
+import { launchAppAsOwner } from '@/test/support/app';
 import { expectRecord, expectRecords } from '@/test/support/assertions';
 import { buildCategory, buildMenuItem } from '@/test/support/builders';
 import {
@@ -16,7 +16,7 @@ async function launchCategories() {
   const [mezze, grill, drinks] = ['Mezze', 'Grill', 'Drinks'].map((name, sortOrder) =>
     buildCategory({ name, sortOrder }),
   );
-  const { account } = await launchAsOwner('/menu/categories', {
+  const { account } = await launchAppAsOwner('/menu/categories', {
     menuCategories: [mezze, grill, drinks],
     menuItems: [buildMenuItem({ categoryId: mezze.id })],
   });
@@ -28,7 +28,7 @@ async function saveName(name) {
   await pressButton('Save');
 }
 
-test('a new category comes last', async () => {
+test('a new category is appended to the list', async () => {
   await launchCategories();
 
   await pressButton('Add category');
@@ -47,7 +47,7 @@ test('a category is renamed', async () => {
   await expectRecord('menuCategories', mezze.id, { name: 'Starters' });
 });
 
-test('a name that is in use is refused', async () => {
+test('a duplicate name shows an inline error', async () => {
   await launchCategories();
 
   await pressButton('Mezze');

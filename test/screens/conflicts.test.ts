@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, launchAsOwner } from '@/test/support/app';
+import { launchApp, launchAppAsOwner } from '@/test/support/app';
 import { expectRecord } from '@/test/support/assertions';
 import { buildMenuItem } from '@/test/support/builders';
 import { fillField, pressButton } from '@/test/support/interactions';
@@ -10,7 +10,7 @@ const CONFLICT_MESSAGE = /A newer version was saved while you were editing/;
 
 async function openItem() {
   const item = buildMenuItem();
-  await launchAsOwner(`/menu/item?id=${item.id}`, { menuItems: [item] });
+  await launchAppAsOwner(`/menu/item?id=${item.id}`, { menuItems: [item] });
   await screen.findByLabelText('Price');
   return item;
 }
@@ -77,7 +77,7 @@ test('a restored draft conflicts with a change made before the restart', async (
 });
 
 test('the profile editor detects changed opening hours', async () => {
-  const { account } = await launchAsOwner('/profile/edit');
+  const { account } = await launchAppAsOwner('/profile/edit');
   await fillField('Restaurant name', 'Cedar House');
   await backend.updateRecord('restaurants', account.uid, { openingHours: [] });
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchAsOwner } from '@/test/support/app';
+import { launchAppAsOwner } from '@/test/support/app';
 import {
   buildEvent,
   buildHappyHour,
@@ -14,7 +14,7 @@ import { listTexts, pickDateOrTime } from '@/test/support/interactions';
 beforeEach(async () => {
   const stew = buildMenuItem({ name: 'Stew', available: false });
   const kofta = buildMenuItem({ name: 'Kofta', priceCents: 1000 });
-  await launchAsOwner('/preview', {
+  await launchAppAsOwner('/preview', {
     menuItems: [
       kofta,
       stew,

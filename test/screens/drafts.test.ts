@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, launchAsOwner } from '@/test/support/app';
+import { launchApp, launchAppAsOwner } from '@/test/support/app';
 import { expectRecords } from '@/test/support/assertions';
 import { buildCategory, buildMenuItem } from '@/test/support/builders';
 import { fillField, fillFields, pressButton } from '@/test/support/interactions';
@@ -8,7 +8,7 @@ import { fillField, fillFields, pressButton } from '@/test/support/interactions'
 async function editPrice() {
   const item = buildMenuItem();
   const route = `/menu/item?id=${item.id}`;
-  await launchAsOwner(route, { menuItems: [item] });
+  await launchAppAsOwner(route, { menuItems: [item] });
   await fillField('Price', '14');
   return { restartApp: () => launchApp({ route }) };
 }
@@ -59,7 +59,7 @@ test('saving removes the draft', async () => {
 
 test('a new item keeps the category that it started in', async () => {
   const mains = buildCategory({ sortOrder: 1 });
-  const { account } = await launchAsOwner(`/menu/item?categoryId=${mains.id}`, {
+  const { account } = await launchAppAsOwner(`/menu/item?categoryId=${mains.id}`, {
     menuCategories: [buildCategory({ name: 'Starters' }), mains],
   });
   await fillFields({ Name: 'Stew', Price: '9' });
@@ -71,7 +71,7 @@ test('a new item keeps the category that it started in', async () => {
 });
 
 test('the setup is restored at its step', async () => {
-  await launchAsOwner('/', { restaurant: null });
+  await launchAppAsOwner('/', { restaurant: null });
   await fillFields({ 'Restaurant name': 'Cedar Grill', Phone: '020 7946 0000' });
   await pressButton('Next');
   await fillField('Address', '1 High Street');

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { launchAsOwner } from '@/test/support/app';
+import { launchAppAsOwner } from '@/test/support/app';
 import { expectRecords } from '@/test/support/assertions';
 import { buildEvent, HOUR_MS } from '@/test/support/builders';
 import {
@@ -12,7 +12,7 @@ import {
 } from '@/test/support/interactions';
 
 test('an event is published at the address of the restaurant', async () => {
-  const { account } = await launchAsOwner('/promotions/event');
+  const { account } = await launchAppAsOwner('/promotions/event');
 
   await fillFields({ Title: 'Bread class', Capacity: '12' });
   await selectOption('Category', 'Workshop');
@@ -37,7 +37,7 @@ test('events are grouped by their current state', async () => {
     buildEvent({ status: 'upcoming', startsAt: 1000 }),
   ];
 
-  await launchAsOwner('/promotions?kind=event', { events });
+  await launchAppAsOwner('/promotions?kind=event', { events });
 
   await waitFor(() =>
     expect(listTexts(/^(Live|Upcoming|Draft|Ended|Cancelled)$/)).toEqual([
@@ -52,7 +52,7 @@ test('events are grouped by their current state', async () => {
 test('a cancelled event cannot be edited or published again', async () => {
   const event = buildEvent({ status: 'cancelled' });
 
-  await launchAsOwner(`/promotions/event?id=${event.id}`, { events: [event] });
+  await launchAppAsOwner(`/promotions/event?id=${event.id}`, { events: [event] });
   await findButton('Duplicate');
 
   expect(screen.queryByLabelText('Title')).not.toBeOnTheScreen();
@@ -62,7 +62,7 @@ test('a cancelled event cannot be edited or published again', async () => {
 test('the push toggle is hidden for an event that has started', async () => {
   const event = buildEvent({ status: 'draft', startsAt: Date.now() - HOUR_MS });
 
-  await launchAsOwner(`/promotions/event?id=${event.id}`, { events: [event] });
+  await launchAppAsOwner(`/promotions/event?id=${event.id}`, { events: [event] });
 
   await findButton('Publish');
   expect(screen.queryByText('Send push to followers')).not.toBeOnTheScreen();

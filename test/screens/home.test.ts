@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { launchAsOwner } from '@/test/support/app';
+import { launchAppAsOwner } from '@/test/support/app';
 import {
   buildEvent,
   buildHappyHour,
@@ -16,8 +16,8 @@ const buildPushLogs = () => [
   buildPushLog({ title: 'Newer', failedCount: 2 }),
 ];
 
-test('the tiles count by the clock, not by the stored status', async () => {
-  await launchAsOwner('/', {
+test('counts use the status derived from startsAt and endsAt', async () => {
+  await launchAppAsOwner('/', {
     offers: [
       buildOffer(),
       buildOffer({ status: 'scheduled' }),
@@ -38,15 +38,15 @@ test('the tiles count by the clock, not by the stored status', async () => {
 });
 
 test('a tile opens its segment', async () => {
-  await launchAsOwner('/');
+  await launchAppAsOwner('/');
 
   await pressButton('Upcoming events: 0');
 
   expect(await screen.findByText('No events yet')).toBeVisible();
 });
 
-test('what is running is listed apart from what starts next', async () => {
-  await launchAsOwner('/', { offers: [buildOffer()], events: [buildEvent()] });
+test('running and upcoming promotions are in separate sections', async () => {
+  await launchAppAsOwner('/', { offers: [buildOffer()], events: [buildEvent()] });
   await screen.findByText('Running now');
 
   expect(listTexts(/^(Running now|Coming up|Lunch deal|Wine tasting)$/)).toEqual([
@@ -58,7 +58,7 @@ test('what is running is listed apart from what starts next', async () => {
 });
 
 test('the sold-out row opens the menu with only those items', async () => {
-  await launchAsOwner('/', {
+  await launchAppAsOwner('/', {
     menuItems: [buildMenuItem({ name: 'Tea' }), buildMenuItem({ name: 'Stew', available: false })],
   });
 
@@ -74,7 +74,7 @@ test.each([
   ['Create happy hour', 'New happy hour'],
   ['Create menu item', 'New item'],
 ])('the shortcut %p opens its editor', async (shortcutLabel, expected) => {
-  await launchAsOwner('/');
+  await launchAppAsOwner('/');
 
   await pressButton(shortcutLabel);
 
@@ -82,14 +82,14 @@ test.each([
 });
 
 test('the last push is shown with its counts', async () => {
-  await launchAsOwner('/', { pushLogs: buildPushLogs() });
+  await launchAppAsOwner('/', { pushLogs: buildPushLogs() });
 
   expect(await screen.findByText(/10 sent, 2 failed/)).toBeVisible();
   expect(listTexts(/^(Older|Newer)$/)).toEqual(['Newer']);
 });
 
 test('the push history lists the newest push first', async () => {
-  await launchAsOwner('/', { pushLogs: buildPushLogs() });
+  await launchAppAsOwner('/', { pushLogs: buildPushLogs() });
 
   await pressButton('Push history');
 

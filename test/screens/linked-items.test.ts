@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, launchAsOwner } from '@/test/support/app';
+import { launchApp, launchAppAsOwner } from '@/test/support/app';
 import { expectRecord, expectRecords } from '@/test/support/assertions';
 import {
   buildHappyHour,
@@ -19,7 +19,7 @@ async function openLinkedItem() {
   });
   const soleItemOffer = buildOffer({ title: 'Half price', discountValue: 50, itemIds: [item.id] });
   const twoItemOffer = buildOffer({ title: 'Duo', itemIds: [item.id, otherItem.id] });
-  const { account } = await launchAsOwner(`/menu/item?id=${item.id}`, {
+  const { account } = await launchAppAsOwner(`/menu/item?id=${item.id}`, {
     menuItems: [item, otherItem],
     happyHours: [happyHour],
     offers: [soleItemOffer, twoItemOffer],
@@ -46,7 +46,7 @@ test('the delete dialog names the promotions affected', async () => {
   expect(message).toHaveTextContent(/“Duo” will go on with its other items/);
 });
 
-test('a deleted item leaves the menu and a promotion that has others', async () => {
+test('an offer with other items stays active without the deleted item', async () => {
   const { account, otherItem, twoItemOffer } = await deleteLinkedItem();
 
   await expectRecords('menuItems', account, [{ id: otherItem.id }]);

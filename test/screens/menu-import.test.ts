@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 
-import { launchAsOwner } from '@/test/support/app';
+import { launchAppAsOwner } from '@/test/support/app';
 import { expectRecord, expectRecords } from '@/test/support/assertions';
 import { buildHappyHour, buildMenuItem, buildSpecialPriceItem } from '@/test/support/builders';
 import {
@@ -17,9 +17,9 @@ import { backend } from '@/test/support/shared-backend';
 const buildSheet = (rowCount) =>
   ['Name,Price', ...range(rowCount).map((index) => `Dish ${index},5`)].join('\n');
 
-async function chooseFile({ fileExchange }, text, encoding = 'utf8') {
+async function chooseFile({ fileService }, text, encoding = 'utf8') {
   const bytes = new Uint8Array(Buffer.from(text, encoding));
-  fileExchange.pickFile.mockResolvedValueOnce({
+  fileService.pickFile.mockResolvedValueOnce({
     size: bytes.length,
     arrayBuffer: async () => bytes.buffer,
   });
@@ -27,20 +27,20 @@ async function chooseFile({ fileExchange }, text, encoding = 'utf8') {
 }
 
 async function previewFile(text, records) {
-  const app = await launchAsOwner('/menu/import', records);
+  const app = await launchAppAsOwner('/menu/import', records);
   await chooseFile(app, text);
   return app.account;
 }
 
 async function pasteRows(text) {
-  const { account } = await launchAsOwner('/menu/import');
+  const { account } = await launchAppAsOwner('/menu/import');
   await fillField('Pasted rows', text);
   await pressButton('Preview pasted rows');
   return account;
 }
 
-test('120 items go from the empty Menu tab to a live menu in three taps', async () => {
-  const app = await launchAsOwner('/menu');
+test('importing 120 items from the empty Menu tab takes three taps', async () => {
+  const app = await launchAppAsOwner('/menu');
 
   await pressButton('Import a spreadsheet');
   await chooseFile(app, buildSheet(120));
@@ -50,17 +50,33 @@ test('120 items go from the empty Menu tab to a live menu in three taps', async 
   expect(await backend.listRecords('menuItems', app.account)).toHaveLength(120);
 });
 
-test('the preview accounts for every row before anything is written', async () => {
-  const menuItems = [
-    buildMenuItem({ name: 'Soup', priceCents: 500 }),
-    buildMenuItem({ name: 'Tea', priceCents: 300 }),
-  ];
-  const account = await previewFile('Name,Price\nSoup,6\nTea,3\nPie,7\nLatte,$6/$7', { menuItems });
+describe('the preview', () => {
+  let account;
 
-  expect(await screen.findByLabelText('$6.00 instead of $5.00')).toBeVisible();
-  expect(listTexts(/^1 \w+$/)).toEqual(['1 new', '1 changed', '1 unchanged', '1 problem']);
-  expect(screen.getByText('Row 5: Latte')).toBeVisible();
-  expect(await backend.listRecords('menuItems', account)).toHaveLength(2);
+  beforeEach(async () => {
+    const menuItems = [
+      buildMenuItem({ name: 'Soup', priceCents: 500 }),
+      buildMenuItem({ name: 'Tea', priceCents: 300 }),
+    ];
+    account = await previewFile('Name,Price\nSoup,6\nTea,3\nPie,7\nLatte,$6/$7', { menuItems });
+    await findButton('Import 2 items');
+  });
+
+  test('counts the rows by outcome', () => {
+    expect(listTexts(/^1 \w+$/)).toEqual(['1 new', '1 changed', '1 unchanged', '1 problem']);
+  });
+
+  test('shows a changed price beside the stored one', () => {
+    expect(screen.getByLabelText('$6.00 instead of $5.00')).toBeVisible();
+  });
+
+  test('identifies an invalid row by number and name', () => {
+    expect(screen.getByText('Row 5: Latte')).toBeVisible();
+  });
+
+  test('writes nothing', async () => {
+    expect(await backend.listRecords('menuItems', account)).toHaveLength(2);
+  });
 });
 
 test('a changed item keeps its id and its photo', async () => {
@@ -85,7 +101,7 @@ test('a price that conflicts with a promotion is named and left out', async () =
   expect(await findButton('Nothing to import')).toBeDisabled();
 });
 
-test('the valid pasted rows are imported without the rest', async () => {
+test('importing pasted text skips its invalid rows', async () => {
   const account = await pasteRows('Name\tPrice\nSoup\t6,50\nTea\tfree');
 
   await pressButton('Import 1 item');
@@ -110,13 +126,13 @@ test.each([
   },
 );
 
-test.each(['latin1', 'utf16le'])('a file in %s is refused with how to fix it', async (encoding) => {
-  await chooseFile(await launchAsOwner('/menu/import'), 'Name,Price\nCrème,5', encoding);
+test.each(['latin1', 'utf16le'])('a file in %s shows the encoding error', async (encoding) => {
+  await chooseFile(await launchAppAsOwner('/menu/import'), 'Name,Price\nCrème,5', encoding);
 
   expect(await screen.findByText(/save it as “CSV UTF-8”/)).toBeVisible();
 });
 
-test('items with a price of zero are listed apart', async () => {
+test('items with a price of zero have their own section', async () => {
   await pasteRows('Name,Price\nSoup,6\nOpen Food,0');
   await findButton('Import 2 items');
 
@@ -128,8 +144,8 @@ test('items with a price of zero are listed apart', async () => {
   ]);
 });
 
-test('leaving with pasted rows asks first', async () => {
-  await launchAsOwner('/menu/import');
+test('going back with pasted text requires confirmation', async () => {
+  await launchAppAsOwner('/menu/import');
   await fillField('Pasted rows', 'Soup,6');
 
   await pressButton('Back');
@@ -137,9 +153,9 @@ test('leaving with pasted rows asks first', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-test('a file over 2 MB is refused without being read', async () => {
-  const { fileExchange } = await launchAsOwner('/menu/import');
-  fileExchange.pickFile.mockResolvedValueOnce({ size: 2 * 1024 * 1024 + 1 });
+test('a file over 2 MB is rejected before it is read', async () => {
+  const { fileService } = await launchAppAsOwner('/menu/import');
+  fileService.pickFile.mockResolvedValueOnce({ size: 2 * 1024 * 1024 + 1 });
 
   await pressButton('Choose a file');
 
@@ -147,14 +163,14 @@ test('a file over 2 MB is refused without being read', async () => {
 });
 
 test('an exported menu imports without a change', async () => {
-  const app = await launchAsOwner('/menu/tools', {
+  const app = await launchAppAsOwner('/menu/tools', {
     menuItems: [buildMenuItem({ name: '=SUM(A1)', available: false })],
   });
   await pressButton('Export as CSV');
-  await waitFor(() => expect(app.fileExchange.shareCsv).toHaveBeenCalled());
+  await waitFor(() => expect(app.fileService.shareCsv).toHaveBeenCalled());
 
   await pressButton('Import a spreadsheet');
-  await chooseFile(app, app.fileExchange.shareCsv.mock.calls[0][1]);
+  await chooseFile(app, app.fileService.shareCsv.mock.calls[0][1]);
 
   expect(await screen.findByText('1 unchanged')).toBeVisible();
 });
@@ -163,7 +179,7 @@ describe('an interrupted import', () => {
   const proxy = setUpNetworkProxy();
 
   test('continues after reconnecting, without duplicates', async () => {
-    const app = await launchAsOwner('/menu/import', {}, { ports: proxy.ports });
+    const app = await launchAppAsOwner('/menu/import', {}, { ports: proxy.ports });
     await chooseFile(app, buildSheet(501));
     proxy.dropResponseTo(COMMIT_REQUEST_TEXT);
     await pressButton('Import 501 items');

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit/math';
 import { router } from 'expo-router';
 import { SectionList } from 'react-native';
 
-import { launchAsOwner } from '@/test/support/app';
+import { launchAppAsOwner } from '@/test/support/app';
 import { buildEvent } from '@/test/support/builders';
 import { findButton, pressButton } from '@/test/support/interactions';
 
@@ -16,7 +16,7 @@ beforeEach(async () => {
   const events = range(25).map((index) =>
     buildEvent({ status: 'cancelled', title: `Quiz ${index}` }),
   );
-  await launchAsOwner('/promotions?kind=event', { events });
+  await launchAppAsOwner('/promotions?kind=event', { events });
   await findButton('Show older');
 });
 

@@ -3,7 +3,7 @@ import { noop } from 'es-toolkit/function';
 import { Linking } from 'react-native';
 
 import { PhotoMissingError } from '@/src/lib/errors';
-import { launchApp, launchAsOwner } from '@/test/support/app';
+import { launchApp, launchAppAsOwner } from '@/test/support/app';
 import { expectRecord } from '@/test/support/assertions';
 import { buildMenuItem } from '@/test/support/builders';
 import {
@@ -22,7 +22,7 @@ async function launchPhotoForm(route = '/menu/item') {
     onProgress(0.4);
     return new Promise((resolve) => (resolveUpload = resolve));
   });
-  await launchAsOwner(route, {}, { mediaStore: { upload } });
+  await launchAppAsOwner(route, {}, { mediaStore: { upload } });
 
   async function findUploadedImage() {
     await waitFor(() => expect(upload).toHaveBeenCalled());
@@ -47,7 +47,7 @@ test.each([
     { width: 1200, height: 1600 },
   ],
   ['a small PNG', { mimeType: 'image/png', width: 800, height: 600 }, { width: 800, height: 600 }],
-])('%s is uploaded as a JPEG of the right size', async (_description, photo, expectedSize) => {
+])('%s is uploaded as a JPEG of at most 1600 px', async (_description, photo, expectedSize) => {
   const { findUploadedImage } = await launchPhotoForm();
   setNextLibraryPhoto(photo);
 
@@ -68,7 +68,7 @@ test('a PNG logo stays a PNG', async () => {
 test.each([
   [{ mimeType: 'image/gif' }, 'Choose a JPEG, PNG or HEIC photo.'],
   [{ fileSize: 10 * 1024 * 1024 + 1 }, 'This photo is over 10 MB. Choose a smaller one.'],
-])('a photo with %j is refused with the reason', async (photo, expected) => {
+])('a photo with %j is rejected with %p', async (photo, expected) => {
   const { upload } = await launchPhotoForm();
   setNextLibraryPhoto(photo);
 
@@ -119,7 +119,7 @@ test('a photo removed during its upload stays removed', async () => {
 
 test('a purged photo file is replaced by a request to choose it again', async () => {
   const mediaStore = { upload: jest.fn().mockRejectedValue(new PhotoMissingError()) };
-  await launchAsOwner('/menu/item', {}, { mediaStore });
+  await launchAppAsOwner('/menu/item', {}, { mediaStore });
 
   await pressButton('Photo: Library');
 
@@ -129,7 +129,7 @@ test('a purged photo file is replaced by a request to choose it again', async ()
 
 test('a restart behind the camera reopens the editor with the photo', async () => {
   const item = buildMenuItem();
-  await launchAsOwner(`/menu/item?id=${item.id}`, { menuItems: [item] });
+  await launchAppAsOwner(`/menu/item?id=${item.id}`, { menuItems: [item] });
   deferNextCameraResult();
   await pressButton('Photo: Camera');
 
@@ -154,7 +154,7 @@ describe('with library access denied', () => {
     expect(Linking.openSettings).toHaveBeenCalled();
   });
 
-  test('the camera still works', async () => {
+  test('a camera photo is accepted', async () => {
     await pressButton('Photo: Camera');
 
     expect(await screen.findByLabelText('Photo preview')).toBeVisible();

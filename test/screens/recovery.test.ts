@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchAsOwner } from '@/test/support/app';
+import { launchAppAsOwner } from '@/test/support/app';
 import { pressButton } from '@/test/support/interactions';
 
 const renderError = new Error('The picker failed to render.');
@@ -16,7 +16,7 @@ async function causeRenderError() {
   const DateTimePicker = () => {
     throw renderError;
   };
-  const services = await launchAsOwner('/', {}, { DateTimePicker });
+  const services = await launchAppAsOwner('/', {}, { DateTimePicker });
   await pressButton('Create offer');
   await pressButton('Start date');
   await screen.findByText('Something went wrong');
@@ -29,7 +29,7 @@ test('a render error is reported', async () => {
   expect(crashReporter.reportError).toHaveBeenCalledWith(renderError);
 });
 
-test('the recovery screen leads back to the Dashboard', async () => {
+test('"Try again" renders the Dashboard', async () => {
   await causeRenderError();
 
   await pressButton('Try again');

@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import { screen } from '@testing-library/react-native';
 
 import { ServerError } from '@/src/lib/errors';
-import { launchAsOwner } from '@/test/support/app';
+import { launchAppAsOwner } from '@/test/support/app';
 import { buildOffer } from '@/test/support/builders';
 import { EMULATOR_HOST, EMULATOR_PORTS } from '@/test/support/client';
 
@@ -15,7 +15,7 @@ beforeEach(async () => {
   server = createServer((_request, response) => response.writeHead(500).end());
   await once(server.listen(0, EMULATOR_HOST), 'listening');
   const offer = buildOffer();
-  ({ crashReporter } = await launchAsOwner(
+  ({ crashReporter } = await launchAppAsOwner(
     `/pushes/new?kind=offer&id=${offer.id}`,
     { offers: [offer] },
     { ports: { ...EMULATOR_PORTS, functions: server.address() } },

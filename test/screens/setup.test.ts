@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchAsOwner } from '@/test/support/app';
+import { launchAppAsOwner } from '@/test/support/app';
 import { expectRecord } from '@/test/support/assertions';
 import {
   fillField,
@@ -16,7 +16,7 @@ const deniedPlaceSearch = {
 };
 
 async function openLocationStep(services) {
-  const { account } = await launchAsOwner('/', { restaurant: null }, services);
+  const { account } = await launchAppAsOwner('/', { restaurant: null }, services);
   await fillFields({ 'Restaurant name': ' Cedar Grill ', Phone: '+44 (20) 7946-0000' });
   await selectOption('Currency', 'INR · Indian Rupee');
   await pressControl('checkbox', 'Indian');
@@ -24,7 +24,7 @@ async function openLocationStep(services) {
   return account;
 }
 
-async function saveWithLogo() {
+async function saveProfileWithLogo() {
   await pressButton('Next');
   await pressButton('Logo: Library');
   await screen.findByLabelText('Logo preview');
@@ -36,7 +36,7 @@ test('the setup publishes the restaurant in the time zone of its address', async
   await fillField('Search for your address', 'kolkata');
   await pressButton('18 Park Street, Kolkata');
 
-  await saveWithLogo();
+  await saveProfileWithLogo();
 
   await expectRecord('restaurants', uid, {
     name: 'Cedar Grill',
@@ -52,7 +52,7 @@ test('the setup publishes the restaurant in the time zone of its address', async
 });
 
 test('an invalid step shows its errors and does not advance', async () => {
-  await launchAsOwner('/', { restaurant: null });
+  await launchAppAsOwner('/', { restaurant: null });
 
   await fillFields({ 'Restaurant name': 'C', Phone: 'call us' });
   await pressButton('Next');
@@ -61,7 +61,7 @@ test('an invalid step shows its errors and does not advance', async () => {
   expect(screen.getByText('Enter a phone number diners can call')).toBeVisible();
 });
 
-test('going back a step loses nothing', async () => {
+test('Back keeps the values of both steps', async () => {
   await openLocationStep();
   await fillField('Address', '1 High Street');
 
@@ -99,7 +99,7 @@ test('an approximate location shows the reason', async () => {
 });
 
 describe('with the location permission denied', () => {
-  test('the owner is asked to type the address', async () => {
+  test('"Use my current location" shows the manual entry hint', async () => {
     await openLocationStep({ placeSearch: deniedPlaceSearch });
 
     await pressButton('Use my current location');
@@ -107,11 +107,11 @@ describe('with the location permission denied', () => {
     expect(await screen.findByText(/Location access is off. Type your address/)).toBeVisible();
   });
 
-  test('a typed address makes a draft, and Home says what is missing', async () => {
+  test('an address without coordinates saves a draft restaurant', async () => {
     const { uid } = await openLocationStep({ placeSearch: deniedPlaceSearch });
     await fillField('Address', '1 High Street');
 
-    await saveWithLogo();
+    await saveProfileWithLogo();
 
     expect(await screen.findByText(/Add a map location to publish/)).toBeVisible();
     await expectRecord('restaurants', uid, {
@@ -125,7 +125,7 @@ describe('with the location permission denied', () => {
     const { uid } = await openLocationStep({ placeSearch: deniedPlaceSearch });
     await fillFields({ Address: 'Dam 1', 'Map location': '52.373, 4.893' });
 
-    await saveWithLogo();
+    await saveProfileWithLogo();
 
     await expectRecord('restaurants', uid, { status: 'published', timeZone: 'Europe/Amsterdam' });
   });

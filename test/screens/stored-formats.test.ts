@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { omit } from 'es-toolkit/object';
 
 import { writeRecords } from '@/dev/seed/write-records';
-import { killApp, launchApp, launchAsOwner } from '@/test/support/app';
+import { killApp, launchApp, launchAppAsOwner } from '@/test/support/app';
 import { expectRecord } from '@/test/support/assertions';
 import { buildHappyHour, buildMenuItem } from '@/test/support/builders';
 import { buildFormat1Records, buildFormat1Storage } from '@/test/support/format-1';
@@ -97,7 +97,7 @@ describe('format 1', () => {
       ['/menu', 'Nut Roast'],
       ['/promotions', /20% off Nut Roast/],
     ])('%s shows %p from the stored lists', async (route, expected) => {
-      const { account } = await launchAsOwner('/');
+      const { account } = await launchAppAsOwner('/');
       await killApp();
       await AsyncStorage.multiSet(buildFormat1Storage(account));
       proxy.injectNetworkFault('reset');
@@ -114,7 +114,7 @@ test.each([
   ['/preview', 'Lamb Kofta'],
   ['/promotions?kind=happyHour', 'Afternoon mezze'],
 ])('%s renders with malformed records', async (route, expected) => {
-  await launchAsOwner(route, {
+  await launchAppAsOwner(route, {
     restaurant: {
       timeZone: 'Mars/Olympus',
       currency: 'ZZZ',

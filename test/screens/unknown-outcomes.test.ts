@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, launchAsOwner } from '@/test/support/app';
+import { launchApp, launchAppAsOwner } from '@/test/support/app';
 import { expectRecord, expectRecords } from '@/test/support/assertions';
 import { buildFollower, buildMenuItem, buildOffer, findZoneAtHour } from '@/test/support/builders';
 import { fillField, fillFields, pressButton } from '@/test/support/interactions';
@@ -26,7 +26,7 @@ describe('after Publish loses its response', () => {
   let account;
 
   beforeEach(async () => {
-    ({ account } = await launchAsOwner('/promotions/offer', {}, { ports: proxy.ports }));
+    ({ account } = await launchAppAsOwner('/promotions/offer', {}, { ports: proxy.ports }));
     await fillFields({ Title: 'Lunch deal', Discount: '90' });
     await pressWithLostResponse('Publish', () =>
       expectRecords('offers', account, [{ discountValue: 90 }]),
@@ -67,7 +67,7 @@ describe('after Publish loses its response', () => {
 
 test('a commit that never reached the server is reported as not saved', async () => {
   const item = buildMenuItem();
-  await launchAsOwner(`/menu/item?id=${item.id}`, { menuItems: [item] }, { ports: proxy.ports });
+  await launchAppAsOwner(`/menu/item?id=${item.id}`, { menuItems: [item] }, { ports: proxy.ports });
   await fillField('Price', '14');
   await Promise.all([proxy.delayNextCommit(), pressButton('Save')]);
 
@@ -78,7 +78,7 @@ test('a commit that never reached the server is reported as not saved', async ()
 
 test('Change prices shows the applied prices after reconnecting', async () => {
   const item = buildMenuItem({ priceCents: 1000 });
-  await launchAsOwner('/menu/prices', { menuItems: [item] }, { ports: proxy.ports });
+  await launchAppAsOwner('/menu/prices', { menuItems: [item] }, { ports: proxy.ports });
   await fillField('Percent', '10');
   await pressWithLostResponse('Change 1 price', () =>
     expectRecord('menuItems', item.id, { priceCents: 1100 }),
@@ -91,7 +91,7 @@ test('Change prices shows the applied prices after reconnecting', async () => {
 });
 
 test('an interrupted account deletion shows its progress after reconnecting', async () => {
-  const { account } = await launchAsOwner('/delete-account', {}, { ports: proxy.ports });
+  const { account } = await launchAppAsOwner('/delete-account', {}, { ports: proxy.ports });
   await fillField('Type DELETE to confirm', 'DELETE');
   await pressWithLostResponse(
     'Delete everything',
@@ -115,7 +115,7 @@ describe('after Send loses its response', () => {
       offers: [offer],
       followers: [buildFollower()],
     };
-    const { account } = await launchAsOwner(route, records, { ports: proxy.ports });
+    const { account } = await launchAppAsOwner(route, records, { ports: proxy.ports });
     await pressWithLostResponse(
       'Send',
       () => expectRecords('pushLogs', account, [{ status: 'sent' }]),

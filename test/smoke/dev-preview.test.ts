@@ -8,7 +8,7 @@ import { chromium } from 'playwright-core';
 
 import { DEMO_LOGIN } from '@/dev/settings';
 
-// Drives `npm run dev` through its browser preview. A locator that finds nothing fails the test.
+// These tests drive `npm run dev` in Chromium, and a locator that finds no element fails them.
 
 const PREVIEW_URL = 'http://localhost:8081';
 const BUNDLE_TIMEOUT_MS = 600_000;
@@ -36,7 +36,8 @@ before(async () => {
 after(async () => {
   await browser?.close();
   if (devProcess.exitCode !== null) return;
-  process.kill(-devProcess.pid, 'SIGINT'); // As Ctrl-C does: to the whole process group.
+  // A negative pid sends SIGINT to the whole process group, as Ctrl-C does.
+  process.kill(-devProcess.pid, 'SIGINT');
   await once(devProcess, 'close');
 });
 
@@ -95,7 +96,7 @@ test('a new owner gets from sign-up to the push composer', async () => {
 
 test('the demo restaurant pushes an offer and sees the counts', async () => {
   const { page, uncaughtErrors, getControl, pressControls, fillFields } = await openPreview();
-  // Appears only when it is night at the restaurant.
+  // "Send anyway" appears only during `QUIET_HOURS` in the demo restaurant's time zone.
   await page.addLocatorHandler(getControl('Send anyway'), (button) => button.click());
 
   await fillFields({ 'E-mail': DEMO_LOGIN.email, Password: DEMO_LOGIN.password });

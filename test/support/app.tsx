@@ -18,11 +18,14 @@ import { backend } from './shared-backend';
 
 const FIREBASE_APP_NAME = 'phone';
 
-// Loaded up front: Babel can block for a minute, which would let open connections time out.
+// All routes are loaded before any test, because Babel can block long enough for connections to
+// time out.
 const routes = getMockContext('./app');
 for (const routePath of routes.keys()) routes(routePath);
 
-/** Ends the app as the system would. AsyncStorage keeps its contents. */
+/**
+ * Unmounts the app and deletes its Firebase app, but keeps AsyncStorage, as a process exit does.
+ */
 export async function killApp() {
   const app = getApps().find(({ name }) => name === FIREBASE_APP_NAME);
   if (!app) return;
@@ -56,7 +59,7 @@ export async function launchApp({
     mediaStore: createFakeMediaStore(() => false),
     placeSearch: fakePlaceSearch,
     networkMonitor: createFakeNetworkMonitor(),
-    fileExchange: { pickFile: jest.fn(), shareCsv: jest.fn() },
+    fileService: { pickFile: jest.fn(), shareCsv: jest.fn() },
     crashReporter: { reportError: jest.fn() },
     timeouts: createTestTimeouts(),
     privacyPolicyUrl: DEMO_PRIVACY_POLICY_URL,
@@ -68,7 +71,7 @@ export async function launchApp({
 }
 
 /** Seeds an account with `records` and opens `route` as its owner. */
-export async function launchAsOwner(route, records, options) {
+export async function launchAppAsOwner(route, records, options) {
   const account = await backend.seedAccount(records);
   return { account, ...(await launchApp({ route, account, ...options })) };
 }

@@ -4,7 +4,10 @@ import { buildHappyHour, DAY_MS, MINUTE_MS } from './builders';
 
 fc.configureGlobal({ seed: 20270108, numRuns: 200 });
 
-/** Each zone with instants at which its clocks change. Kolkata has none, and a half-hour offset. */
+/**
+ * Each entry is a zone and one of its DST transitions. Asia/Kolkata has no DST, but a half-hour
+ * offset.
+ */
 const ZONE_TRANSITIONS = [
   ['Europe/London', '2027-03-28T01:00Z'],
   ['Europe/London', '2027-10-31T01:00Z'],
@@ -20,8 +23,8 @@ function formatMinuteOfDay(minute) {
   return new Date(minute * MINUTE_MS).toISOString().slice(11, 16);
 }
 
-/** A moment within two days of a DST change, on a 15-minute grid. */
-export const zonedMomentArbitrary = fc
+/** Generates an instant within two days of a DST transition, in steps of 15 minutes. */
+export const zonedInstantArbitrary = fc
   .tuple(fc.constantFrom(...ZONE_TRANSITIONS), fc.integer({ min: -192, max: 192 }))
   .map(([[timeZone, transition], step]) => ({
     timeZone,

@@ -24,7 +24,7 @@ export function createCredentials() {
   return { email: `${randomUUID()}@example.com`, password: 'correct horse' };
 }
 
-/** Gives items that name no category one called "Mains". */
+/** Creates a category "Mains" for the items that have `DEFAULT_CATEGORY_ID`. */
 function addDefaultCategory({ menuItems = [], menuCategories = [], ...otherRecords }) {
   const category = buildCategory();
   const isDefault = ({ categoryId }) => categoryId === DEFAULT_CATEGORY_ID;
@@ -37,9 +37,10 @@ function addDefaultCategory({ menuItems = [], menuCategories = [], ...otherRecor
   };
 }
 
-/** Access to an emulated project past the security rules. Tests stay apart by account. */
+/** Connects the Admin SDK to the emulators. Tests are isolated by seeding separate accounts. */
 export function connectBackend(projectId = DEMO_PROJECT_ID) {
-  // The emulator would close a kept-alive connection unnoticed while Babel blocks the thread.
+  // `keepAlive` is off because the emulator would close an idle connection while Babel blocks the
+  // thread.
   const app = initializeApp(
     { projectId, httpAgent: new Agent({ keepAlive: false }) },
     randomUUID(),
@@ -102,7 +103,7 @@ export function connectBackend(projectId = DEMO_PROJECT_ID) {
       db.collection(collectionName).doc(id).update(encodeRecord(changes)),
     deleteRecord: (collectionName, id) => db.collection(collectionName).doc(id).delete(),
 
-    /** Makes the rules refuse the account's writes, as they do during its deletion. */
+    /** Creates `accountDeletions/{uid}`, so that the rules deny the account's writes. */
     blockWrites: ({ uid }) => db.collection('accountDeletions').doc(uid).set({}),
 
     /** Lists the verification and password reset messages that the Auth emulator has generated. */

@@ -178,13 +178,18 @@ export function buildRecordsOfEveryKind() {
 }
 
 export function buildPriceContext(items, promotions = []) {
-  return { items, promotions, money: { currency: 'USD', locale: 'en-US' }, now: new Date() };
+  return {
+    items,
+    promotions,
+    moneySettings: { currency: 'USD', locale: 'en-US' },
+    now: new Date(),
+  };
 }
 
-/** A fixed-offset zone in which the current hour is `localHour`. */
+/** Returns a fixed-offset zone in which the current hour is `localHour`. */
 export function findZoneAtHour(localHour) {
   const hoursEast = ((localHour - new Date().getUTCHours() + 36) % 24) - 12;
-  // The sign in these names is inverted.
+  // The sign in an `Etc/GMT` name is the opposite of the zone's offset.
   return `Etc/GMT${hoursEast > 0 ? '-' : '+'}${Math.abs(hoursEast)}`;
 }
 
@@ -197,7 +202,7 @@ export const DISPLAY_SETTINGS = {
 
 export function buildFormContext(items = []) {
   return {
-    display: DISPLAY_SETTINGS,
+    displaySettings: DISPLAY_SETTINGS,
     itemsById: new Map(items.map((item) => [item.id, item])),
     restaurantAddress: '12 Market Street, London',
   };

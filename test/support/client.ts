@@ -14,7 +14,7 @@ export const EMULATOR_HOST = '127.0.0.1';
 export const EMULATOR_PORTS = getWorkerEmulators();
 export const FUNCTIONS_URL = getEmulatorFunctionsUrl(EMULATOR_HOST, EMULATOR_PORTS);
 
-// Tests cause denials and lost connections on purpose.
+// The SDK would log each denial and lost connection that the tests cause on purpose.
 setLogLevel('silent');
 
 const openApps = [];

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { noop } from 'es-toolkit/function';
 
-// Stand-ins for expo-image-picker and expo-image-manipulator.
+// These modules replace expo-image-picker and expo-image-manipulator.
 
 const DEFAULT_PHOTO = { mimeType: 'image/jpeg', fileSize: 2_000_000, width: 4032, height: 3024 };
 

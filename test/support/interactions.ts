@@ -8,7 +8,7 @@ export function findButton(name) {
   return screen.findByRole('button', { name });
 }
 
-/** Waits until the control is there and enabled. */
+/** Waits until an enabled element has `role` and `name`, and presses it. */
 export async function pressControl(role, name) {
   await user.press(await screen.findByRole(role, { name, disabled: false }));
 }
@@ -57,7 +57,7 @@ export function expectTextRemoval(text) {
   return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 
-/** The texts on screen that match `pattern`, from top to bottom. */
+/** Lists the rendered texts that match `pattern`, in render order. */
 export function listTexts(pattern) {
   return screen.queryAllByText(pattern).map(({ children }) => children.join(''));
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { connectBackend } from './backend';
 
-/** A project of the test file's own, for code that scans every restaurant. */
+/** Each test file gets its own project, because the code under test queries every restaurant. */
 export const backend = connectBackend(`demo-${randomUUID()}`);
 
 afterAll(() => backend.disconnect());

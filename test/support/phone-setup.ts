@@ -21,8 +21,6 @@ jest.mock('expo-localization', () => {
   return { getLocales, getCalendars, useLocales: getLocales, useCalendars: getCalendars };
 });
 
-
-// Longer than the app's request timeout.
 configure({ asyncUtilTimeout: 10_000 });
 
 // react-native-modal uses InteractionManager, whose getter logs a deprecation warning.

@@ -1,6 +1,6 @@
 import { connectBackend } from './backend';
 
-/** The project that the app and the Functions emulator use. */
+/** This connects to the project that the app and the Functions emulator use. */
 export const backend = connectBackend();
 
 // The emulator scans a whole collection for each query, so large menus would slow later tests.

@@ -6,7 +6,8 @@ import { useOptionalRestaurant } from '@/src/hooks/queries/account';
 import { useLastDefined } from '@/src/hooks/use-last-defined';
 import { RestaurantProvider } from '@/src/providers/restaurant-provider';
 
-// Puts the tabs beneath a screen that a deep link opens, so that Back has somewhere to go.
+// `anchor` puts `(tabs)` below a deep-linked screen in the stack, so that `router.back` has a
+// target.
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RestaurantLayout(): ReactNode {

@@ -1,5 +1,5 @@
 import { isUserNotFoundError, type AdminServices } from '@/functions/src/admin';
-import { createRefusal } from '@/functions/src/refusal';
+import { createRejectionError } from '@/functions/src/rejection-error';
 import { encodeRecord } from '@/src/lib/records/encoding';
 import type { Owner } from '@/src/types/restaurant';
 
@@ -16,12 +16,13 @@ export async function createOwner(
       ownerReference,
       db.collection('accountDeletions').doc(uid),
     );
-    if (deletion?.exists) throw createRefusal('account-deleted');
+    if (deletion?.exists) throw createRejectionError('account-deleted');
     if (storedOwner?.exists) return;
 
-    // Checked after the marker: a deletion removes the Auth user before it removes the marker.
+    // `getUser` runs after `deletion` is read, because `completeDeletion` removes the Auth user
+    // before the marker.
     const { email = '' } = await auth.getUser(uid).catch((error) => {
-      throw isUserNotFoundError(error) ? createRefusal('account-deleted') : error;
+      throw isUserNotFoundError(error) ? createRejectionError('account-deleted') : error;
     });
     const owner: Omit<Owner, 'isBeingDeleted'> = {
       id: uid,

@@ -11,7 +11,7 @@ import {
 } from '@/functions/src/admin';
 import type { Caller } from '@/functions/src/callable';
 import { deleteAllImages } from '@/functions/src/images/delete-images';
-import { createRefusal } from '@/functions/src/refusal';
+import { createRejectionError } from '@/functions/src/rejection-error';
 import { isSignInRecent } from '@/src/lib/credentials';
 
 import { assertOwnRestaurant } from './owner-guards';
@@ -27,11 +27,14 @@ const RESTAURANT_COLLECTIONS = [
 ];
 
 const READS_PER_BATCH = 1000;
-/** A younger marker probably belongs to a call that is still running. */
+/**
+ * `finishInterruptedDeletions` skips a newer marker, because its `deleteAccount` call may still be
+ * running.
+ */
 const INTERRUPTED_AFTER_MINUTES = 2;
 
 function assertRecentSignIn({ signedInAt }: Caller, now: Date): void {
-  if (!isSignInRecent(signedInAt, now)) throw createRefusal('recent-sign-in-required');
+  if (!isSignInRecent(signedInAt, now)) throw createRejectionError('recent-sign-in-required');
 }
 
 /** Once `accountDeletions/{uid}` exists, no client can write and the status job completes the deletion. */
@@ -72,7 +75,8 @@ async function completeDeletion({ db, auth }: AdminServices, uid: string): Promi
     RESTAURANT_COLLECTIONS.map((name) => deleteDocuments(queryByRestaurant(db, name, uid))),
   );
   await deleteOwnFollowerRecords(db, uid);
-  // Atomic, so that another device never sees an owner without a restaurant and opens the setup.
+  // One batch deletes both, because an owner without a restaurant would open the setup on another
+  // device.
   await db
     .batch()
     .delete(db.collection('restaurants').doc(uid))

@@ -2,7 +2,7 @@ import type { DecodedIdToken } from 'firebase-admin/auth';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
-import { createRefusal } from '@/functions/src/refusal';
+import { createRejectionError } from '@/functions/src/rejection-error';
 
 /** Guards each write, because a deleted user's ID token stays valid for up to an hour. */
 export async function assertActiveOwner(
@@ -14,7 +14,7 @@ export async function assertActiveOwner(
     db.collection('owners').doc(uid),
     db.collection('accountDeletions').doc(uid),
   );
-  if (!owner?.exists || deletion?.exists) throw createRefusal('account-deleted');
+  if (!owner?.exists || deletion?.exists) throw createRejectionError('account-deleted');
 }
 
 /** A restaurant's id is its owner's uid. */
@@ -26,5 +26,5 @@ export function assertOwnRestaurant(uid: string, restaurantId: string): void {
 /** Diners sign in to the same Firebase project, usually anonymously, and must not act as owners. */
 export function assertPasswordSignIn(token: DecodedIdToken): void {
   if (token.firebase.sign_in_provider === 'password') return;
-  throw createRefusal('password-account-required');
+  throw createRejectionError('password-account-required');
 }

@@ -46,7 +46,7 @@ async function deleteUnusedRestaurantImages(
   if (oldImages.empty) return;
   const usedImageIds = await listUsedImageIds(db, restaurantId);
   for (const image of oldImages.docs.filter(({ id }) => !usedImageIds.has(id))) {
-    // Chunks first: the next run finds them only through the image document.
+    // The chunks are deleted before `image`, because a later run can find them only through it.
     await deleteDocuments(queryChunks(db, image.id));
     await image.ref.delete();
   }
@@ -54,7 +54,7 @@ async function deleteUnusedRestaurantImages(
 
 export async function deleteUnusedImages(db: Firestore, now: Date): Promise<void> {
   const cutoff = subDays(now, UNUSED_IMAGE_RETENTION_DAYS);
-  // Owners, not restaurants: an abandoned setup has images and no restaurant.
+  // This lists `owners`, because an abandoned setup has images but no `restaurants` document.
   const owners = await db.collection('owners').select().get();
   for (const ownerBatch of chunk(owners.docs, CONCURRENT_RESTAURANT_COUNT)) {
     const deletions = ownerBatch.map(({ id }) =>

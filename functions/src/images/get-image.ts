@@ -9,7 +9,7 @@ export function extractImageId(imageUrl: string): string {
   return imageUrl.slice(imageUrl.lastIndexOf('/') + 1);
 }
 
-/** `GET /{imageId}`. Public: knowing the id grants access. */
+/** Handles `GET /{imageId}` without authentication, because `imageId` is unguessable. */
 export async function handleGetImage(
   db: Firestore,
   request: Request,

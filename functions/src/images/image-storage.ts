@@ -4,7 +4,7 @@ import { AggregateField, type Firestore, type Query } from 'firebase-admin/fires
 
 import { assertActiveOwner } from '@/functions/src/accounts/owner-guards';
 import { queryByRestaurant } from '@/functions/src/admin';
-import { createRefusal } from '@/functions/src/refusal';
+import { createRejectionError } from '@/functions/src/rejection-error';
 import { MAX_RESTAURANT_IMAGE_BYTES } from '@/src/lib/limits';
 
 // An image is one `images` document, which holds its size, and its `imageChunks`, which hold its bytes.
@@ -37,7 +37,7 @@ export async function saveImage(
     await assertActiveOwner(db, restaurantId, transaction);
     const usage = (await transaction.get(usageQuery)).data();
     if (usage.byteCount + bytes.length > MAX_RESTAURANT_IMAGE_BYTES) {
-      throw createRefusal('image-storage-full');
+      throw createRejectionError('image-storage-full');
     }
     const image = { restaurantId, byteCount: bytes.length, createdAt: now };
     transaction.create(db.collection('images').doc(imageId), image);
@@ -56,7 +56,7 @@ export async function saveImage(
   return imageId;
 }
 
-/** Undefined if the image is missing, or is being saved or deleted. */
+/** Resolves to undefined if any chunk is missing, as during `saveImage` or a deletion. */
 export async function loadImage(db: Firestore, imageId: string): Promise<StoredImage | undefined> {
   const snapshot = await queryChunks(db, imageId).get();
   const chunks = snapshot.docs

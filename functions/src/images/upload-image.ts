@@ -4,7 +4,7 @@ import { HttpsError, type Request } from 'firebase-functions/https';
 
 import { assertOwnRestaurant, assertPasswordSignIn } from '@/functions/src/accounts/owner-guards';
 import type { AdminServices } from '@/functions/src/admin';
-import { createRefusal } from '@/functions/src/refusal';
+import { createRejectionError } from '@/functions/src/rejection-error';
 import { MAX_IMAGE_BYTES } from '@/src/lib/limits';
 
 import { saveImage, type StoredImage } from './image-storage';
@@ -34,14 +34,16 @@ function assertOwnPath(path: unknown, uid: string): void {
 }
 
 function parseImage(bytes: Buffer = Buffer.alloc(0)): StoredImage {
-  if (bytes.length > MAX_IMAGE_BYTES) throw createRefusal('image-too-large');
+  if (bytes.length > MAX_IMAGE_BYTES) throw createRejectionError('image-too-large');
   const leadingHex = bytes.toString('hex', 0, 8);
   const signature = FILE_SIGNATURES.find(({ hexPrefix }) => leadingHex.startsWith(hexPrefix));
-  if (!signature) throw createRefusal('image-type-unsupported');
+  if (!signature) throw createRejectionError('image-type-unsupported');
   return { contentType: signature.contentType, bytes };
 }
 
-/** `POST ?path={restaurantId}/{purpose}` with the file as body. Errors have a callable's shape. */
+/**
+ * Handles `POST ?path={restaurantId}/{purpose}`, and reports errors in the format of a callable.
+ */
 export async function handleUploadImage(
   { db, auth }: AdminServices,
   request: Request,

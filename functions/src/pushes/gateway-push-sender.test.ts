@@ -64,7 +64,7 @@ test.each([
   await expect(sendMessage()).rejects.toThrow();
 });
 
-test('rejects when the gateway does not answer in time', async () => {
+test('rejects with TimeoutError after timeoutMs', async () => {
   const sendMessage = await startGateway(jest.fn(), 50);
 
   await expect(sendMessage()).rejects.toMatchObject({ name: 'TimeoutError' });

@@ -8,7 +8,7 @@ import { PushRejectedError, type PushSender } from './push-sender';
 
 interface GatewayOptions {
   url: string;
-  /** A function, because a secret is readable only while a function that declares it runs. */
+  /** This is a function because a secret's value is not available while the module loads. */
   getSecret(): string;
   timeoutMs?: number;
 }
@@ -20,7 +20,7 @@ const CONNECT_ERROR_PATTERN =
   /^(ENOTFOUND|EAI_AGAIN|ECONNREFUSED|EHOSTUNREACH|ENETUNREACH|UND_ERR_CONNECT_TIMEOUT)$|CERT/;
 
 const countSchema = Joi.number().strict().integer().min(0).required();
-const replySchema = Joi.object<PushResult>({ sent: countSchema, failed: countSchema }).unknown();
+const responseSchema = Joi.object<PushResult>({ sent: countSchema, failed: countSchema }).unknown();
 
 export function createGatewayPushSender({
   url,
@@ -33,7 +33,8 @@ export function createGatewayPushSender({
         method: 'POST',
         headers: { Authorization: `Bearer ${getSecret()}`, 'Content-Type': 'application/json' },
         body: JSON.stringify({ tokens, title, body }),
-        redirect: 'error', // A redirect would forward the tokens to another address.
+        // Following a redirect would forward `tokens` to another address.
+        redirect: 'error',
         signal: AbortSignal.timeout(timeoutMs),
       }).catch((error: Error) => {
         const code = getErrorCode(error.cause);
@@ -47,7 +48,7 @@ export function createGatewayPushSender({
         throw isRejected ? new PushRejectedError(message) : new Error(message);
       }
 
-      const { sent, failed } = await replySchema.validateAsync(await response.json());
+      const { sent, failed } = await responseSchema.validateAsync(await response.json());
       if (sent + failed !== tokens.length) {
         throw new Error(
           `sent (${sent}) + failed (${failed}) must equal tokens.length (${tokens.length}).`,

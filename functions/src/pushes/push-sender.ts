@@ -14,6 +14,6 @@ export interface PushSender {
 
 export interface PushServices {
   db: Firestore;
-  /** Null if no gateway is configured. */
+  /** This is null if `PUSH_GATEWAY_URL` is not set. */
   pushSender: PushSender | null;
 }

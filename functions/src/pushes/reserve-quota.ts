@@ -3,10 +3,10 @@ import { FieldValue, GrpcStatus, type Firestore } from 'firebase-admin/firestore
 
 import { assertActiveOwner } from '@/functions/src/accounts/owner-guards';
 import { queryByRestaurant, readRecord } from '@/functions/src/admin';
-import { createRefusal } from '@/functions/src/refusal';
+import { createRejectionError } from '@/functions/src/rejection-error';
 import { getErrorCode } from '@/src/lib/errors';
 import { PROMOTION_COLLECTIONS } from '@/src/lib/promotions/kinds';
-import { calculatePushQuota, findPushRefusal } from '@/src/lib/pushes/eligibility';
+import { calculatePushQuota, getPushRejectionReason } from '@/src/lib/pushes/eligibility';
 import { encodeRecord } from '@/src/lib/records/encoding';
 import type { PushLog } from '@/src/types/push';
 
@@ -38,7 +38,7 @@ async function attemptReservation(db: Firestore, log: PushLog, now: Date): Promi
   if (existingLog) return { status: 'duplicate', existingLog };
 
   const promotion = readRecord(PROMOTION_COLLECTIONS[sourceType], storedPromotion);
-  const refusalReason = findPushRefusal(
+  const rejectionReason = getPushRejectionReason(
     readRecord('restaurants', restaurant),
     promotion?.restaurantId === restaurantId ? promotion : undefined,
     {
@@ -48,7 +48,7 @@ async function attemptReservation(db: Firestore, log: PushLog, now: Date): Promi
     },
     now,
   );
-  if (refusalReason) throw createRefusal(refusalReason);
+  if (rejectionReason) throw createRejectionError(rejectionReason);
 
   await db
     .batch()

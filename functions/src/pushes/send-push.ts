@@ -5,7 +5,7 @@ import Joi from 'joi';
 
 import { queryByRestaurant } from '@/functions/src/admin';
 import { documentIdSchema } from '@/functions/src/callable';
-import { createRefusal } from '@/functions/src/refusal';
+import { createRejectionError } from '@/functions/src/rejection-error';
 import { PROMOTION_KINDS } from '@/src/lib/promotions/kinds';
 import { pushMessageSchema } from '@/src/lib/pushes/message-schema';
 import { getPushLogId } from '@/src/lib/pushes/push-log';
@@ -52,7 +52,7 @@ export async function sendPush(
   { requestId, ...push }: PushRequest,
   now: Date,
 ): Promise<PushResult> {
-  if (!pushSender) throw createRefusal('gateway-not-configured');
+  if (!pushSender) throw createRejectionError('gateway-not-configured');
   const log: PushLog = {
     ...push,
     id: getPushLogId(restaurantId, requestId),

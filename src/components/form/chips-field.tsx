@@ -15,7 +15,7 @@ interface ChipsFieldProps {
   options: Option[];
 }
 
-/** A multiple choice. A stored value that is not among `options` gets a chip too. */
+/** A selected value that is not among `options` gets its own chip, so that it can be removed. */
 export function ChipsField({ name, label, options }: ChipsFieldProps): ReactNode {
   const {
     field: { ref, value: selectedValues, onChange },

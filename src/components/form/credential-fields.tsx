@@ -19,12 +19,12 @@ export function EmailField(fieldProps: Partial<TextFieldProps>): ReactNode {
 }
 
 export function PasswordField(fieldProps: Partial<TextFieldProps>): ReactNode {
-  const [isRevealed, setIsRevealed] = useState(false);
+  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   return (
     <TextField
       name="password"
       label="Password"
-      secureTextEntry={!isRevealed}
+      secureTextEntry={!isPasswordVisible}
       autoComplete="current-password"
       autoCapitalize="none"
       autoCorrect={false}
@@ -32,10 +32,10 @@ export function PasswordField(fieldProps: Partial<TextFieldProps>): ReactNode {
       left={<TextInput.Icon icon="lock-closed-outline" size={20} aria-hidden />}
       right={
         <TextInput.Icon
-          icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
-          accessibilityLabel={isRevealed ? 'Hide password' : 'Show password'}
+          icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
+          accessibilityLabel={isPasswordVisible ? 'Hide password' : 'Show password'}
           forceTextInputFocus={false}
-          onPress={() => setIsRevealed(!isRevealed)}
+          onPress={() => setIsPasswordVisible(!isPasswordVisible)}
         />
       }
       {...fieldProps}

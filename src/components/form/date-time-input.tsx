@@ -24,14 +24,14 @@ export function WallClockInput({
   isInvalid,
 }: InputProps<string> & { mode: 'date' | 'time' }): ReactNode {
   const { DateTimePicker } = useServices();
-  const clock = useClockSettings();
+  const clockSettings = useClockSettings();
   const [isOpen, setIsOpen] = useState(false);
 
   return (
     <>
       <PickerButton
         label={label}
-        valueText={mode === 'date' ? formatFullDate(value) : formatTime(value, clock)}
+        valueText={mode === 'date' ? formatFullDate(value) : formatTime(value, clockSettings)}
         isInvalid={isInvalid}
         onPress={() => setIsOpen(true)}
       />
@@ -40,7 +40,7 @@ export function WallClockInput({
           title={label}
           mode={mode}
           value={value}
-          uses24HourClock={clock.uses24HourClock}
+          uses24HourClock={clockSettings.uses24HourClock}
           onDismiss={() => setIsOpen(false)}
           onSelect={(newValue) => {
             setIsOpen(false);

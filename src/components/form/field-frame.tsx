@@ -8,18 +8,18 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RevealViewContext } from '@/src/components/layout/scroll-content';
+import { ScrollIntoViewContext } from '@/src/components/layout/scroll-content';
 import { AnnouncedText } from '@/src/components/ui/announced-text';
-import { AppText } from '@/src/components/ui/app-text';
+import { Typography } from '@/src/components/ui/typography';
 import { colors, commonStyles, spacing } from '@/src/theme';
 
 interface FieldFrameProps extends PropsWithChildren {
   label?: string;
-  /** Shown opposite the label. */
+  /** This is rendered at the end of the label's row. */
   counter?: ReactNode;
   hint?: string;
   error?: string;
-  /** For a field without a text input: "focusing" it scrolls it into view. */
+  /** A field without a text input passes its `ref` here, so that `focus` scrolls it into view. */
   focusRef?: Ref<{ focus(): void }>;
 }
 
@@ -31,17 +31,19 @@ export function FieldFrame({
   focusRef,
   children,
 }: FieldFrameProps): ReactNode {
-  const revealView = use(RevealViewContext);
+  const scrollIntoView = use(ScrollIntoViewContext);
   const frame = useRef<View>(null);
-  useImperativeHandle(focusRef, () => ({ focus: () => revealView?.(frame.current) }), [revealView]);
+  useImperativeHandle(focusRef, () => ({ focus: () => scrollIntoView?.(frame.current) }), [
+    scrollIntoView,
+  ]);
 
   return (
     <View ref={frame} collapsable={false} style={styles.frame}>
       {label !== undefined && (
         <View style={commonStyles.row}>
-          <AppText variant="label" style={commonStyles.fill}>
+          <Typography variant="label" style={commonStyles.fill}>
             {label}
-          </AppText>
+          </Typography>
           {counter}
         </View>
       )}
@@ -51,7 +53,9 @@ export function FieldFrame({
           {error}
         </AnnouncedText>
       )}
-      {error === undefined && hint !== undefined && <AppText variant="detail">{hint}</AppText>}
+      {error === undefined && hint !== undefined && (
+        <Typography variant="detail">{hint}</Typography>
+      )}
     </View>
   );
 }

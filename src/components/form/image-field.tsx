@@ -7,12 +7,12 @@ import { IconButton } from '@/src/components/ui/icon-button';
 import { Notice } from '@/src/components/ui/notice';
 import { ProgressBar } from '@/src/components/ui/progress-bar';
 import { Thumbnail } from '@/src/components/ui/thumbnail';
-import { useImageUpload } from '@/src/hooks/forms/use-image-upload';
 import { useIsOffline } from '@/src/providers/state-provider';
 import { commonStyles } from '@/src/theme';
 import type { ImagePurpose, ImageValue } from '@/src/types/image';
 
 import { FieldFrame } from './field-frame';
+import { useImageUpload } from './use-image-upload';
 
 const PREVIEW_SIZE = 72;
 

@@ -6,13 +6,13 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { BottomSheet } from '@/src/components/ui/bottom-sheet';
 import { Button } from '@/src/components/ui/button';
-import { convertToInstant, convertToLocal } from '@/src/lib/time/zoned-time';
+import { convertToInstant, convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import type { DateTimePickerProps } from '@/src/services/services';
 import { colors } from '@/src/theme';
 
 // The pickers run in UTC, so the phone's zone and its DST gaps cannot alter a wall-clock value.
 const PICKER_TIME_ZONE = 'UTC';
-/** Supplies the half of a Date that the picker does not edit. */
+/** This supplies `time` when `mode` is `date`, and `date` when `mode` is `time`. */
 const REFERENCE_DATE_TIME = { date: '2020-01-01', time: '12:00' };
 
 function createPickerDate({ mode, value }: DateTimePickerProps): Date {
@@ -20,7 +20,7 @@ function createPickerDate({ mode, value }: DateTimePickerProps): Date {
 }
 
 function reportSelection({ mode, onSelect }: DateTimePickerProps, date: Date): void {
-  onSelect(convertToLocal(date, PICKER_TIME_ZONE)[mode]);
+  onSelect(convertToLocalDateTime(date, PICKER_TIME_ZONE)[mode]);
 }
 
 function IosPicker(props: DateTimePickerProps): ReactNode {
@@ -42,7 +42,10 @@ function IosPicker(props: DateTimePickerProps): ReactNode {
   );
 }
 
-/** Uses the imperative API: the component would reset the open dialog on each re-render. */
+/**
+ * Calls `DateTimePickerAndroid.open`, because the library's component resets its dialog on each
+ * render.
+ */
 function AndroidPicker(props: DateTimePickerProps): ReactNode {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({

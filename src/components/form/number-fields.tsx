@@ -7,13 +7,13 @@ import { useDisplaySettings } from '@/src/providers/restaurant-provider';
 import { TextField, type TextFieldProps } from './text-field';
 
 export function PriceField(fieldProps: TextFieldProps): ReactNode {
-  const money = useDisplaySettings();
+  const moneySettings = useDisplaySettings();
   return (
     <TextField
       keyboardType="decimal-pad"
       selectTextOnFocus
-      placeholder={formatPriceInput(0, money)}
-      right={<TextInput.Affix text={getCurrencySymbol(money)} />}
+      placeholder={formatPriceInput(0, moneySettings)}
+      right={<TextInput.Affix text={getCurrencySymbol(moneySettings)} />}
       {...fieldProps}
     />
   );

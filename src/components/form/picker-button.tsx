@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { AppText } from '@/src/components/ui/app-text';
 import { Icon, type IconName } from '@/src/components/ui/icon';
 import { Touchable } from '@/src/components/ui/touchable';
+import { Typography } from '@/src/components/ui/typography';
 import { colors, commonStyles, radius, sizes, spacing } from '@/src/theme';
 
 interface PickerButtonProps {
@@ -15,7 +15,6 @@ interface PickerButtonProps {
   onPress(): void;
 }
 
-/** Looks like a text input, and opens a picker. */
 export function PickerButton({
   label,
   valueText,
@@ -35,9 +34,9 @@ export function PickerButton({
       }}
       style={[pickerStyles.outline, pickerStyles.button, isInvalid && pickerStyles.invalid]}
     >
-      <AppText variant="input" style={commonStyles.shrink}>
+      <Typography variant="input" style={commonStyles.shrink}>
         {valueText}
-      </AppText>
+      </Typography>
       {icon && <Icon name={icon} size={18} />}
     </Touchable>
   );

@@ -19,7 +19,9 @@ interface SelectFieldProps {
   isDisabled?: boolean;
 }
 
-/** Android's picker is a dropdown. That of iOS is a tall wheel, so it opens in a sheet. */
+/**
+ * `Picker` is a dropdown on Android, but a tall wheel on iOS, where it therefore opens in a sheet.
+ */
 export function SelectField({
   name,
   label,

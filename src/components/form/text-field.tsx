@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { Platform, StyleSheet, type TextInput as NativeTextInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
-import { AppText } from '@/src/components/ui/app-text';
+import { Typography } from '@/src/components/ui/typography';
 import { colors, radius, sizes, typography } from '@/src/theme';
 
 import { FieldFrame } from './field-frame';
@@ -13,7 +13,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' |
   label: string;
   isLabelHidden?: boolean;
   hint?: string;
-  /** Shows a character counter. Unlike `maxLength`, it never cuts pasted text short. */
+  /** This shows a character counter and, unlike `maxLength`, does not truncate pasted text. */
   counterLimit?: number;
 }
 
@@ -42,9 +42,9 @@ export function TextField({
   }
 
   const counter = counterLimit !== undefined && (
-    <AppText variant="detail" color={value.length > counterLimit ? colors.error : undefined}>
+    <Typography variant="detail" color={value.length > counterLimit ? colors.error : undefined}>
       {`${value.length}/${counterLimit}`}
-    </AppText>
+    </Typography>
   );
 
   return (

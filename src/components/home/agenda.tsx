@@ -3,44 +3,44 @@ import type { ReactNode } from 'react';
 import { PromotionRow } from '@/src/components/promotions/promotion-row';
 import { RowGroup } from '@/src/components/ui/row-group';
 import { SectionHeading } from '@/src/components/ui/section-heading';
-import { isRunning, listUpcoming } from '@/src/lib/promotions/agenda';
+import { isRunning, listUpcomingPromotions } from '@/src/lib/promotions/agenda';
 import { describeEnd, type SummaryContext } from '@/src/lib/promotions/summaries';
 import { formatInstant } from '@/src/lib/time/format';
 import type { Promotion } from '@/src/types/promotion';
 
 interface AgendaProps {
   promotions: Promotion[];
-  context: SummaryContext;
+  summaryContext: SummaryContext;
   maxUpcomingCount?: number;
   Row?: typeof PromotionRow;
 }
 
-/** What is running at `context.now`, and what starts next. */
+/** Lists the promotions that are running at `summaryContext.now`, and then the upcoming ones. */
 export function Agenda({
   promotions,
-  context,
+  summaryContext,
   maxUpcomingCount,
   Row = PromotionRow,
 }: AgendaProps): ReactNode {
-  const { now, display } = context;
-  const running = promotions
-    .filter((promotion) => isRunning(promotion, now, display.timeZone))
-    .map((promotion) => ({ promotion, timing: describeEnd(promotion, context) }));
-  const upcoming = listUpcoming(promotions, now, display.timeZone)
+  const { now, displaySettings } = summaryContext;
+  const runningRows = promotions
+    .filter((promotion) => isRunning(promotion, now, displaySettings.timeZone))
+    .map((promotion) => ({ promotion, scheduleLabel: describeEnd(promotion, summaryContext) }));
+  const upcomingRows = listUpcomingPromotions(promotions, now, displaySettings.timeZone)
     .slice(0, maxUpcomingCount)
     .map(({ promotion, startsAt }) => ({
       promotion,
-      timing: `Starts ${formatInstant(startsAt, now, display)}`,
+      scheduleLabel: `Starts ${formatInstant(startsAt, now, displaySettings)}`,
     }));
 
-  function renderSection(title: string, rows: typeof running): ReactNode {
+  function renderSection(title: string, rows: typeof runningRows): ReactNode {
     if (rows.length === 0) return null;
     return (
       <>
         <SectionHeading title={title} />
         <RowGroup>
           {rows.map((row) => (
-            <Row key={row.promotion.id} {...row} context={context} />
+            <Row key={row.promotion.id} {...row} summaryContext={summaryContext} />
           ))}
         </RowGroup>
       </>
@@ -49,8 +49,8 @@ export function Agenda({
 
   return (
     <>
-      {renderSection('Running now', running)}
-      {renderSection('Coming up', upcoming)}
+      {renderSection('Running now', runningRows)}
+      {renderSection('Coming up', upcomingRows)}
     </>
   );
 }

@@ -9,9 +9,9 @@ import { CountTile, CountTileRow } from '@/src/components/ui/count-tile';
 import { ListRow } from '@/src/components/ui/list-row';
 import { RowGroup } from '@/src/components/ui/row-group';
 import { SectionHeading } from '@/src/components/ui/section-heading';
-import { useSummaryContext } from '@/src/hooks/promotions/use-summary-context';
 import type { Catalog } from '@/src/hooks/queries/catalog';
 import { useLastPush } from '@/src/hooks/queries/pushes';
+import { useSummaryContext } from '@/src/hooks/use-summary-context';
 import { countCurrentPromotions } from '@/src/lib/promotions/agenda';
 import { PROMOTION_KINDS } from '@/src/lib/promotions/kinds';
 import { commonStyles, spacing } from '@/src/theme';
@@ -19,7 +19,7 @@ import { commonStyles, spacing } from '@/src/theme';
 import { Agenda } from './agenda';
 import { EmailVerificationNotice } from './email-verification-notice';
 import { HEADER_OVERLAP } from './home-header';
-import { Prompts } from './prompts';
+import { HomePrompts } from './home-prompts';
 import { Shortcuts } from './shortcuts';
 
 const COUNT_LABELS = {
@@ -31,8 +31,12 @@ const MAX_UPCOMING_COUNT = 2;
 
 export function HomeContent({ catalog }: { catalog: Catalog }): ReactNode {
   const router = useRouter();
-  const context = useSummaryContext(catalog.promotions);
-  const counts = countCurrentPromotions(catalog.promotions, context.now, context.display.timeZone);
+  const summaryContext = useSummaryContext(catalog.promotions);
+  const counts = countCurrentPromotions(
+    catalog.promotions,
+    summaryContext.now,
+    summaryContext.displaySettings.timeZone,
+  );
   const lastPush = useLastPush();
 
   return (
@@ -49,20 +53,20 @@ export function HomeContent({ catalog }: { catalog: Catalog }): ReactNode {
         ))}
       </CountTileRow>
       <DraftRestaurantNotice />
-      <Prompts catalog={catalog} />
+      <HomePrompts catalog={catalog} />
       <EmailVerificationNotice />
       <SectionHeading title="Create" />
       <Shortcuts />
       <Agenda
         promotions={catalog.promotions}
-        context={context}
+        summaryContext={summaryContext}
         maxUpcomingCount={MAX_UPCOMING_COUNT}
       />
 
       <SectionHeading title="Last push" />
       <RowGroup>
         {lastPush ? (
-          <PushLogRow log={lastPush} now={context.now} />
+          <PushLogRow log={lastPush} now={summaryContext.now} />
         ) : (
           <ListRow
             icon="notifications-outline"

@@ -3,15 +3,16 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RestaurantIdentity } from '@/src/components/profile/restaurant-identity';
+import { RestaurantHeader } from '@/src/components/profile/restaurant-header';
 import { useNow } from '@/src/hooks/use-now';
 import { useRestaurant } from '@/src/providers/restaurant-provider';
 import { colors, commonStyles, radius, spacing } from '@/src/theme';
 
-/** How far the count tiles reach up into the header. */
+/** `HomeContent` overlaps the header by this many points. */
 export const HEADER_OVERLAP = 48;
 
-// Opaque at the top, to join the status bar; 88% at the bottom, to keep white text legible.
+// The first colour is opaque to match the status bar, and the second is 88% opaque for text
+// contrast.
 const GRADIENT_COLORS = [colors.primaryDark, `${colors.primary}E0`] as const;
 
 export function HomeHeader(): ReactNode {
@@ -21,7 +22,7 @@ export function HomeHeader(): ReactNode {
       {coverUrl !== null && <Image source={{ uri: coverUrl }} style={StyleSheet.absoluteFill} />}
       <LinearGradient colors={GRADIENT_COLORS} style={StyleSheet.absoluteFill} />
       <View style={commonStyles.gutter}>
-        <RestaurantIdentity now={useNow()} isOnHeader />
+        <RestaurantHeader now={useNow()} isOnHeader />
       </View>
     </View>
   );

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { KIND_ICONS } from '@/src/components/promotions/appearance';
-import { AppText } from '@/src/components/ui/app-text';
+import { getEditorRoute } from '@/src/components/promotions/routes';
 import { IconSquare, type IconName } from '@/src/components/ui/icon';
 import { Touchable } from '@/src/components/ui/touchable';
-import { getEditorRoute } from '@/src/hooks/promotions/routes';
+import { Typography } from '@/src/components/ui/typography';
 import { colors, commonStyles, radius } from '@/src/theme';
 
 const SHORTCUTS: { label: string; icon: IconName; route: Href }[] = [
@@ -30,9 +30,9 @@ export function Shortcuts(): ReactNode {
           style={[styles.shortcut, { flexBasis }]}
         >
           <IconSquare name={icon} tone="inverse" />
-          <AppText variant="rowTitle" style={commonStyles.fill}>
+          <Typography variant="rowTitle" style={commonStyles.fill}>
             {label}
-          </AppText>
+          </Typography>
         </Touchable>
       ))}
     </View>

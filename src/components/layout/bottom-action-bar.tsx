@@ -9,22 +9,24 @@ import { IconButton } from '@/src/components/ui/icon-button';
 import { useStores } from '@/src/providers/state-provider';
 import { colors, commonStyles, spacing } from '@/src/theme';
 
-/** Room below the caret for the rest of the input and its error. */
-const CARET_CLEARANCE = 56;
+/** This many points below the caret stay visible, for the rest of the input and its error. */
+const CARET_BOTTOM_OFFSET = 56;
 
-/** 0 if the focused screen has no action bar. */
+/** Returns 0 if the focused screen has no `BottomActionBar`. */
 export function useActionBarHeight(): number {
   return useStore(useStores().feedbackStore, (state) =>
     Math.max(0, ...Object.values(state.actionBarHeights)),
   );
 }
 
-/** How far above the keyboard a scroll view has to keep the caret, to clear the action bar. */
+/**
+ * Returns the `bottomOffset` with which a `KeyboardAwareScrollView` keeps the caret above the
+ * action bar.
+ */
 export function useCaretOffset(): number {
-  return useActionBarHeight() + CARET_CLEARANCE;
+  return useActionBarHeight() + CARET_BOTTOM_OFFSET;
 }
 
-/** Holds a screen's main action above the home indicator, or above the keyboard. */
 export function BottomActionBar({ children }: PropsWithChildren): ReactNode {
   const { setActionBarHeight } = useStores().feedbackStore.getState();
   const barId = useId();

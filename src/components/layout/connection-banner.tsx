@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/src/components/ui/app-text';
 import { Button } from '@/src/components/ui/button';
 import { Icon } from '@/src/components/ui/icon';
+import { Typography } from '@/src/components/ui/typography';
 import { useIsOffline, useStores } from '@/src/providers/state-provider';
 import { commonStyles, spacing, tones } from '@/src/theme';
 
@@ -18,15 +18,15 @@ export function ConnectionBanner(): ReactNode {
   return (
     <View aria-live="polite" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={18} color={tones.warning.color} />
-      <AppText variant="label" color={tones.warning.color}>
+      <Typography variant="label" color={tones.warning.color}>
         {isOffline ? 'Offline' : 'Not up to date'}
-      </AppText>
+      </Typography>
       {isOffline ? (
-        <AppText variant="detail">
+        <Typography variant="detail">
           {hasUnconfirmedWrite
             ? 'Your last change will be confirmed when you are back online'
             : 'Changes can’t be saved right now'}
-        </AppText>
+        </Typography>
       ) : (
         <Button label="Refresh" variant="link" onPress={restartListeners} />
       )}

@@ -3,8 +3,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/src/components/ui/app-text';
 import { IconButton } from '@/src/components/ui/icon-button';
+import { Typography } from '@/src/components/ui/typography';
 import { colors, commonStyles, sizes, spacing } from '@/src/theme';
 
 import { ConnectionBanner } from './connection-banner';
@@ -13,7 +13,7 @@ export interface ScreenProps extends PropsWithChildren {
   title: string;
   /** A top-level screen has no back button. */
   isTopLevel?: boolean;
-  /** Replaces the default of going back one screen. */
+  /** This replaces the default, `router.back`. */
   onBack?(): void;
   actions?: ReactNode;
 }
@@ -32,7 +32,7 @@ export function Screen({ title, isTopLevel, onBack, actions, children }: ScreenP
             onPress={onBack ?? router.back}
           />
         )}
-        <AppText
+        <Typography
           variant="screenTitle"
           role="heading"
           numberOfLines={2}
@@ -40,7 +40,7 @@ export function Screen({ title, isTopLevel, onBack, actions, children }: ScreenP
           style={[commonStyles.fill, !isTopLevel && commonStyles.centeredText]}
         >
           {title}
-        </AppText>
+        </Typography>
         <View style={styles.actions}>{actions}</View>
       </View>
       <ConnectionBanner />

@@ -17,16 +17,16 @@ import { commonStyles, spacing } from '@/src/theme';
 
 import { BottomActionBar, useCaretOffset } from './bottom-action-bar';
 
-/** Leaves the title of a card visible above a revealed field. */
-const REVEAL_MARGIN = 56;
+/** This offset keeps the title of a `Card` visible above the target of `scrollIntoView`. */
+const SCROLL_INTO_VIEW_OFFSET = 56;
 
 /** Scrolls a view inside the nearest `ScrollContent` to the top. */
-export const RevealViewContext = createContext<((view: View | null) => void) | null>(null);
+export const ScrollIntoViewContext = createContext<((view: View | null) => void) | null>(null);
 
 interface ScrollContentProps extends PropsWithChildren {
-  /** The content of a `BottomActionBar`. */
+  /** This is rendered in a `BottomActionBar`. */
   footer?: ReactNode;
-  /** A change scrolls back to the top. */
+  /** A new `pageIndex` resets the scroll offset to 0. */
   pageIndex?: number;
 }
 
@@ -37,10 +37,10 @@ export function ScrollContent({ footer, pageIndex, children }: ScrollContentProp
   const content = useRef<View>(null);
   const caretOffset = useCaretOffset();
 
-  const revealView = useCallback((view: View | null) => {
+  const scrollIntoView = useCallback((view: View | null) => {
     if (!content.current) return;
     view?.measureLayout(content.current, (_x, y) =>
-      scrollView.current?.scrollTo({ y: Math.max(0, y - REVEAL_MARGIN) }),
+      scrollView.current?.scrollTo({ y: Math.max(0, y - SCROLL_INTO_VIEW_OFFSET) }),
     );
   }, []);
 
@@ -49,7 +49,7 @@ export function ScrollContent({ footer, pageIndex, children }: ScrollContentProp
   }, [pageIndex]);
 
   return (
-    <RevealViewContext value={revealView}>
+    <ScrollIntoViewContext value={scrollIntoView}>
       <KeyboardAwareScrollView
         ref={scrollView}
         bottomOffset={caretOffset}
@@ -66,7 +66,7 @@ export function ScrollContent({ footer, pageIndex, children }: ScrollContentProp
         </View>
       </KeyboardAwareScrollView>
       {Boolean(footer) && <BottomActionBar>{footer}</BottomActionBar>}
-    </RevealViewContext>
+    </ScrollIntoViewContext>
   );
 }
 

@@ -1,6 +1,6 @@
 import { colors } from '@/src/theme';
 
-/** Screens draw their own header. */
+/** `headerShown` is false because `Screen` renders the header. */
 export const STACK_OPTIONS = {
   headerShown: false,
   contentStyle: { backgroundColor: colors.background },

@@ -3,7 +3,6 @@ import { SectionList, StyleSheet, View } from 'react-native';
 
 import { BottomActionBar } from '@/src/components/layout/bottom-action-bar';
 import { PreviewRow } from '@/src/components/menu/preview-row';
-import { AppText } from '@/src/components/ui/app-text';
 import { Badge } from '@/src/components/ui/badge';
 import { Button } from '@/src/components/ui/button';
 import { LIST_PROPS } from '@/src/components/ui/list-props';
@@ -11,7 +10,7 @@ import { Notice } from '@/src/components/ui/notice';
 import { PriceText } from '@/src/components/ui/price-text';
 import { ProgressBar } from '@/src/components/ui/progress-bar';
 import { SectionHeading } from '@/src/components/ui/section-heading';
-import { useMenuImport } from '@/src/hooks/menu/use-menu-import';
+import { Typography } from '@/src/components/ui/typography';
 import type { Catalog } from '@/src/hooks/queries/catalog';
 import type { ImportPlan } from '@/src/lib/menu-csv/import-plan';
 import { buildPreviewSections } from '@/src/lib/menu-csv/preview-sections';
@@ -20,31 +19,42 @@ import { formatCount } from '@/src/lib/text';
 import { useIsOffline } from '@/src/providers/state-provider';
 import { commonStyles, spacing } from '@/src/theme';
 
+import { useMenuImport } from './use-menu-import';
+
 function ImportSummary({ plan }: { plan: ImportPlan }): ReactNode {
   const { newItems, changedItems, unchangedItems, rowErrors, skippedRowCount } = plan;
-  const repeatCount = rowErrors.filter(({ isRepeat }) => isRepeat).length;
-  const problemCount = rowErrors.length - repeatCount;
+  const duplicateCount = rowErrors.filter(({ isDuplicate }) => isDuplicate).length;
+  const errorCount = rowErrors.length - duplicateCount;
   return (
     <View style={commonStyles.stack}>
       <View style={styles.badges}>
         <Badge tone="success" label={`${newItems.length} new`} />
         <Badge tone="info" label={`${changedItems.length} changed`} />
         <Badge tone="neutral" label={`${unchangedItems.length} unchanged`} />
-        {repeatCount > 0 && <Badge tone="neutral" label={`${repeatCount} repeated`} />}
-        {problemCount > 0 && <Badge tone="error" label={formatCount(problemCount, 'problem')} />}
+        {duplicateCount > 0 && <Badge tone="neutral" label={`${duplicateCount} repeated`} />}
+        {errorCount > 0 && <Badge tone="error" label={formatCount(errorCount, 'problem')} />}
       </View>
       {skippedRowCount > 0 && (
-        <AppText variant="detail">{`${formatCount(skippedRowCount, 'row')} skipped: modifiers, archived items or repeated headers.`}</AppText>
+        <Typography variant="detail">{`${formatCount(skippedRowCount, 'row')} skipped: modifiers, archived items or repeated headers.`}</Typography>
       )}
     </View>
   );
 }
 
-export function ImportPreview({ sheet, catalog }: { sheet: Sheet; catalog: Catalog }): ReactNode {
+export function ImportPreview({
+  sheet,
+  catalog,
+  onFinish,
+}: {
+  sheet: Sheet;
+  catalog: Catalog;
+  onFinish(): void;
+}): ReactNode {
   const isOffline = useIsOffline();
   const { plan, writeCount, progress, isImportRunning, startImport } = useMenuImport(
     sheet,
     catalog,
+    onFinish,
   );
 
   return (
@@ -57,8 +67,8 @@ export function ImportPreview({ sheet, catalog }: { sheet: Sheet; catalog: Catal
         renderSectionHeader={({ section }) => (
           <SectionHeading title={section.title} count={section.data.length} isInList />
         )}
-        renderItem={({ item: { title, detail, problem, priceCents, previousPriceCents } }) => (
-          <PreviewRow title={title} detail={detail} problem={problem}>
+        renderItem={({ item: { title, detail, errorMessage, priceCents, previousPriceCents } }) => (
+          <PreviewRow title={title} detail={detail} errorMessage={errorMessage}>
             {priceCents !== undefined && (
               <PriceText priceCents={priceCents} previousPriceCents={previousPriceCents} />
             )}
@@ -66,7 +76,9 @@ export function ImportPreview({ sheet, catalog }: { sheet: Sheet; catalog: Catal
         )}
       />
       <BottomActionBar>
-        {plan.limitProblem !== undefined && <Notice tone="error" message={plan.limitProblem} />}
+        {plan.limitErrorMessage !== undefined && (
+          <Notice tone="error" message={plan.limitErrorMessage} />
+        )}
         {progress ? (
           <ProgressBar
             label={`Importing… ${progress.savedCount} of ${progress.totalCount}`}
@@ -79,7 +91,10 @@ export function ImportPreview({ sheet, catalog }: { sheet: Sheet; catalog: Catal
             }
             isLoading={isImportRunning}
             isDisabled={
-              isOffline || isImportRunning || writeCount === 0 || plan.limitProblem !== undefined
+              isOffline ||
+              isImportRunning ||
+              writeCount === 0 ||
+              plan.limitErrorMessage !== undefined
             }
             onPress={startImport}
           />

@@ -14,9 +14,11 @@ import { ImportPreview } from './import-preview';
 export function SheetReview({
   initialSheet,
   onBack,
+  onFinish,
 }: {
   initialSheet: Sheet;
   onBack(): void;
+  onFinish(): void;
 }): ReactNode {
   const catalog = useCatalog();
   const [sheet, setSheet] = useState(initialSheet);
@@ -48,7 +50,11 @@ export function SheetReview({
         />
       }
     >
-      {catalog ? <ImportPreview sheet={sheet} catalog={catalog} /> : <LoadingState />}
+      {catalog ? (
+        <ImportPreview sheet={sheet} catalog={catalog} onFinish={onFinish} />
+      ) : (
+        <LoadingState />
+      )}
     </Screen>
   );
 }

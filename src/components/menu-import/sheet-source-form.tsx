@@ -3,27 +3,33 @@ import { useWatch } from 'react-hook-form';
 
 import { TextField } from '@/src/components/form/text-field';
 import { ScrollContent } from '@/src/components/layout/scroll-content';
-import { AppText } from '@/src/components/ui/app-text';
 import { Button } from '@/src/components/ui/button';
 import { Card } from '@/src/components/ui/card';
 import { Notice } from '@/src/components/ui/notice';
-import type { SheetSource } from '@/src/hooks/menu/use-sheet-source';
+import { Typography } from '@/src/components/ui/typography';
 import { MAX_IMPORT_BYTES, MEGABYTE } from '@/src/lib/limits';
 
+import type { SheetSource } from './use-sheet-source';
+
 /** Needs a form with the field `pastedText`. */
-export function SheetSourceForm({ source }: { source: SheetSource }): ReactNode {
+export function SheetSourceForm({ sheetSource }: { sheetSource: SheetSource }): ReactNode {
   const pastedText: string = useWatch({ name: 'pastedText' });
   const footer = (
     <>
-      {source.errorMessage !== undefined && <Notice tone="error" message={source.errorMessage} />}
+      {sheetSource.errorMessage !== undefined && (
+        <Notice tone="error" message={sheetSource.errorMessage} />
+      )}
       {pastedText.trim() !== '' && (
-        <Button label="Preview pasted rows" onPress={() => source.readPastedText(pastedText)} />
+        <Button
+          label="Preview pasted rows"
+          onPress={() => sheetSource.readPastedText(pastedText)}
+        />
       )}
       <Button
         label="Choose a file"
         variant={pastedText.trim() === '' ? 'primary' : 'link'}
-        isLoading={source.isReading}
-        onPress={source.chooseFile}
+        isLoading={sheetSource.isReading}
+        onPress={sheetSource.chooseFile}
       />
     </>
   );
@@ -35,13 +41,13 @@ export function SheetSourceForm({ source }: { source: SheetSource }): ReactNode 
         title="From a file"
         detail={`CSV or TSV, up to ${MAX_IMPORT_BYTES / MEGABYTE} MB`}
       >
-        <AppText>
+        <Typography>
           Use an export from Square or Toast, or your own sheet with Name and Price columns.
           Category and Description are optional.
-        </AppText>
-        <AppText>
+        </Typography>
+        <Typography>
           You see a preview first. Items you already have are updated, and keep their photos.
-        </AppText>
+        </Typography>
       </Card>
       <Card icon="clipboard-outline" title="Or paste rows" detail="Copy them from any spreadsheet">
         <TextField

@@ -2,20 +2,21 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/src/components/ui/app-text';
 import { Badge } from '@/src/components/ui/badge';
 import { DraggableTouchable } from '@/src/components/ui/draggable-list';
 import { PriceText } from '@/src/components/ui/price-text';
 import { Thumbnail } from '@/src/components/ui/thumbnail';
 import { Toggle } from '@/src/components/ui/toggle';
-import { useAvailability } from '@/src/hooks/menu/use-availability';
+import { Typography } from '@/src/components/ui/typography';
 import { colors, commonStyles, spacing } from '@/src/theme';
 import type { MenuItem } from '@/src/types/menu';
+
+import { useAvailability } from './use-availability';
 
 interface MenuItemRowProps {
   item: MenuItem;
   isOffline: boolean;
-  /** Undefined while items cannot be reordered. */
+  /** This is undefined while the list is filtered or the app is offline. */
   onMove: ((itemId: string, offset: number) => void) | undefined;
 }
 
@@ -37,9 +38,9 @@ export const MenuItemRow = memo(function MenuItemRow({
           <Thumbnail uri={item.imageUrl} />
         </View>
         <View style={commonStyles.fill}>
-          <AppText variant="rowTitle" numberOfLines={2}>
+          <Typography variant="rowTitle" numberOfLines={2}>
             {item.name}
-          </AppText>
+          </Typography>
           <View style={commonStyles.wrappingRow}>
             <PriceText priceCents={item.priceCents} />
             {!available && <Badge label={soldOutLabel} tone="warning" />}

@@ -3,7 +3,6 @@ import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { DraggableList } from '@/src/components/ui/draggable-list';
 import { EmptyState } from '@/src/components/ui/empty-state';
 import { SectionHeading } from '@/src/components/ui/section-heading';
-import { useMenuRows } from '@/src/hooks/menu/use-menu-rows';
 import {
   getMenuRowKey,
   isSectionRow,
@@ -14,6 +13,7 @@ import { useIsOffline } from '@/src/providers/state-provider';
 import type { Menu } from '@/src/types/menu';
 
 import { MenuItemRow } from './menu-item-row';
+import { useMenuRows } from './use-menu-rows';
 
 function NoMatches({ searchText, isSoldOutOnly }: MenuFilter): ReactNode {
   if (searchText !== '') {
@@ -42,7 +42,8 @@ function NoMatches({ searchText, isSoldOutOnly }: MenuFilter): ReactNode {
 export function MenuList({ menu, filter }: { menu: Menu; filter: MenuFilter }): ReactNode {
   const { rows, moveItem } = useMenuRows(menu, filter);
   const isOffline = useIsOffline();
-  // A position among filtered rows says nothing about the position among the hidden ones.
+  // An index in the filtered `rows` does not determine a `sortOrder` among the items that are
+  // filtered out.
   const canReorder = !isOffline && filter.searchText === '' && !filter.isSoldOutOnly;
 
   const renderRow = useCallback(
@@ -57,7 +58,8 @@ export function MenuList({ menu, filter }: { menu: Menu; filter: MenuFilter }): 
 
   return (
     <DraggableList
-      key={`${filter.categoryId} ${filter.isSoldOutOnly}`} // Another chip starts at the top.
+      // A new `key` remounts the list, which resets its scroll offset.
+      key={`${filter.categoryId} ${filter.isSoldOutOnly}`}
       data={rows}
       keyExtractor={getMenuRowKey}
       renderItem={renderRow}

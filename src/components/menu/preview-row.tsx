@@ -1,30 +1,30 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/src/components/ui/app-text';
+import { Typography } from '@/src/components/ui/typography';
 import { colors, commonStyles, spacing } from '@/src/theme';
 
 export interface PreviewRowProps extends PropsWithChildren {
   title: string;
   detail?: string;
-  problem?: string;
+  errorMessage?: string;
 }
 
-/** A read-only row in a preview of changes. `children` is its price. */
-export function PreviewRow({ title, detail, problem, children }: PreviewRowProps): ReactNode {
+/** `children` is rendered at the end of the title's row. */
+export function PreviewRow({ title, detail, errorMessage, children }: PreviewRowProps): ReactNode {
   return (
     <View style={styles.row}>
       <View style={commonStyles.row}>
-        <AppText variant="rowTitle" style={commonStyles.fill}>
+        <Typography variant="rowTitle" style={commonStyles.fill}>
           {title}
-        </AppText>
+        </Typography>
         {children}
       </View>
-      {Boolean(detail) && <AppText variant="detail">{detail}</AppText>}
-      {problem !== undefined && (
-        <AppText variant="detail" color={colors.error}>
-          {problem}
-        </AppText>
+      {Boolean(detail) && <Typography variant="detail">{detail}</Typography>}
+      {errorMessage !== undefined && (
+        <Typography variant="detail" color={colors.error}>
+          {errorMessage}
+        </Typography>
       )}
     </View>
   );

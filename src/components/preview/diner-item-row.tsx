@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/src/components/ui/app-text';
 import { Badge } from '@/src/components/ui/badge';
 import { PriceText } from '@/src/components/ui/price-text';
 import { Thumbnail } from '@/src/components/ui/thumbnail';
+import { Typography } from '@/src/components/ui/typography';
 import { getDietaryTagLabel } from '@/src/lib/menu/dietary-tags';
 import { calculateEffectivePrice } from '@/src/lib/promotions/pricing';
 import { commonStyles, spacing, tones } from '@/src/theme';
@@ -22,12 +22,12 @@ export function DinerItemRow({
   return (
     <View style={styles.row}>
       <View style={styles.text}>
-        <AppText variant="rowTitle">{item.name}</AppText>
-        {item.description !== '' && <AppText variant="detail">{item.description}</AppText>}
+        <Typography variant="rowTitle">{item.name}</Typography>
+        {item.description !== '' && <Typography variant="detail">{item.description}</Typography>}
         {item.dietaryTags.length > 0 && (
-          <AppText variant="detail" color={tones.success.color}>
+          <Typography variant="detail" color={tones.success.color}>
             {item.dietaryTags.map(getDietaryTagLabel).join(' · ')}
-          </AppText>
+          </Typography>
         )}
         <View style={commonStyles.wrappingRow}>
           <PriceText priceCents={priceCents} previousPriceCents={item.priceCents} />

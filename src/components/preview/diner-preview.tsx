@@ -6,16 +6,16 @@ import { DateTimeInput } from '@/src/components/form/date-time-input';
 import { FieldFrame } from '@/src/components/form/field-frame';
 import { Agenda } from '@/src/components/home/agenda';
 import { DraftRestaurantNotice } from '@/src/components/profile/draft-restaurant-notice';
-import { RestaurantIdentity } from '@/src/components/profile/restaurant-identity';
-import { AppText } from '@/src/components/ui/app-text';
+import { RestaurantHeader } from '@/src/components/profile/restaurant-header';
 import { Button } from '@/src/components/ui/button';
 import { EmptyState } from '@/src/components/ui/empty-state';
 import { LIST_PROPS } from '@/src/components/ui/list-props';
 import { Notice } from '@/src/components/ui/notice';
 import { SectionHeading } from '@/src/components/ui/section-heading';
-import { useSummaryContext } from '@/src/hooks/promotions/use-summary-context';
+import { Typography } from '@/src/components/ui/typography';
 import type { Catalog } from '@/src/hooks/queries/catalog';
-import { useFinishedPromotions } from '@/src/hooks/queries/promotions';
+import { useFinishedEvents } from '@/src/hooks/queries/promotions';
+import { useSummaryContext } from '@/src/hooks/use-summary-context';
 import { isAvailableAt } from '@/src/lib/menu/restock';
 import {
   buildMenuRows,
@@ -26,7 +26,7 @@ import {
 import { isRunning } from '@/src/lib/promotions/agenda';
 import { hasItemsToBuy, indexItemsById } from '@/src/lib/promotions/item-links';
 import { hasEnded } from '@/src/lib/promotions/status';
-import { convertToInstant, convertToLocal } from '@/src/lib/time/zoned-time';
+import { convertToInstant, convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import { useRestaurant } from '@/src/providers/restaurant-provider';
 import { colors, commonStyles, radius } from '@/src/theme';
 import type { LocalDateTime } from '@/src/types/time';
@@ -37,40 +37,46 @@ import { DinerPromotionRow } from './diner-promotion-row';
 export function DinerPreview({ catalog: { menu, promotions } }: { catalog: Catalog }): ReactNode {
   const { timeZone, coverUrl, cuisineTags, address, phone } = useRestaurant();
   const liveContext = useSummaryContext(promotions);
-  const [chosenTime, setChosenTime] = useState<LocalDateTime>();
-  const now = chosenTime ? new Date(convertToInstant(chosenTime, timeZone)) : liveContext.now;
+  const [selectedDateTime, setSelectedDateTime] = useState<LocalDateTime>();
+  const now = selectedDateTime
+    ? new Date(convertToInstant(selectedDateTime, timeZone))
+    : liveContext.now;
   const runningPromotions = promotions.filter((promotion) => isRunning(promotion, now, timeZone));
   const availableItems = menu.items.filter((item) => isAvailableAt(item, now));
 
   const itemsById = indexItemsById(availableItems);
-  const cancelledEvents = useFinishedPromotions('event').records?.filter(
+  const cancelledEvents = useFinishedEvents()?.filter(
     (event) => event.status === 'cancelled' && !hasEnded(event, now),
   );
 
   const header = (
     <View style={commonStyles.stack}>
-      <FieldFrame label={chosenTime ? 'What diners see on' : 'What diners see now'}>
+      <FieldFrame label={selectedDateTime ? 'What diners see on' : 'What diners see now'}>
         <DateTimeInput
           label="Preview"
-          value={convertToLocal(now, timeZone)}
-          onChange={setChosenTime}
+          value={convertToLocalDateTime(now, timeZone)}
+          onChange={setSelectedDateTime}
         />
-        {chosenTime && (
-          <Button label="Back to now" variant="link" onPress={() => setChosenTime(undefined)} />
+        {selectedDateTime && (
+          <Button
+            label="Back to now"
+            variant="link"
+            onPress={() => setSelectedDateTime(undefined)}
+          />
         )}
       </FieldFrame>
       <DraftRestaurantNotice />
       {coverUrl !== null && <Image source={{ uri: coverUrl }} style={styles.cover} />}
-      <RestaurantIdentity now={now} />
-      <AppText variant="detail">
+      <RestaurantHeader now={now} />
+      <Typography variant="detail">
         {[cuisineTags.join(', '), address, phone].filter(Boolean).join('\n')}
-      </AppText>
+      </Typography>
       {cancelledEvents?.map(({ id, title }) => (
         <Notice key={id} tone="warning" message={`Cancelled: ${title}`} />
       ))}
       <Agenda
         promotions={promotions.filter((promotion) => hasItemsToBuy(promotion, itemsById))}
-        context={{ ...liveContext, now, itemsById }}
+        summaryContext={{ ...liveContext, now, itemsById }}
         Row={DinerPromotionRow}
       />
     </View>

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PromotionRow } from '@/src/components/promotions/promotion-row';
-import { AppText } from '@/src/components/ui/app-text';
+import { Typography } from '@/src/components/ui/typography';
 import { isHappyHour, isOffer } from '@/src/lib/promotions/kinds';
 import { formatCount } from '@/src/lib/text';
 import { colors, spacing } from '@/src/theme';
@@ -25,12 +25,12 @@ export function DinerPromotionRow(rowProps: ComponentProps<typeof PromotionRow>)
       )}
       <PromotionRow {...rowProps} isReadOnly />
       {promotion.description !== '' && (
-        <AppText style={styles.text}>{promotion.description}</AppText>
+        <Typography style={styles.text}>{promotion.description}</Typography>
       )}
       {conditions !== '' && (
-        <AppText variant="detail" style={styles.text}>
+        <Typography variant="detail" style={styles.text}>
           {conditions}
-        </AppText>
+        </Typography>
       )}
     </>
   );

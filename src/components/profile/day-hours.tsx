@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { WallClockInput } from '@/src/components/form/date-time-input';
-import { AppText } from '@/src/components/ui/app-text';
 import { Button } from '@/src/components/ui/button';
 import { IconButton } from '@/src/components/ui/icon-button';
 import { Toggle } from '@/src/components/ui/toggle';
+import { Typography } from '@/src/components/ui/typography';
 import { MAX_COUNT } from '@/src/lib/limits';
 import { createNextPeriod, listOpenPeriods } from '@/src/lib/restaurant/opening-hours';
 import { getWeekdayName } from '@/src/lib/time/format';
@@ -32,7 +32,7 @@ function PeriodRow({ label, period, onChange, onRemove }: PeriodRowProps): React
             onChange={(open) => onChange({ ...period, open })}
           />
         </View>
-        <AppText variant="detail">to</AppText>
+        <Typography variant="detail">to</Typography>
         <View style={commonStyles.fill}>
           <WallClockInput
             mode="time"
@@ -48,7 +48,7 @@ function PeriodRow({ label, period, onChange, onRemove }: PeriodRowProps): React
         )}
       </View>
       {isOvernight(period.open, period.close) && (
-        <AppText variant="detail">Closes next day</AppText>
+        <Typography variant="detail">Closes next day</Typography>
       )}
     </View>
   );
@@ -58,7 +58,7 @@ interface DayHoursProps {
   weekday: number;
   periods: OpeningPeriod[];
   onChange(periods: OpeningPeriod[]): void;
-  /** Undefined if copying would change nothing. */
+  /** This is undefined if copying would change no other day. */
   onCopy: (() => void) | undefined;
 }
 
@@ -69,7 +69,7 @@ export function DayHours({ weekday, periods, onChange, onCopy }: DayHoursProps):
 
   return (
     <View style={styles.day}>
-      {/* A closed day keeps its times, so reopening it loses nothing. */}
+      {/* Closing a day only sets `closed`, so that its times are kept for reopening. */}
       <Toggle
         label={dayName}
         value={isDayOpen}
@@ -80,8 +80,8 @@ export function DayHours({ weekday, periods, onChange, onCopy }: DayHoursProps):
           key={index}
           label={openPeriods.length > 1 ? `${dayName} period ${index + 1}` : dayName}
           period={period}
-          onChange={(changed) =>
-            onChange(periods.map((other) => (other === period ? changed : other)))
+          onChange={(changedPeriod) =>
+            onChange(periods.map((other) => (other === period ? changedPeriod : other)))
           }
           onRemove={
             openPeriods.length > 1
@@ -112,7 +112,7 @@ export function DayHours({ weekday, periods, onChange, onCopy }: DayHoursProps):
           )}
         </View>
       ) : (
-        <AppText variant="detail">Closed</AppText>
+        <Typography variant="detail">Closed</Typography>
       )}
     </View>
   );

@@ -6,7 +6,6 @@ import { Notice } from '@/src/components/ui/notice';
 import { listMissingRequirements } from '@/src/lib/restaurant/publishing';
 import { useRestaurant } from '@/src/providers/restaurant-provider';
 
-/** Says what publishing still needs. Renders nothing for a published restaurant. */
 export function DraftRestaurantNotice(): ReactNode {
   const router = useRouter();
   const restaurant = useRestaurant();

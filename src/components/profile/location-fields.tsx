@@ -10,12 +10,13 @@ import { Notice } from '@/src/components/ui/notice';
 import { RowGroup } from '@/src/components/ui/row-group';
 import { SearchField } from '@/src/components/ui/search-field';
 import { SHOULD_DIRTY } from '@/src/hooks/forms/use-validated-form';
-import { usePlaceSuggestions } from '@/src/hooks/profile/use-place-suggestions';
 import { useTimeZoneAt } from '@/src/hooks/queries/time-zone';
 import { formatCoordinates } from '@/src/lib/restaurant/coordinates';
 import type { ProfileFormValues } from '@/src/lib/restaurant/profile-form';
 import { formatTimeZone } from '@/src/lib/time/format';
 import type { Place } from '@/src/services/place-search';
+
+import { usePlaceSuggestions } from './use-place-suggestions';
 
 export function LocationFields(): ReactNode {
   const { control, setValue } = useFormContext<ProfileFormValues>();
@@ -31,7 +32,7 @@ export function LocationFields(): ReactNode {
     setSearchText('');
     Keyboard.dismiss();
   }
-  const { places, isSearching, isLocating, problem, locateDevice } = usePlaceSuggestions(
+  const { places, isSearching, isLocating, errorMessage, locateDevice } = usePlaceSuggestions(
     searchText,
     selectPlace,
   );
@@ -56,7 +57,7 @@ export function LocationFields(): ReactNode {
           ))}
         </RowGroup>
       )}
-      {problem !== undefined && <Notice message={problem} />}
+      {errorMessage !== undefined && <Notice message={errorMessage} />}
       <Button
         label="Use my current location"
         icon="navigate-outline"

@@ -5,7 +5,11 @@ import { View } from 'react-native';
 
 import { FieldFrame } from '@/src/components/form/field-frame';
 import { Card } from '@/src/components/ui/card';
-import { copyToOpenDays, copyToWeekdays, listDayPeriods } from '@/src/lib/restaurant/opening-hours';
+import {
+  copyPeriodsToOpenDays,
+  copyPeriodsToWeekdays,
+  listDayPeriods,
+} from '@/src/lib/restaurant/opening-hours';
 import type { ProfileFormValues } from '@/src/lib/restaurant/profile-form';
 import { WEEKDAYS } from '@/src/lib/time/calendar';
 
@@ -22,13 +26,13 @@ export function OpeningHoursField(): ReactNode {
       <View>
         <FieldFrame error={fieldState.error?.message} focusRef={ref} />
         {WEEKDAYS.map((weekday) => {
-          const copiedHours = copyToOpenDays(hours, weekday);
+          const copiedHours = copyPeriodsToOpenDays(hours, weekday);
           return (
             <DayHours
               key={weekday}
               weekday={weekday}
               periods={listDayPeriods(hours, weekday)}
-              onChange={(periods) => onChange(copyToWeekdays(hours, periods, [weekday]))}
+              onChange={(periods) => onChange(copyPeriodsToWeekdays(hours, periods, [weekday]))}
               onCopy={isEqual(copiedHours, hours) ? undefined : () => onChange(copiedHours)}
             />
           );

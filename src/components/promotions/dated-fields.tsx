@@ -13,8 +13,6 @@ import { formatTimeZone } from '@/src/lib/time/format';
 import { useDisplaySettings } from '@/src/providers/restaurant-provider';
 import type { LocalDateTime } from '@/src/types/time';
 
-// The cards that the offer and event editors share.
-
 export function DateRangeCard(): ReactNode {
   const { timeZone } = useDisplaySettings();
   const { value: start, onChange: setStart } = useController<DatedFormValues, 'start'>({

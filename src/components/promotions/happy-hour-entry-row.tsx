@@ -3,10 +3,10 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { PercentField, PriceField } from '@/src/components/form/number-fields';
-import { AppText } from '@/src/components/ui/app-text';
 import { IconButton } from '@/src/components/ui/icon-button';
 import { PriceText } from '@/src/components/ui/price-text';
 import { SegmentedControl } from '@/src/components/ui/segmented-control';
+import { Typography } from '@/src/components/ui/typography';
 import { SHOULD_DIRTY } from '@/src/hooks/forms/use-validated-form';
 import { formatPriceInput } from '@/src/lib/money/format-price';
 import {
@@ -26,7 +26,7 @@ const OVERRIDE_OPTIONS: Option<HappyHourEntry['mode']>[] = [
 
 interface HappyHourEntryRowProps extends HappyHourEntry {
   item: MenuItem;
-  /** The entry's index in the form's `entries`. */
+  /** This is the entry's index in the form's `entries`. */
   index: number;
 }
 
@@ -35,17 +35,18 @@ export const HappyHourEntryRow = memo(function HappyHourEntryRow({
   index,
   ...entry
 }: HappyHourEntryRowProps): ReactNode {
-  const money = useDisplaySettings();
+  const moneySettings = useDisplaySettings();
   const { control, setValue } = useFormContext<HappyHourFormValues>();
   const sharedPercent = useWatch({ control, name: 'sharedPercent' });
-  const happyPrice = previewHappyPrice(entry, sharedPercent, item, money) ?? item.priceCents;
+  const happyPrice =
+    previewHappyPrice(entry, sharedPercent, item, moneySettings) ?? item.priceCents;
   const valueName = `entries.${index}.value` as const;
 
   function changeMode(mode: HappyHourEntry['mode']): void {
     const initialValues = {
       shared: '',
       percent: sharedPercent,
-      price: formatPriceInput(happyPrice, money),
+      price: formatPriceInput(happyPrice, moneySettings),
     };
     setValue(
       `entries.${index}`,
@@ -58,7 +59,7 @@ export const HappyHourEntryRow = memo(function HappyHourEntryRow({
     <View style={styles.entry}>
       <View style={commonStyles.row}>
         <View style={commonStyles.fill}>
-          <AppText variant="rowTitle">{item.name}</AppText>
+          <Typography variant="rowTitle">{item.name}</Typography>
           <PriceText priceCents={happyPrice} previousPriceCents={item.priceCents} />
         </View>
         {entry.mode === 'shared' ? (

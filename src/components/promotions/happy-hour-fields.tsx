@@ -24,7 +24,7 @@ function ItemsCard({ menu }: { menu: Menu }): ReactNode {
     field: { ref, onChange },
     fieldState,
   } = useController<HappyHourFormValues, 'entries'>({ name: 'entries' });
-  // Unlike the controller's value, this follows changes inside an entry.
+  // `useWatch` follows changes inside an entry, which the `value` of `useController` does not.
   const entries = useWatch<HappyHourFormValues, 'entries'>({ name: 'entries' });
   const itemsById = useItemsById();
   const selectedIds = entries.map(({ itemId }) => itemId).filter((itemId) => itemsById.has(itemId));

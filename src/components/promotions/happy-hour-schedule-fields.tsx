@@ -12,7 +12,7 @@ import { isOpenThroughout } from '@/src/lib/restaurant/opening-hours';
 import { addLocalDays, getLaterDate } from '@/src/lib/time/calendar';
 import { formatWeekdays } from '@/src/lib/time/format';
 import { createWeeklyWindow, isOvernight } from '@/src/lib/time/weekly-window';
-import { convertToLocal } from '@/src/lib/time/zoned-time';
+import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import { useRestaurant } from '@/src/providers/restaurant-provider';
 
 const DEFAULT_VALIDITY_DAYS = 28;
@@ -82,7 +82,7 @@ export function ValidityCard(): ReactNode {
   } = useController<HappyHourFormValues, 'validUntil'>({ name: 'validUntil' });
 
   function setHasLastDay(hasLastDay: boolean): void {
-    const today = convertToLocal(new Date(), timeZone).date;
+    const today = convertToLocalDateTime(new Date(), timeZone).date;
     setValidUntil(
       hasLastDay ? addLocalDays(getLaterDate(validFrom, today), DEFAULT_VALIDITY_DAYS) : null,
     );

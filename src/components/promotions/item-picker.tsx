@@ -4,7 +4,6 @@ import { FlatList, Modal, StyleSheet, View } from 'react-native';
 
 import { BottomActionBar } from '@/src/components/layout/bottom-action-bar';
 import { Screen } from '@/src/components/layout/screen';
-import { AppText } from '@/src/components/ui/app-text';
 import { Button } from '@/src/components/ui/button';
 import { EmptyState } from '@/src/components/ui/empty-state';
 import { Icon } from '@/src/components/ui/icon';
@@ -13,6 +12,7 @@ import { Notice } from '@/src/components/ui/notice';
 import { PriceText } from '@/src/components/ui/price-text';
 import { SearchField } from '@/src/components/ui/search-field';
 import { Touchable } from '@/src/components/ui/touchable';
+import { Typography } from '@/src/components/ui/typography';
 import { MAX_COUNT } from '@/src/lib/limits';
 import {
   buildMenuRows,
@@ -26,13 +26,17 @@ import { formatCount } from '@/src/lib/text';
 import { colors, commonStyles, sizes, spacing } from '@/src/theme';
 import type { Menu } from '@/src/types/menu';
 
-interface Selection {
+interface ItemSelectionProps {
   selectedIds: string[];
   onChange(selectedIds: string[]): void;
 }
 
 /** A category's row selects or clears all of its visible items. */
-function PickerRow({ row, selectedIds, onChange }: Selection & { row: MenuRow }): ReactNode {
+function PickerRow({
+  row,
+  selectedIds,
+  onChange,
+}: ItemSelectionProps & { row: MenuRow }): ReactNode {
   const isSection = isSectionRow(row);
   const itemIds = isSection ? row.items.map(({ id }) => id) : [row.id];
   const isSelected = difference(itemIds, selectedIds).length === 0;
@@ -46,11 +50,11 @@ function PickerRow({ row, selectedIds, onChange }: Selection & { row: MenuRow })
       }
       style={[styles.row, isSection && styles.sectionRow]}
     >
-      <AppText variant={isSection ? 'heading' : 'input'} style={commonStyles.fill}>
+      <Typography variant={isSection ? 'heading' : 'input'} style={commonStyles.fill}>
         {isSection ? row.category.name : row.name}
-      </AppText>
+      </Typography>
       {isSection ? (
-        <AppText variant="label">All</AppText>
+        <Typography variant="label">All</Typography>
       ) : (
         <PriceText priceCents={row.priceCents} />
       )}
@@ -67,7 +71,7 @@ function ItemList({
   menu,
   onClose,
   ...selection
-}: Selection & { menu: Menu; onClose(): void }): ReactNode {
+}: ItemSelectionProps & { menu: Menu; onClose(): void }): ReactNode {
   const [searchText, setSearchText] = useState('');
   const sections = useMemo(() => buildMenuSections(menu), [menu]);
   const selectedCount = selection.selectedIds.length;
@@ -102,8 +106,7 @@ function ItemList({
   );
 }
 
-/** A button that opens the menu for choosing a promotion's items. */
-export function ItemPicker({ menu, ...selection }: Selection & { menu: Menu }): ReactNode {
+export function ItemPicker({ menu, ...selection }: ItemSelectionProps & { menu: Menu }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const closePicker = (): void => setIsOpen(false);
   return (

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { FieldFrame } from '@/src/components/form/field-frame';
-import { AppText } from '@/src/components/ui/app-text';
 import { Notice } from '@/src/components/ui/notice';
 import { SegmentedControl } from '@/src/components/ui/segmented-control';
+import { Typography } from '@/src/components/ui/typography';
 import { parsePrice } from '@/src/lib/money/parse-price';
 import type { OfferFormValues } from '@/src/lib/promotions/forms/offer-form';
 import { formatNames } from '@/src/lib/text';
@@ -32,9 +32,9 @@ function OfferItemsField({ menu }: { menu: Menu }): ReactNode {
   return (
     <FieldFrame error={fieldState.error?.message} focusRef={ref}>
       {linkedItems.length > 0 && (
-        <AppText variant="input" numberOfLines={3}>
+        <Typography variant="input" numberOfLines={3}>
           {linkedItems.map(({ name }) => name).join(', ')}
-        </AppText>
+        </Typography>
       )}
       <ItemPicker menu={menu} selectedIds={linkedItems.map(({ id }) => id)} onChange={onChange} />
       {freeItems.length > 0 && (

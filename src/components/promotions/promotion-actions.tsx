@@ -5,24 +5,24 @@ import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { WriteButton } from '@/src/components/form/write-buttons';
-import { AppText } from '@/src/components/ui/app-text';
 import { Badge } from '@/src/components/ui/badge';
 import { ButtonRow } from '@/src/components/ui/button';
-import { getComposerRoute } from '@/src/hooks/promotions/routes';
-import {
-  useDeleteAction,
-  useDuplicateAction,
-  useWithdrawAction,
-} from '@/src/hooks/promotions/use-promotion-actions';
-import type { PromotionEditorState } from '@/src/hooks/promotions/use-promotion-editor';
+import { Typography } from '@/src/components/ui/typography';
 import { KIND_NAMES } from '@/src/lib/promotions/kinds';
-import { getPromotionStatus, isAdvertised, isPushable } from '@/src/lib/promotions/status';
+import {
+  getPromotionStatus,
+  isPublishedAndUnfinished,
+  isPushable,
+} from '@/src/lib/promotions/status';
 import { formatInstant } from '@/src/lib/time/format';
 import { useDisplaySettings } from '@/src/providers/restaurant-provider';
 import { commonStyles, spacing } from '@/src/theme';
 import type { Promotion } from '@/src/types/promotion';
 
 import { STATUS_TONES } from './appearance';
+import { getComposerRoute } from './routes';
+import { useDeleteAction, useDuplicateAction, useWithdrawAction } from './use-promotion-actions';
+import type { PromotionEditorState } from './use-promotion-editor';
 
 const WITHDRAW_LABELS = { offer: 'Archive', event: 'Cancel event', happyHour: 'Pause' };
 const BUTTON_STYLE = { variant: 'secondary', isCompact: true, isStretched: true } as const;
@@ -32,27 +32,28 @@ interface ActionProps<TValues extends FieldValues> {
   promotion: Promotion;
 }
 
-/** The status of a stored promotion, and what can be done with it besides editing. */
 export function PromotionActions<TValues extends FieldValues>({
   editor,
   promotion,
   now,
 }: ActionProps<TValues> & { now: Date }): ReactNode {
   const router = useRouter();
-  const display = useDisplaySettings();
+  const displaySettings = useDisplaySettings();
   const duplicateAction = useDuplicateAction(editor, promotion);
   const withdrawAction = useWithdrawAction(editor, promotion);
   const { isDirty } = editor.form.formState;
   const { kind } = promotion;
   const status = getPromotionStatus(promotion, now);
-  const pushNote =
-    promotion.pushedAt === null ? '' : `Pushed ${formatInstant(promotion.pushedAt, now, display)}`;
+  const lastPushLabel =
+    promotion.pushedAt === null
+      ? ''
+      : `Pushed ${formatInstant(promotion.pushedAt, now, displaySettings)}`;
 
   return (
     <View style={styles.actions}>
       <View style={commonStyles.wrappingRow}>
         <Badge label={upperFirst(status)} tone={STATUS_TONES[status]} />
-        <AppText variant="detail">{isDirty ? 'Unsaved changes' : pushNote}</AppText>
+        <Typography variant="detail">{isDirty ? 'Unsaved changes' : lastPushLabel}</Typography>
       </View>
       <ButtonRow>
         {isPushable(promotion, now) && (
@@ -70,7 +71,7 @@ export function PromotionActions<TValues extends FieldValues>({
           isDisabled={isDirty && status !== 'cancelled'}
           onPress={duplicateAction.start}
         />
-        {(isAdvertised(promotion, now) || status === 'expired') && (
+        {(isPublishedAndUnfinished(promotion, now) || status === 'expired') && (
           <WriteButton
             {...BUTTON_STYLE}
             label={WITHDRAW_LABELS[kind]}

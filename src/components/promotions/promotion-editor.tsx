@@ -7,9 +7,8 @@ import { RecordLoader } from '@/src/components/layout/record-loader';
 import { DraftRestaurantNotice } from '@/src/components/profile/draft-restaurant-notice';
 import { Notice } from '@/src/components/ui/notice';
 import { RowGroup } from '@/src/components/ui/row-group';
-import { usePromotionEditor } from '@/src/hooks/promotions/use-promotion-editor';
-import { useSummaryContext } from '@/src/hooks/promotions/use-summary-context';
 import { usePromotion } from '@/src/hooks/queries/promotions';
+import { useSummaryContext } from '@/src/hooks/use-summary-context';
 import type { PromotionFormDefinition } from '@/src/lib/promotions/forms/form-definition';
 import { KIND_NAMES } from '@/src/lib/promotions/kinds';
 import { getPromotionStatus } from '@/src/lib/promotions/status';
@@ -19,9 +18,10 @@ import type { PromotionByKind, PromotionKind } from '@/src/types/promotion';
 import { DeletePromotionButton, PromotionActions } from './promotion-actions';
 import { PromotionRow } from './promotion-row';
 import { PublishBar } from './publish-bar';
+import { usePromotionEditor } from './use-promotion-editor';
 
 interface PromotionEditorProps<TKind extends PromotionKind, TValues> {
-  definition: PromotionFormDefinition<TKind, TValues>;
+  formDefinition: PromotionFormDefinition<TKind, TValues>;
   Fields: ComponentType<{ menu: Menu }>;
 }
 
@@ -33,16 +33,16 @@ interface LoadedProps<TKind extends PromotionKind> {
 }
 
 function PromotionForm<TKind extends PromotionKind, TValues extends FieldValues>({
-  definition,
+  formDefinition,
   Fields,
   title,
   menu,
   promotion,
   isDeleted,
 }: PromotionEditorProps<TKind, TValues> & LoadedProps<TKind>): ReactNode {
-  const editor = usePromotionEditor(definition, promotion);
-  const context = useSummaryContext(promotion ? [promotion] : []);
-  const status = promotion ? getPromotionStatus(promotion, context.now) : 'draft';
+  const editor = usePromotionEditor(formDefinition, promotion);
+  const summaryContext = useSummaryContext(promotion ? [promotion] : []);
+  const status = promotion ? getPromotionStatus(promotion, summaryContext.now) : 'draft';
 
   return (
     <EditorScreen
@@ -52,7 +52,7 @@ function PromotionForm<TKind extends PromotionKind, TValues extends FieldValues>
       footer={
         status !== 'cancelled' && (
           <PublishBar
-            kind={definition.kind}
+            kind={formDefinition.kind}
             status={status}
             savingIntent={editor.savingIntent}
             onSubmit={editor.submitForm}
@@ -61,11 +61,13 @@ function PromotionForm<TKind extends PromotionKind, TValues extends FieldValues>
       }
     >
       <DraftRestaurantNotice />
-      {promotion && <PromotionActions editor={editor} promotion={promotion} now={context.now} />}
+      {promotion && (
+        <PromotionActions editor={editor} promotion={promotion} now={summaryContext.now} />
+      )}
       {promotion?.status === 'cancelled' ? (
         <>
           <RowGroup>
-            <PromotionRow promotion={promotion} context={context} isReadOnly />
+            <PromotionRow promotion={promotion} summaryContext={summaryContext} isReadOnly />
           </RowGroup>
           <Notice message="A cancelled event can’t be changed. Duplicate it to hold it another time." />
         </>
@@ -81,7 +83,7 @@ function PromotionForm<TKind extends PromotionKind, TValues extends FieldValues>
 export function PromotionEditor<TKind extends PromotionKind, TValues extends FieldValues>(
   props: PromotionEditorProps<TKind, TValues>,
 ): ReactNode {
-  const { kind } = props.definition;
+  const { kind } = props.formDefinition;
   const { id } = useLocalSearchParams<{ id?: string }>();
   const promotion = usePromotion(kind, id);
   const title = `${id ? 'Edit' : 'New'} ${KIND_NAMES[kind]}`;

@@ -10,17 +10,17 @@ import { EmptyState } from '@/src/components/ui/empty-state';
 import { LIST_PROPS } from '@/src/components/ui/list-props';
 import { RowGroup } from '@/src/components/ui/row-group';
 import { SectionHeading } from '@/src/components/ui/section-heading';
-import { getEditorRoute } from '@/src/hooks/promotions/routes';
-import { useSummaryContext } from '@/src/hooks/promotions/use-summary-context';
 import { useFinishedPromotions, useUnfinishedPromotions } from '@/src/hooks/queries/promotions';
-import { groupByStatus } from '@/src/lib/promotions/agenda';
+import { useSummaryContext } from '@/src/hooks/use-summary-context';
+import { groupPromotionsByStatus } from '@/src/lib/promotions/agenda';
 import { isHappyHour, KIND_NAMES } from '@/src/lib/promotions/kinds';
-import { isAdvertised } from '@/src/lib/promotions/status';
+import { isPublishedAndUnfinished } from '@/src/lib/promotions/status';
 import { spacing } from '@/src/theme';
 import type { PromotionKind } from '@/src/types/promotion';
 
 import { KIND_ICONS } from './appearance';
 import { PromotionRow } from './promotion-row';
+import { getEditorRoute } from './routes';
 import { WeekTimeline } from './week-timeline';
 
 const EMPTY_MESSAGES: Record<PromotionKind, string> = {
@@ -46,20 +46,26 @@ function EmptyPromotions({ kind }: { kind: PromotionKind }): ReactNode {
 }
 
 export function PromotionList({ kind }: { kind: PromotionKind }): ReactNode {
-  const unfinished = useUnfinishedPromotions(kind);
-  const { records: finished, loadNextPage } = useFinishedPromotions(kind);
-  // The offline copy of one list can still hold a record that has moved to the other.
-  const promotions = uniqBy([...(unfinished ?? []), ...(finished ?? [])], ({ id }) => id);
-  const context = useSummaryContext(promotions);
-  if (!unfinished || (promotions.length === 0 && !finished)) return <LoadingState />;
+  const unfinishedPromotions = useUnfinishedPromotions(kind);
+  const { records: finishedPromotions, loadNextPage } = useFinishedPromotions(kind);
+  // `uniqBy` is needed because the offline copies of both lists can hold a record whose status has
+  // changed.
+  const promotions = uniqBy(
+    [...(unfinishedPromotions ?? []), ...(finishedPromotions ?? [])],
+    ({ id }) => id,
+  );
+  const summaryContext = useSummaryContext(promotions);
+  if (!unfinishedPromotions || (promotions.length === 0 && !finishedPromotions))
+    return <LoadingState />;
 
-  const groups = groupByStatus(kind, promotions, context.now);
+  const groups = groupPromotionsByStatus(kind, promotions, summaryContext.now);
   const happyHours = promotions.filter(isHappyHour);
   return (
     <SectionList
       {...LIST_PROPS}
       sections={groups.map((group) => ({ key: group.status, data: group.promotions }))}
-      initialNumToRender={15} // One screen: a section's header and footer count as rows.
+      // A section's header and footer count as rows, so 15 rows fill one screen.
+      initialNumToRender={15}
       stickySectionHeadersEnabled={false}
       renderSectionHeader={({ section }) => (
         <SectionHeading title={upperFirst(section.key)} isInList />
@@ -67,14 +73,16 @@ export function PromotionList({ kind }: { kind: PromotionKind }): ReactNode {
       renderItem={({ item: promotion }) => (
         <View style={styles.row}>
           <RowGroup>
-            <PromotionRow promotion={promotion} context={context} />
+            <PromotionRow promotion={promotion} summaryContext={summaryContext} />
           </RowGroup>
         </View>
       )}
       ListHeaderComponent={
         happyHours.length > 0 ? (
           <WeekTimeline
-            happyHours={happyHours.filter((happyHour) => isAdvertised(happyHour, context.now))}
+            happyHours={happyHours.filter((happyHour) =>
+              isPublishedAndUnfinished(happyHour, summaryContext.now),
+            )}
           />
         ) : null
       }

@@ -2,7 +2,6 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/src/components/ui/list-row';
-import { getEditorRoute } from '@/src/hooks/promotions/routes';
 import { getPromotionStatus } from '@/src/lib/promotions/status';
 import {
   describeBenefit,
@@ -13,21 +12,22 @@ import { truncateText } from '@/src/lib/text';
 import type { Promotion } from '@/src/types/promotion';
 
 import { KIND_ICONS, STATUS_TONES } from './appearance';
+import { getEditorRoute } from './routes';
 
 const MAX_BENEFIT_LENGTH = 60;
 
 interface PromotionRowProps {
   promotion: Promotion;
-  context: SummaryContext;
-  /** Replaces the full schedule. */
-  timing?: string;
+  summaryContext: SummaryContext;
+  /** This replaces the result of `describeSchedule`. */
+  scheduleLabel?: string;
   isReadOnly?: boolean;
 }
 
 export function PromotionRow({
   promotion,
-  context,
-  timing = describeSchedule(promotion, context),
+  summaryContext,
+  scheduleLabel = describeSchedule(promotion, summaryContext),
   isReadOnly,
 }: PromotionRowProps): ReactNode {
   const router = useRouter();
@@ -35,9 +35,9 @@ export function PromotionRow({
   return (
     <ListRow
       icon={KIND_ICONS[kind]}
-      tone={STATUS_TONES[getPromotionStatus(promotion, context.now)]}
+      tone={STATUS_TONES[getPromotionStatus(promotion, summaryContext.now)]}
       title={promotion.title}
-      detail={`${truncateText(describeBenefit(promotion, context), MAX_BENEFIT_LENGTH)}\n${timing}`}
+      detail={`${truncateText(describeBenefit(promotion, summaryContext), MAX_BENEFIT_LENGTH)}\n${scheduleLabel}`}
       onPress={isReadOnly ? undefined : () => router.navigate(getEditorRoute(kind, promotion.id))}
     />
   );

@@ -5,23 +5,24 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SubmitButton } from '@/src/components/form/write-buttons';
 import { ButtonRow } from '@/src/components/ui/button';
 import { Toggle } from '@/src/components/ui/toggle';
-import type { PromotionIntent } from '@/src/hooks/promotions/use-promotion-editor';
 import { useNow } from '@/src/hooks/use-now';
 import type { DatedFormValues } from '@/src/lib/promotions/forms/dated-form';
 import { convertToInstant } from '@/src/lib/time/zoned-time';
 import { useRestaurant } from '@/src/providers/restaurant-provider';
 import type { PromotionKind, PromotionStatus } from '@/src/types/promotion';
 
-const BUTTON_LABELS: Record<PromotionStatus, { save?: string; publish?: string }> = {
-  draft: { save: 'Save draft', publish: 'Publish' },
-  archived: { save: 'Save', publish: 'Publish' },
-  paused: { save: 'Save', publish: 'Resume' },
-  expired: { publish: 'Publish again' },
-  ended: { publish: 'Publish again' },
-  scheduled: { save: 'Save' },
-  upcoming: { save: 'Save' },
-  active: { save: 'Save' },
-  live: { save: 'Save' },
+import type { PromotionIntent } from './use-promotion-editor';
+
+const BUTTON_LABELS: Record<PromotionStatus, { saveLabel?: string; publishLabel?: string }> = {
+  draft: { saveLabel: 'Save draft', publishLabel: 'Publish' },
+  archived: { saveLabel: 'Save', publishLabel: 'Publish' },
+  paused: { saveLabel: 'Save', publishLabel: 'Resume' },
+  expired: { publishLabel: 'Publish again' },
+  ended: { publishLabel: 'Publish again' },
+  scheduled: { saveLabel: 'Save' },
+  upcoming: { saveLabel: 'Save' },
+  active: { saveLabel: 'Save' },
+  live: { saveLabel: 'Save' },
   cancelled: {},
 };
 
@@ -40,28 +41,29 @@ export function PublishBar({ kind, status, savingIntent, onSubmit }: PublishBarP
   const hasEventStarted =
     kind === 'event' && convertToInstant(start, restaurant.timeZone) <= now.getTime();
   const canPush = isRestaurantPublished && !hasEventStarted;
-  // On a small phone, the form needs the toggle's room while the keyboard is up.
+  // The toggle is hidden while `isKeyboardVisible`, because a small phone needs its height for the
+  // form.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [shouldPush, setShouldPush] = useState(false);
-  const { save, publish } = BUTTON_LABELS[status];
+  const { saveLabel, publishLabel } = BUTTON_LABELS[status];
 
   return (
     <>
-      {publish && canPush && !isKeyboardVisible && (
+      {publishLabel && canPush && !isKeyboardVisible && (
         <Toggle label="Send push to followers" value={shouldPush} onChange={setShouldPush} />
       )}
       <ButtonRow>
-        {save && (
+        {saveLabel && (
           <SubmitButton
-            label={save}
+            label={saveLabel}
             isLoading={savingIntent === 'save'}
-            variant={publish ? 'secondary' : 'primary'}
+            variant={publishLabel ? 'secondary' : 'primary'}
             onPress={() => onSubmit('save')}
           />
         )}
-        {publish && (
+        {publishLabel && (
           <SubmitButton
-            label={publish}
+            label={publishLabel}
             isLoading={savingIntent !== undefined && savingIntent !== 'save'}
             isDisabled={!isRestaurantPublished}
             onPress={() => onSubmit(canPush && shouldPush ? 'publishAndPush' : 'publish')}

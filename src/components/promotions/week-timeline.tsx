@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { AppText } from '@/src/components/ui/app-text';
 import { Card } from '@/src/components/ui/card';
+import { Typography } from '@/src/components/ui/typography';
 import { buildWeekTimeline, type TimelineBar } from '@/src/lib/promotions/week-timeline';
 import {
   formatTime,
@@ -28,11 +28,12 @@ function Bars({ bars, style }: { bars: TimelineBar[]; style: ViewStyle }): React
 
 /** Draws `happyHours` over the opening hours. */
 export function WeekTimeline({ happyHours }: { happyHours: HappyHour[] }): ReactNode {
-  const display = useDisplaySettings();
+  const displaySettings = useDisplaySettings();
   const { axisTimes, days } = buildWeekTimeline(useRestaurant().openingHours, happyHours);
   const describeBars = (bars: TimelineBar[]): string =>
-    bars.map(({ startTime, endTime }) => formatTimeRange(startTime, endTime, display)).join(', ') ||
-    'none';
+    bars
+      .map(({ startTime, endTime }) => formatTimeRange(startTime, endTime, displaySettings))
+      .join(', ') || 'none';
 
   return (
     <View style={styles.container}>
@@ -45,9 +46,9 @@ export function WeekTimeline({ happyHours }: { happyHours: HappyHour[] }): React
               aria-label={`${getWeekdayName(weekday)}. Opening hours: ${describeBars(openingBars)}. Happy hours: ${describeBars(happyHourBars)}.`}
               style={styles.day}
             >
-              <AppText variant="caption" maxFontSizeMultiplier={1.3} style={styles.dayLabel}>
+              <Typography variant="caption" maxFontSizeMultiplier={1.3} style={styles.dayLabel}>
                 {getShortWeekdayName(weekday)}
-              </AppText>
+              </Typography>
               <View style={styles.track}>
                 <Bars bars={openingBars} style={styles.opening} />
                 <Bars bars={happyHourBars} style={styles.happyHour} />
@@ -56,17 +57,17 @@ export function WeekTimeline({ happyHours }: { happyHours: HappyHour[] }): React
           ))}
           <View aria-hidden style={styles.axis}>
             {axisTimes.map((time, index) => (
-              <AppText key={index} variant="detail" maxFontSizeMultiplier={1.3}>
-                {formatTime(time, display).replace(':00\u00a0', ' ')}
-              </AppText>
+              <Typography key={index} variant="detail" maxFontSizeMultiplier={1.3}>
+                {formatTime(time, displaySettings).replace(':00\u00a0', ' ')}
+              </Typography>
             ))}
           </View>
         </View>
         <View aria-hidden style={commonStyles.wrappingRow}>
           <View style={[styles.swatch, styles.opening]} />
-          <AppText variant="detail">Open</AppText>
+          <Typography variant="detail">Open</Typography>
           <View style={[styles.swatch, styles.happyHour]} />
-          <AppText variant="detail">Happy hour</AppText>
+          <Typography variant="detail">Happy hour</Typography>
         </View>
       </Card>
     </View>

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/src/components/ui/app-text';
 import { Thumbnail } from '@/src/components/ui/thumbnail';
+import { Typography } from '@/src/components/ui/typography';
 import { useRestaurant } from '@/src/providers/restaurant-provider';
 import { colors, commonStyles, radius, spacing } from '@/src/theme';
 import type { PushMessage } from '@/src/types/push';
@@ -17,12 +17,12 @@ export function NotificationPreview(): ReactNode {
         <Thumbnail uri={logoUrl ?? coverUrl} width={40} />
         <View style={commonStyles.fill}>
           <View style={commonStyles.row}>
-            <AppText variant="rowTitle" numberOfLines={1} style={commonStyles.fill}>
+            <Typography variant="rowTitle" numberOfLines={1} style={commonStyles.fill}>
               {title}
-            </AppText>
-            <AppText variant="detail">now</AppText>
+            </Typography>
+            <Typography variant="detail">now</Typography>
           </View>
-          <AppText numberOfLines={4}>{body}</AppText>
+          <Typography numberOfLines={4}>{body}</Typography>
         </View>
       </View>
     </View>

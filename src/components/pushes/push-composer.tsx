@@ -6,12 +6,12 @@ import { SubmitButton } from '@/src/components/form/write-buttons';
 import { Card } from '@/src/components/ui/card';
 import { CountTile, CountTileRow } from '@/src/components/ui/count-tile';
 import { Notice } from '@/src/components/ui/notice';
-import { usePushComposer } from '@/src/hooks/pushes/use-push-composer';
 import { MAX_COUNT, MAX_LENGTH } from '@/src/lib/limits';
 import type { Promotion } from '@/src/types/promotion';
 
 import { NotificationPreview } from './notification-preview';
 import { PushResultScreen } from './push-result-screen';
+import { usePushComposer } from './use-push-composer';
 
 const CONFLICT_TEXTS = {
   message: 'The promotion has changed since you wrote this, so your text may be out of date.',

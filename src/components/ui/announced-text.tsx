@@ -1,15 +1,15 @@
 import { useEffect, type ComponentProps, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-import { AppText } from './app-text';
+import { Typography } from './typography';
 
-/** Text that a screen reader reads out when it appears or changes. */
+/** Makes a screen reader announce `children` when it appears or changes. */
 export function AnnouncedText(
-  props: ComponentProps<typeof AppText> & { children: string },
+  props: ComponentProps<typeof Typography> & { children: string },
 ): ReactNode {
   useEffect(() => {
-    // Only Android has live regions.
+    // `accessibilityLiveRegion` has no effect on iOS.
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(props.children);
   }, [props.children]);
-  return <AppText accessibilityLiveRegion="polite" {...props} />;
+  return <Typography accessibilityLiveRegion="polite" {...props} />;
 }

@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, tones, type Tone } from '@/src/theme';
 
-import { AppText } from './app-text';
+import { Typography } from './typography';
 
 export function Badge({ label, tone }: { label: string; tone: Tone }): ReactNode {
   const { color, backgroundColor } = tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor }]}>
-      <AppText variant="caption" color={color}>
+      <Typography variant="caption" color={color}>
         {label}
-      </AppText>
+      </Typography>
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, commonStyles, radius, spacing } from '@/src/theme';
 
-import { AppText } from './app-text';
+import { Typography } from './typography';
 
 const TRANSITION_MS = 240;
 
@@ -35,16 +35,17 @@ export function BottomSheet({
       animationOutTiming={TRANSITION_MS}
       backdropColor={colors.onSurface}
       backdropOpacity={0.45}
-      backdropTransitionOutTiming={1} // A backdrop that outlasts the content flickers.
+      // A backdrop whose transition is longer than `animationOutTiming` flickers on Android.
+      backdropTransitionOutTiming={1}
       style={styles.modal}
     >
       <View
         onAccessibilityEscape={onDismiss}
         style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}
       >
-        <AppText variant="heading" role="heading">
+        <Typography variant="heading" role="heading">
           {title}
-        </AppText>
+        </Typography>
         {children}
       </View>
     </ReactNativeModal>

@@ -24,7 +24,7 @@ export interface ButtonProps {
   isCompact?: boolean;
   isLoading?: boolean;
   isDisabled?: boolean;
-  /** Takes a share of the free width of a `ButtonRow`. */
+  /** This sets `flexGrow`, so that the buttons of a `ButtonRow` fill its width. */
   isStretched?: boolean;
 }
 
@@ -49,7 +49,7 @@ export function Button({
       disabled={isDisabled}
       compact={isCompact}
       accessibilityLabel={accessibilityLabel}
-      // The label is a single line, so it cannot grow without limit.
+      // Paper truncates the label to one line, so its font scale is limited.
       maxFontSizeMultiplier={1.5}
       onPress={handlePress}
       style={[styles.button, isStretched && styles.stretched]}
@@ -61,7 +61,6 @@ export function Button({
   );
 }
 
-/** Buttons that do not fit side by side wrap. */
 export function ButtonRow({ children }: PropsWithChildren): ReactNode {
   return <View style={styles.row}>{children}</View>;
 }

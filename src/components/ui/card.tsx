@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { commonStyles, radius, spacing } from '@/src/theme';
 
-import { AppText } from './app-text';
 import { IconSquare, type IconName } from './icon';
+import { Typography } from './typography';
 
 interface CardProps extends PropsWithChildren {
   icon: IconName;
@@ -18,10 +18,10 @@ export function Card({ icon, title, detail, children }: CardProps): ReactNode {
       <View style={commonStyles.row}>
         <IconSquare name={icon} size={32} />
         <View style={commonStyles.fill}>
-          <AppText variant="cardTitle" role="heading">
+          <Typography variant="cardTitle" role="heading">
             {title}
-          </AppText>
-          {detail !== undefined && <AppText variant="detail">{detail}</AppText>}
+          </Typography>
+          {detail !== undefined && <Typography variant="detail">{detail}</Typography>}
         </View>
       </View>
       {children}

@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, commonStyles, radius, sizes, spacing } from '@/src/theme';
 
-import { AppText } from './app-text';
 import { Touchable } from './touchable';
+import { Typography } from './typography';
 
 interface ChipProps {
   label: string;
@@ -12,7 +12,7 @@ interface ChipProps {
   onPress(): void;
   role?: 'checkbox' | 'radio';
   accessibilityLabel?: string;
-  /** Shares the width of its row equally with the other chips. */
+  /** This sets `flex: 1`, so that the chips of a row have equal widths. */
   isStretched?: boolean;
 }
 
@@ -39,19 +39,18 @@ export function Chip({
           isSelected && styles.selectedCapsule,
         ]}
       >
-        <AppText
+        <Typography
           variant="label"
           maxFontSizeMultiplier={isStretched ? 1.25 : undefined}
           color={isSelected ? colors.surface : colors.onBackground}
         >
           {label}
-        </AppText>
+        </Typography>
       </View>
     </Touchable>
   );
 }
 
-/** One line of chips that scrolls sideways. */
 export function ChipScroller({ children }: PropsWithChildren): ReactNode {
   return (
     <ScrollView

@@ -4,9 +4,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Choice } from '@/src/providers/feedback-store';
 import { commonStyles, spacing } from '@/src/theme';
 
-import { AppText } from './app-text';
 import { BottomSheet } from './bottom-sheet';
 import { Button, ButtonRow } from './button';
+import { Typography } from './typography';
 
 interface ChoiceDialogProps extends Choice, PropsWithChildren {
   isVisible: boolean;
@@ -45,7 +45,7 @@ export function ChoiceDialog({
   return (
     <BottomSheet title={title} isVisible={isVisible} onDismiss={() => onResolve(undefined)}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={commonStyles.stack}>
-        <AppText>{message}</AppText>
+        <Typography>{message}</Typography>
         {children}
       </ScrollView>
       {isConfirmation ? (

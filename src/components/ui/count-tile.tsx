@@ -3,23 +3,23 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { commonStyles, radius, spacing, type Tone } from '@/src/theme';
 
-import { AppText } from './app-text';
 import { IconSquare, type IconName } from './icon';
 import { Touchable } from './touchable';
+import { Typography } from './typography';
 
 const MIN_TILE_WIDTH = 88;
 
 interface CountTileProps {
   icon: IconName;
   label: string;
-  /** Undefined while loading. */
+  /** This is undefined while loading. */
   count: number | undefined;
   tone?: Tone;
   onPress?(): void;
 }
 
 export function CountTile({ icon, label, count, tone, onPress }: CountTileProps): ReactNode {
-  // With a large system font, the tiles wrap instead of breaking their labels.
+  // `flexBasis` grows with `fontScale`, so that the tiles wrap before their labels break.
   const tileStyle = [styles.tile, { flexBasis: MIN_TILE_WIDTH * useWindowDimensions().fontScale }];
   const countText = count?.toLocaleString('en') ?? '–';
   const accessibilityLabel = `${label}: ${countText}`;
@@ -27,9 +27,9 @@ export function CountTile({ icon, label, count, tone, onPress }: CountTileProps)
     <>
       <View style={commonStyles.wrappingRow}>
         <IconSquare name={icon} size={32} tone={tone} />
-        <AppText variant="screenTitle">{countText}</AppText>
+        <Typography variant="screenTitle">{countText}</Typography>
       </View>
-      <AppText variant="detail">{label}</AppText>
+      <Typography variant="detail">{label}</Typography>
     </>
   );
 

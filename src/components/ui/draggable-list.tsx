@@ -10,9 +10,9 @@ import { LIST_PROPS } from './list-props';
 import { Touchable, type TouchableProps } from './touchable';
 
 const LONG_PRESS_MS = 280;
-/** Activating the pan gesture cancels the press, so it has to come after the long press. */
+/** The pan gesture cancels the press when it activates, so this is longer than `LONG_PRESS_MS`. */
 const PAN_ACTIVATION_MS = LONG_PRESS_MS + 40;
-const LIFTED_CELL_STYLE = { opacity: 0.92, transform: [{ scale: 1.02 }] };
+const DRAGGED_CELL_STYLE = { opacity: 0.92, transform: [{ scale: 1.02 }] };
 const MOVE_ACTIONS = [
   { name: 'moveUp', label: 'Move up' },
   { name: 'moveDown', label: 'Move down' },
@@ -27,9 +27,11 @@ interface DraggableListProps<TRow> extends Omit<
 }
 
 export function DraggableList<TRow>({ onMove, ...listProps }: DraggableListProps<TRow>): ReactNode {
-  // Without the delay, the gesture would compete with scrolling and with swiping back.
+  // Without `activateAfterLongPress`, the gesture would compete with scrolling and with swiping
+  // back.
   const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(PAN_ACTIVATION_MS), []);
-  // The library resets a dropped row on the next render, which a drop that moves nothing lacks.
+  // `dropCount` forces a re-render when `from === to`, because the library resets the dragged cell
+  // only on render.
   const [dropCount, setDropCount] = useState(0);
   return (
     <ReorderableList
@@ -37,7 +39,7 @@ export function DraggableList<TRow>({ onMove, ...listProps }: DraggableListProps
       {...LIST_PROPS}
       panGesture={panGesture}
       animationDuration={150}
-      cellAnimations={LIFTED_CELL_STYLE}
+      cellAnimations={DRAGGED_CELL_STYLE}
       onReorder={({ from, to }) => {
         setDropCount(dropCount + 1);
         const row = listProps.data[from];
@@ -49,11 +51,11 @@ export function DraggableList<TRow>({ onMove, ...listProps }: DraggableListProps
 }
 
 interface DraggableTouchableProps extends TouchableProps {
-  /** Undefined while the row cannot be moved. */
+  /** This is undefined while the row cannot be moved. */
   onMove: ((offset: number) => void) | undefined;
 }
 
-/** Starts a drag on long press, and offers screen readers the same as actions. */
+/** Calls `startDrag` on a long press, and exposes `MOVE_ACTIONS` to screen readers. */
 export function DraggableTouchable({
   onMove,
   ...touchableProps

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { commonStyles, spacing, type Tone } from '@/src/theme';
 
-import { AppText } from './app-text';
 import { IconSquare, type IconName } from './icon';
+import { Typography } from './typography';
 
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
@@ -18,10 +18,12 @@ export function EmptyState({ icon, title, message, tone, children }: EmptyStateP
   return (
     <View style={styles.container}>
       <IconSquare name={icon} size={52} tone={tone} />
-      <AppText variant="heading" role="heading" style={commonStyles.centeredText}>
+      <Typography variant="heading" role="heading" style={commonStyles.centeredText}>
         {title}
-      </AppText>
-      {message !== undefined && <AppText style={commonStyles.centeredText}>{message}</AppText>}
+      </Typography>
+      {message !== undefined && (
+        <Typography style={commonStyles.centeredText}>{message}</Typography>
+      )}
       <View style={styles.buttons}>{children}</View>
     </View>
   );

@@ -1,22 +1,23 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { IconButton as PaperIconButton } from 'react-native-paper';
 
 import { colors, commonStyles, radius, sizes } from '@/src/theme';
 
-import { Icon, type IconName } from './icon';
-import { Touchable } from './touchable';
+import type { IconName } from './icon';
+import { useTapGuard } from './use-tap-guard';
 
-const ICON_COLORS = {
-  plain: colors.onSurfaceVariant,
-  raised: colors.onSurface,
-  primary: colors.onPrimary,
+const VARIANTS = {
+  plain: { iconColor: colors.onSurfaceVariant },
+  raised: { iconColor: colors.onSurface, containerColor: colors.surface },
+  primary: { iconColor: colors.onPrimary, containerColor: colors.primary },
 };
 
 interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress(): void;
-  variant?: keyof typeof ICON_COLORS;
+  variant?: keyof typeof VARIANTS;
 }
 
 export function IconButton({
@@ -25,21 +26,28 @@ export function IconButton({
   onPress,
   variant = 'plain',
 }: IconButtonProps): ReactNode {
+  const handlePress = useTapGuard(onPress, label);
+  // The shadow is on a wrapper, because Paper's button has `overflow: 'hidden'`.
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={[styles.plain, styles[variant]]}>
-      <Icon name={icon} size={22} color={ICON_COLORS[variant]} />
-    </Touchable>
+    <View style={[styles.wrapper, variant !== 'plain' && commonStyles.shadow]}>
+      <PaperIconButton
+        {...VARIANTS[variant]}
+        icon={icon}
+        size={22}
+        accessibilityLabel={label}
+        onPress={handlePress}
+        style={styles.button}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  plain: {
+  wrapper: { width: sizes.touchTarget, height: sizes.touchTarget, borderRadius: radius.capsule },
+  button: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,
+    margin: 0,
     borderRadius: radius.capsule,
-    alignItems: 'center',
-    justifyContent: 'center',
   },
-  raised: { ...commonStyles.shadow, backgroundColor: colors.surface },
-  primary: { ...commonStyles.shadow, backgroundColor: colors.primary },
 });

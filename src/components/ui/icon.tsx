@@ -14,7 +14,7 @@ interface IconProps {
   color?: ColorValue;
 }
 
-/** Decorative: the control around it carries the accessibility label. */
+/** The icon has `aria-hidden`, because the enclosing control has the accessibility label. */
 export function Icon({ name, size = 20, color = colors.onSurfaceVariant }: IconProps): ReactNode {
   return <Ionicons name={name} size={size} color={color} aria-hidden />;
 }

@@ -1,11 +1,11 @@
 import { commonStyles } from '@/src/theme';
 
-/** What every virtualized list shares. */
 export const LIST_PROPS = {
   keyboardShouldPersistTaps: 'handled',
   keyboardDismissMode: 'on-drag',
-  initialNumToRender: 9, // One screen of menu rows.
+  // Nine menu rows fill one screen.
+  initialNumToRender: 9,
   windowSize: 7,
-  // The padding lets the last row scroll clear of a toast and the home indicator.
+  // `paddingBottom` lets the last row scroll above a toast and the home indicator.
   contentContainerStyle: { ...commonStyles.gutter, paddingBottom: 96 },
 } as const;

@@ -3,16 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, commonStyles, sizes, spacing, type Tone } from '@/src/theme';
 
-import { AppText } from './app-text';
 import { Icon, IconSquare, type IconName } from './icon';
 import { Touchable } from './touchable';
+import { Typography } from './typography';
 
 interface ListRowProps {
   icon: IconName;
   title: string;
   detail?: string;
   tone?: Tone;
-  /** Replaces the chevron of a row with `onPress`. */
+  /** This replaces the chevron that a row with `onPress` has. */
   trailing?: ReactNode;
   onPress?(): void;
   isDisabled?: boolean;
@@ -31,10 +31,10 @@ export function ListRow({
     <>
       <IconSquare name={icon} tone={tone} />
       <View style={commonStyles.fill}>
-        <AppText variant="rowTitle" color={tone === 'error' ? colors.error : undefined}>
+        <Typography variant="rowTitle" color={tone === 'error' ? colors.error : undefined}>
           {title}
-        </AppText>
-        {Boolean(detail) && <AppText variant="detail">{detail}</AppText>}
+        </Typography>
+        {Boolean(detail) && <Typography variant="detail">{detail}</Typography>}
       </View>
       {trailing ?? (onPress && <Icon name="chevron-forward" size={16} />)}
     </>

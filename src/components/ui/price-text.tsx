@@ -5,11 +5,11 @@ import { formatPrice } from '@/src/lib/money/format-price';
 import { useDisplaySettings } from '@/src/providers/restaurant-provider';
 import { colors, commonStyles } from '@/src/theme';
 
-import { AppText } from './app-text';
+import { Typography } from './typography';
 
 interface PriceTextProps {
   priceCents: number;
-  /** Shown struck through if it differs from `priceCents`. */
+  /** This is rendered with a line through it if it differs from `priceCents`. */
   previousPriceCents?: number;
 }
 
@@ -17,23 +17,23 @@ export function PriceText({
   priceCents,
   previousPriceCents = priceCents,
 }: PriceTextProps): ReactNode {
-  const money = useDisplaySettings();
-  const price = formatPrice(priceCents, money);
-  if (previousPriceCents === priceCents) return <AppText variant="price">{price}</AppText>;
+  const moneySettings = useDisplaySettings();
+  const price = formatPrice(priceCents, moneySettings);
+  if (previousPriceCents === priceCents) return <Typography variant="price">{price}</Typography>;
 
-  const previousPrice = formatPrice(previousPriceCents, money);
+  const previousPrice = formatPrice(previousPriceCents, moneySettings);
   return (
     <View
       accessible
       aria-label={`${price} instead of ${previousPrice}`}
       style={commonStyles.wrappingRow}
     >
-      <AppText variant="detail" style={styles.previousPrice}>
+      <Typography variant="detail" style={styles.previousPrice}>
         {previousPrice}
-      </AppText>
-      <AppText variant="price" color={colors.onPrimaryContainer}>
+      </Typography>
+      <Typography variant="price" color={colors.onPrimaryContainer}>
         {price}
-      </AppText>
+      </Typography>
     </View>
   );
 }

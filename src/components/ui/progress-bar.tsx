@@ -4,12 +4,12 @@ import { ProgressBar as PaperProgressBar } from 'react-native-paper';
 
 import { radius, spacing } from '@/src/theme';
 
-import { AppText } from './app-text';
+import { Typography } from './typography';
 
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactNode {
   return (
     <View style={styles.container}>
-      <AppText variant="caption">{label}</AppText>
+      <Typography variant="caption">{label}</Typography>
       <View style={styles.bar}>
         <PaperProgressBar aria-label={label} progress={fraction} style={styles.bar} />
       </View>

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { commonStyles, radius } from '@/src/theme';
 
-/** An outlined card with a divider between its children. */
 export function RowGroup({ children }: PropsWithChildren): ReactNode {
   const rows = Children.toArray(children);
   return (

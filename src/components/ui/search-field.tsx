@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
+import { Searchbar } from 'react-native-paper';
 
-import { colors, commonStyles, radius, sizes, spacing, typography } from '@/src/theme';
-
-import { Icon } from './icon';
-import { IconButton } from './icon-button';
+import { colors, commonStyles, sizes, typography } from '@/src/theme';
 
 interface SearchFieldProps {
   label: string;
@@ -16,45 +13,24 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChange, isLoading }: SearchFieldProps): ReactNode {
   return (
-    <View style={styles.capsule}>
-      {isLoading ? (
-        <ActivityIndicator size={18} aria-label="Searching" />
-      ) : (
-        <Icon name="search" size={18} />
-      )}
-      <TextInput
-        role="searchbox"
-        aria-label={label}
-        placeholder={label}
-        placeholderTextColor={colors.placeholder}
-        cursorColor={colors.primary}
-        value={value}
-        onChangeText={onChange}
-        autoCorrect={false}
-        returnKeyType="search"
-        style={styles.input}
-      />
-      {value !== '' && (
-        <IconButton icon="close-circle" label="Clear search" onPress={() => onChange('')} />
-      )}
-    </View>
+    <Searchbar
+      aria-label={label}
+      placeholder={label}
+      placeholderTextColor={colors.placeholder}
+      icon="search"
+      clearIcon="close-circle"
+      clearAccessibilityLabel="Clear search"
+      loading={isLoading}
+      value={value}
+      onChangeText={onChange}
+      autoCorrect={false}
+      style={styles.bar}
+      inputStyle={styles.input}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  capsule: {
-    ...commonStyles.outlined,
-    ...commonStyles.row,
-    gap: spacing.sm,
-    paddingLeft: spacing.card,
-    borderColor: colors.track,
-    borderRadius: radius.capsule,
-  },
-  input: {
-    ...typography.input,
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    paddingVertical: 0,
-  },
+  bar: { ...commonStyles.outlined, height: 46, borderColor: colors.track },
+  input: { ...typography.input, minHeight: sizes.touchTarget, paddingVertical: 0 },
 });

@@ -3,22 +3,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { commonStyles, spacing } from '@/src/theme';
 
-import { AppText } from './app-text';
+import { Typography } from './typography';
 
 interface SectionHeadingProps {
   title: string;
   count?: number;
-  /** A virtualized list has no gap between its children, so the heading brings its own. */
+  /** This adds vertical padding, because a virtualized list has no `gap` between its rows. */
   isInList?: boolean;
 }
 
 export function SectionHeading({ title, count, isInList }: SectionHeadingProps): ReactNode {
   return (
     <View style={[styles.heading, isInList && styles.listHeading]}>
-      <AppText variant="heading" role="heading" style={commonStyles.shrink}>
+      <Typography variant="heading" role="heading" style={commonStyles.shrink}>
         {title}
-      </AppText>
-      {count !== undefined && <AppText variant="label">{count}</AppText>}
+      </Typography>
+      {count !== undefined && <Typography variant="label">{count}</Typography>}
     </View>
   );
 }

@@ -36,7 +36,7 @@ export function SegmentedControl<TValue extends string>({
 
 const styles = StyleSheet.create({
   track: { backgroundColor: colors.primaryContainer, borderRadius: radius.capsule, padding: 3 },
-  // Paper squares the inner corners one by one.
+  // Paper sets the radius of each inner corner to 0, so `borderRadius` alone would not override it.
   segment: {
     overflow: 'hidden',
     borderWidth: 0,

@@ -10,7 +10,7 @@ import Animated, {
 import { useHasElapsed } from '@/src/hooks/use-has-elapsed';
 import { colors, commonStyles, radius, sizes, spacing } from '@/src/theme';
 
-/** A faster load shows no skeleton. */
+/** The skeleton appears only after this delay, so that a fast load does not flash it. */
 const APPEARANCE_DELAY_MS = 120;
 const PULSE_DURATION_MS = 750;
 const TITLE_WIDTHS = ['70%', '50%', '80%', '60%'] as const;

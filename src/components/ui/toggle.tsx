@@ -4,8 +4,8 @@ import { Switch } from 'react-native-paper';
 
 import { colors, commonStyles, sizes } from '@/src/theme';
 
-import { AppText } from './app-text';
 import { Touchable } from './touchable';
+import { Typography } from './typography';
 
 interface ToggleProps {
   label: string;
@@ -15,7 +15,9 @@ interface ToggleProps {
   isDisabled?: boolean;
 }
 
-/** The native switch is under 44 points high, so a wrapper takes the taps. */
+/**
+ * `Touchable` handles the taps, because the native `Switch` is smaller than `sizes.touchTarget`.
+ */
 export function Toggle({
   label,
   value,
@@ -33,9 +35,9 @@ export function Toggle({
       style={styles.touchTarget}
     >
       {!isLabelHidden && (
-        <AppText variant="rowTitle" style={commonStyles.fill}>
+        <Typography variant="rowTitle" style={commonStyles.fill}>
           {label}
-        </AppText>
+        </Typography>
       )}
       <View aria-hidden style={styles.indicator}>
         <Switch

@@ -34,6 +34,11 @@ export function useFinishedPromotions(kind: PromotionKind, isEnabled = true): Pa
   });
 }
 
+/** Returns the first page of ended and cancelled events, latest end first. */
+export function useFinishedEvents(): Promotion[] | undefined {
+  return useFinishedPromotions('event').records;
+}
+
 /**
  * Returns undefined while loading, and null if the restaurant has no such record. The document has
  * its own listener, because a record also leaves a list when its status changes.

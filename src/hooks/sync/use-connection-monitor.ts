@@ -7,7 +7,9 @@ import { useStores } from '@/src/providers/state-provider';
 
 const MAX_BACKOFF_FACTOR = 16;
 
-/** Detects a lost connection, and probes until the server answers again. */
+/**
+ * Sets `isServerUnreachable` when `probeServer` fails, and probes with backoff until it succeeds.
+ */
 export function useConnectionMonitor(): void {
   const { networkMonitor } = useServices();
   const { connectionStore } = useStores();

@@ -6,7 +6,9 @@ import { useAuthClient } from '@/src/providers/services-provider';
 import { useSessionAccount, useStores } from '@/src/providers/state-provider';
 import { removeOtherAccounts } from '@/src/storage/account-storage';
 
-/** Follows Firebase Auth and erases the data of a signed-out account. Returns true once known. */
+/**
+ * Copies the Auth state to `sessionStore`, and returns true once `account` is no longer undefined.
+ */
 export function useSessionSync(): boolean {
   const { auth } = useAuthClient();
   const { sessionStore, connectionStore, feedbackStore } = useStores();
@@ -20,7 +22,8 @@ export function useSessionSync(): boolean {
     [auth, sessionStore],
   );
 
-  // Runs after the account's listeners have stopped, and at start-up, in case the app was killed.
+  // This effect also runs at start-up, in case the app was terminated before `removeOtherAccounts`
+  // finished.
   useEffect(() => {
     if (!isSessionKnown) return;
     void removeOtherAccounts(uid);

@@ -36,8 +36,8 @@ export function createColumnValues({ layout: { columns } }: Sheet): ColumnFormVa
 
 /** Labels each column with its header and its first value. */
 export function listColumnOptions({ layout: { headerCells = [] }, rows }: Sheet): Option[] {
-  const widestRow = maxBy(rows, ({ cells }) => cells.length);
-  const columnOptions = (widestRow?.cells ?? []).map((_, index) => {
+  const rowWithMostCells = maxBy(rows, ({ cells }) => cells.length);
+  const columnOptions = (rowWithMostCells?.cells ?? []).map((_, index) => {
     const title = headerCells[index] || `Column ${index + 1}`;
     const sample = rows.find(({ cells }) => cells[index])?.cells[index] ?? 'empty';
     return { value: String(index), label: truncateText(`${title}: ${sample}`, MAX_LABEL_LENGTH) };

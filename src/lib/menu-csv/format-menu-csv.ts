@@ -9,13 +9,13 @@ import { FORMULA_PATTERN } from './formula-escape';
 
 const HEADER = ['Category', 'Name', 'Description', 'Price', 'Dietary tags', 'Available'];
 
-export function formatMenuCsv(menu: Menu, money: MoneySettings): string {
+export function formatMenuCsv(menu: Menu, moneySettings: MoneySettings): string {
   const rows = buildMenuSections(menu).flatMap(({ category, items }) =>
     items.map((item) => [
       category.name,
       item.name,
       item.description,
-      formatPriceInput(item.priceCents, money),
+      formatPriceInput(item.priceCents, moneySettings),
       item.dietaryTags.join(', '),
       item.available ? 'Yes' : 'No',
     ]),

@@ -21,29 +21,37 @@ const soup = buildMenuItem({
   sortOrder: 7,
 });
 
-function planText(text, items, money = USD) {
-  const target = { restaurantId: 'restaurant-1', importId: 'import', menu: { categories, items } };
-  return planImport(parseMenuCsv(text, money.currency, money.locale), target, {
-    ...buildPriceContext(items),
-    money,
-  });
+function planImportFromText(text, items, moneySettings = USD) {
+  const importTarget = {
+    restaurantId: 'restaurant-1',
+    importId: 'import',
+    menu: { categories, items },
+  };
+  return planImport(
+    parseMenuCsv(text, moneySettings.currency, moneySettings.locale),
+    importTarget,
+    {
+      ...buildPriceContext(items),
+      moneySettings,
+    },
+  );
 }
 
 test('a row matches an item by category and name, whatever their letter case', () => {
-  expect(planText('Category,Name,Price\nMAINS,soup,5', [soup])).toMatchObject({
+  expect(planImportFromText('Category,Name,Price\nMAINS,soup,5', [soup])).toMatchObject({
     newItems: [],
     unchangedItems: [soup],
   });
 });
 
-test('a field without a column is left as it is', () => {
-  expect(planText('Name,Price\nSoup,6', [soup]).changedItems[0].changes).toEqual({
+test('changes omits a field that has no column', () => {
+  expect(planImportFromText('Name,Price\nSoup,6', [soup]).changedItems[0].changes).toEqual({
     priceCents: 600,
   });
 });
 
 test('a row without a category that matches several items is reported', () => {
-  const plan = planText('Name,Price\nSoup,6', [
+  const plan = planImportFromText('Name,Price\nSoup,6', [
     soup,
     buildMenuItem({ name: 'Soup', categoryId: 'kids' }),
   ]);
@@ -52,7 +60,7 @@ test('a row without a category that matches several items is reported', () => {
 });
 
 test('new items follow the existing ones, in the order of the sheet', () => {
-  const { newItems } = planText('Category,Name,Price\nMains,Stew,6\nMains,Pie,7', [soup]);
+  const { newItems } = planImportFromText('Category,Name,Price\nMains,Stew,6\nMains,Pie,7', [soup]);
 
   expect(newItems).toMatchObject([
     { name: 'Stew', sortOrder: 8 },
@@ -61,7 +69,10 @@ test('new items follow the existing ones, in the order of the sheet', () => {
 });
 
 test('a new category is created once', () => {
-  const { newCategories } = planText('Category,Name,Price\nDrinks,Tea,3\ndrinks,Cola,3', []);
+  const { newCategories } = planImportFromText(
+    'Category,Name,Price\nDrinks,Tea,3\ndrinks,Cola,3',
+    [],
+  );
 
   expect(newCategories).toMatchObject([{ name: 'Drinks', sortOrder: 2 }]);
 });
@@ -72,15 +83,17 @@ test.each([
 ])('adding %d items to a menu of one has the limit problem %p', (rowCount, expected) => {
   const lines = range(rowCount).map((index) => `Dish ${index},5`);
 
-  expect(planText(['Name,Price', ...lines].join('\n'), [soup]).limitProblem).toEqual(expected);
+  expect(planImportFromText(['Name,Price', ...lines].join('\n'), [soup]).limitErrorMessage).toEqual(
+    expected,
+  );
 });
 
-test('more than 100 categories are refused', () => {
+test('more than 100 categories set limitErrorMessage', () => {
   const lines = range(99).map((index) => `Category ${index},Dish,5`);
 
-  expect(planText(['Category,Name,Price', ...lines].join('\n'), []).limitProblem).toContain(
-    'up to 100 categories',
-  );
+  expect(
+    planImportFromText(['Category,Name,Price', ...lines].join('\n'), []).limitErrorMessage,
+  ).toContain('up to 100 categories');
 });
 
 test('a formula is exported as text', () => {
@@ -101,11 +114,15 @@ test('importing an export changes nothing', () => {
     dietaryTags: fc.subarray(['vegan', 'gluten-free']),
   });
   fc.assert(
-    fc.property(itemArbitrary, moneyArbitrary, (fields, money) => {
+    fc.property(itemArbitrary, moneyArbitrary, (fields, moneySettings) => {
       const items = [{ ...soup, ...fields }];
 
       expect(
-        planText(formatMenuCsv({ categories, items }, money), items, money).unchangedItems,
+        planImportFromText(
+          formatMenuCsv({ categories, items }, moneySettings),
+          items,
+          moneySettings,
+        ).unchangedItems,
       ).toEqual(items);
     }),
   );

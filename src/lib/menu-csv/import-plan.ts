@@ -25,7 +25,7 @@ export interface ImportPlan {
   rowErrors: RowError[];
   skippedRowCount: number;
   /** Set if the import would exceed a limit. Nothing may be written then. */
-  limitProblem: string | undefined;
+  limitErrorMessage: string | undefined;
 }
 
 /** Indexes each item by category and name, and by name alone for rows without a category. */
@@ -41,13 +41,13 @@ function indexItems(menu: Menu): Map<string, MenuItem[]> {
   return itemsByKey;
 }
 
-function pickItemChanges(item: MenuItem, imported: ImportedItem): MenuItemUpdate['changes'] {
+function pickItemChanges(item: MenuItem, importedItem: ImportedItem): MenuItemUpdate['changes'] {
   const {
     priceCents,
     description = item.description,
     dietaryTags = item.dietaryTags,
     available = item.available,
-  } = imported;
+  } = importedItem;
   return pickChangedFields(item, { priceCents, description, dietaryTags, available });
 }
 
@@ -56,18 +56,18 @@ function matchRows(importedItems: ImportedItem[], menu: Menu): [ImportedItem, Me
   const itemsByKey = indexItems(menu);
   const findItems = ({ categoryName, name }: ImportedItem): MenuItem[] =>
     itemsByKey.get(getItemKey(categoryName, name)) ?? [];
-  const claimedItems = new Set(importedItems.filter((row) => row.categoryName).flatMap(findItems));
+  const matchedItems = new Set(importedItems.filter((row) => row.categoryName).flatMap(findItems));
 
   return importedItems.map((row) => [
     row,
-    row.categoryName ? findItems(row) : findItems(row).filter((item) => !claimedItems.has(item)),
+    row.categoryName ? findItems(row) : findItems(row).filter((item) => !matchedItems.has(item)),
   ]);
 }
 
-function findLimitProblem(itemCount: number, categoryCount: number): string | undefined {
+function validateLimit(itemCount: number, categoryCount: number): string | undefined {
   if (itemCount > MAX_COUNT.menuItems) {
-    const excess = formatCount(itemCount - MAX_COUNT.menuItems, 'row');
-    return `${ITEM_LIMIT_MESSAGE}. Remove at least ${excess} and try again.`;
+    const excessRowsLabel = formatCount(itemCount - MAX_COUNT.menuItems, 'row');
+    return `${ITEM_LIMIT_MESSAGE}. Remove at least ${excessRowsLabel} and try again.`;
   }
   if (categoryCount > MAX_COUNT.categories) {
     return `${CATEGORY_LIMIT_MESSAGE}, and this would make ${categoryCount}. Combine some and try again.`;
@@ -76,17 +76,17 @@ function findLimitProblem(itemCount: number, categoryCount: number): string | un
 }
 
 export function planImport(
-  parsed: ParsedMenu,
-  target: ImportTarget,
+  parsedMenu: ParsedMenu,
+  importTarget: ImportTarget,
   priceContext: PriceContext,
 ): ImportPlan {
-  const { menu } = target;
+  const { menu } = importTarget;
   const newRows: ImportedItem[] = [];
   const changedItems: ChangedItem[] = [];
   const unchangedItems: MenuItem[] = [];
-  const rowErrors = [...parsed.rowErrors];
+  const rowErrors = [...parsedMenu.rowErrors];
 
-  for (const [row, [item, ...otherItems]] of matchRows(parsed.items, menu)) {
+  for (const [row, [item, ...otherItems]] of matchRows(parsedMenu.items, menu)) {
     const { rowNumber, name } = row;
     const changes = item ? pickItemChanges(item, row) : {};
     if (!item) {
@@ -114,15 +114,19 @@ export function planImport(
     }
   }
 
-  const { newCategories, newItems } = buildNewRecords(newRows, target, priceContext.money.currency);
+  const { newCategories, newItems } = buildNewRecords(
+    newRows,
+    importTarget,
+    priceContext.moneySettings.currency,
+  );
   return {
     newCategories,
     newItems,
     changedItems: changedItems.filter(({ id }) => !conflicts.has(id)),
     unchangedItems,
     rowErrors: rowErrors.sort((first, second) => first.rowNumber - second.rowNumber),
-    skippedRowCount: parsed.skippedRowCount,
-    limitProblem: findLimitProblem(
+    skippedRowCount: parsedMenu.skippedRowCount,
+    limitErrorMessage: validateLimit(
       menu.items.length + newItems.length,
       menu.categories.length + newCategories.length,
     ),

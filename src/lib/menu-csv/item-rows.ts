@@ -14,10 +14,10 @@ export interface ItemRow extends SheetRow {
   values: Partial<Record<ColumnName, string>>;
 }
 
-const TRUE_WORDS = ['yes', 'y', 'true', '1', 'available', 'in stock'];
+const TRUTHY_VALUES = ['yes', 'y', 'true', '1', 'available', 'in stock'];
 
-export function isTrueWord(cell = ''): boolean {
-  return TRUE_WORDS.includes(normalizeName(cell));
+export function isTruthyValue(cell = ''): boolean {
+  return TRUTHY_VALUES.includes(normalizeName(cell));
 }
 
 export function getItemKey(categoryName = '', name = ''): string {
@@ -67,7 +67,7 @@ function appendVariations(rows: ItemRow[]): ItemRow[] {
 /** Leaves out further headers, modifiers and archived rows. */
 export function listItemRows(sheet: Sheet): ItemRow[] {
   const rows = applyHeaders(sheet).filter(
-    ({ values }) => !isTrueWord(values.modifier) && !isTrueWord(values.archived),
+    ({ values }) => !isTruthyValue(values.modifier) && !isTruthyValue(values.archived),
   );
   return appendVariations(fillMergedCategories(rows));
 }

@@ -39,7 +39,7 @@ export function buildNewRecords(
     return id;
   }
 
-  function takeSortOrder(categoryId: string): number {
+  function allocateSortOrder(categoryId: string): number {
     const sortOrder =
       nextSortOrders.get(categoryId) ?? getNextSortOrder(listCategoryItems(menu.items, categoryId));
     nextSortOrders.set(categoryId, sortOrder + 1);
@@ -60,7 +60,7 @@ export function buildNewRecords(
       dietaryTags: row.dietaryTags ?? [],
       available: row.available ?? true,
       availableAt: null,
-      sortOrder: takeSortOrder(categoryId),
+      sortOrder: allocateSortOrder(categoryId),
     };
   });
   return { newCategories, newItems };

@@ -23,7 +23,7 @@ test.each([
   });
 });
 
-test('a bad row does not keep the others from being read', () => {
+test('returns the valid rows and one rowError per invalid row', () => {
   expect(parseLines('Name;Price', 'Tea;3,80', 'Latte;$6/$7')).toMatchObject({
     items: [{ name: 'Tea', priceCents: 380 }],
     rowErrors: [{ rowNumber: 3, name: 'Latte', message: expect.stringContaining('“$6/$7”') }],
@@ -46,7 +46,7 @@ test.each([
   ['"Soup,5\nTea,3', '2 lines from here could not be read'],
   [`${'n'.repeat(81)},5`, 'The name has 81 characters; the limit is 80'],
   [`Soup,5,${'d'.repeat(301)}`, 'The description has 301 characters; the limit is 300'],
-])('reports the cause of bad row %#', (line, expected) => {
+])('returns a rowError for %p', (line, expected) => {
   expect(parseLines('Name,Price,Description,Available', line)).toMatchObject({
     items: [],
     rowErrors: [{ rowNumber: 2, message: expect.stringContaining(expected) }],
@@ -60,9 +60,9 @@ test('a repeated name in one category is reported, not merged', () => {
   });
 });
 
-test('an exact repeat of a row is marked as one', () => {
+test('an identical row has isDuplicate true', () => {
   expect(parseLines('Name,Price', 'Tea,3', 'tea,3.00').rowErrors).toMatchObject([
-    { rowNumber: 3, isRepeat: true },
+    { rowNumber: 3, isDuplicate: true },
   ]);
 });
 
@@ -104,25 +104,29 @@ test.each([
 });
 
 test('a Square variation joins the name, except a lone "Regular"', () => {
-  const parsed = parseLines(
+  const parsedMenu = parseLines(
     'Token,Item Name,Variation Name,Price',
     'a,Scone,Regular,3',
     'b,Latte,Regular,4',
     'c,Latte,Large,5',
   );
 
-  expect(listNames(parsed)).toEqual(['Scone', 'Latte (Regular)', 'Latte (Large)']);
+  expect(listNames(parsedMenu)).toEqual(['Scone', 'Latte (Regular)', 'Latte (Large)']);
 });
 
 test('Toast modifiers and archived rows are skipped and counted', () => {
-  const parsed = parseLines(
+  const parsedMenu = parseLines(
     'Name,Base Price,Archived,Modifier',
     'Cookie,4.00,No,No',
     'Ham,2.00,No,Yes',
     'Pie,5.00,Yes,No',
   );
 
-  expect(parsed).toMatchObject({ items: [{ name: 'Cookie' }], rowErrors: [], skippedRowCount: 2 });
+  expect(parsedMenu).toMatchObject({
+    items: [{ name: 'Cookie' }],
+    rowErrors: [],
+    skippedRowCount: 2,
+  });
 });
 
 test.each([
@@ -132,7 +136,7 @@ test.each([
   ['a single column', 'Soup\nTea', 'only one column'],
   ['an unknown header', 'Gericht,Preis\nSuppe,5', 'one “Price” column'],
   ['two price columns', 'Name,Price (small),Price (large)\nTea,3,4', 'one “Price” column'],
-])('refuses %s with the reason', (_description, text, expected) => {
+])('rejects %s', (_description, text, expected) => {
   expect(parseLines(text)).toMatchObject({
     items: [],
     rowErrors: [{ message: expect.stringContaining(expected) }],

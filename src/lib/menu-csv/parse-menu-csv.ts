@@ -16,7 +16,7 @@ export interface RowError {
   name: string;
   message: string;
   /** True if an earlier row says the same, so that nothing is lost by leaving this one out. */
-  isRepeat?: boolean;
+  isDuplicate?: boolean;
 }
 
 /** Each non-empty row, except titles and the first header, is in exactly one of the three. */
@@ -47,31 +47,36 @@ function reportItemsAboveHeader(
 
 function reportDuplicate(
   item: ImportedItem,
-  earlier: ImportedItem,
-  money: MoneySettings,
+  existingItem: ImportedItem,
+  moneySettings: MoneySettings,
 ): RowError {
   const { rowNumber, name } = item;
-  if (isEqual(item, { ...earlier, rowNumber, name })) {
-    return { rowNumber, name, message: `The same as row ${earlier.rowNumber}.`, isRepeat: true };
+  if (isEqual(item, { ...existingItem, rowNumber, name })) {
+    return {
+      rowNumber,
+      name,
+      message: `The same as row ${existingItem.rowNumber}.`,
+      isDuplicate: true,
+    };
   }
   const message =
-    `Row ${earlier.rowNumber} has the same name at ${formatPrice(earlier.priceCents, money)}; ` +
-    `this one is ${formatPrice(item.priceCents, money)}. Rename one to import both.`;
+    `Row ${existingItem.rowNumber} has the same name at ${formatPrice(existingItem.priceCents, moneySettings)}; ` +
+    `this one is ${formatPrice(item.priceCents, moneySettings)}. Rename one to import both.`;
   return { rowNumber, name, message };
 }
 
 /** `sheet.layout` must have the required columns. */
-export function parseSheet(sheet: Sheet, money: MoneySettings): ParsedMenu {
+export function parseSheet(sheet: Sheet, moneySettings: MoneySettings): ParsedMenu {
   const rows = listItemRows(sheet);
   const itemsByKey = new Map<string, ImportedItem>();
-  const rowErrors = reportItemsAboveHeader(sheet, money);
+  const rowErrors = reportItemsAboveHeader(sheet, moneySettings);
 
   for (const row of rows) {
     try {
-      const item = parseRow(row, money);
+      const item = parseRow(row, moneySettings);
       const key = getItemKey(item.categoryName, item.name);
-      const earlierItem = itemsByKey.get(key);
-      if (earlierItem) rowErrors.push(reportDuplicate(item, earlierItem, money));
+      const existingItem = itemsByKey.get(key);
+      if (existingItem) rowErrors.push(reportDuplicate(item, existingItem, moneySettings));
       else itemsByKey.set(key, item);
     } catch (error) {
       if (!(error instanceof UserError)) throw error;

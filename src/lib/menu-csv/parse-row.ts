@@ -6,7 +6,7 @@ import { parsePrice } from '@/src/lib/money/parse-price';
 import { normalizeName, truncateText } from '@/src/lib/text';
 import type { MoneySettings } from '@/src/types/display';
 
-import { isTrueWord, type ItemRow } from './item-rows';
+import { isTruthyValue, type ItemRow } from './item-rows';
 
 /** A field is undefined if the sheet says nothing about it; an import then leaves it as it is. */
 export interface ImportedItem {
@@ -19,7 +19,7 @@ export interface ImportedItem {
   available?: boolean;
 }
 
-const FALSE_WORDS = ['no', 'n', 'false', '0', 'unavailable', 'sold out', 'out of stock'];
+const FALSY_VALUES = ['no', 'n', 'false', '0', 'unavailable', 'sold out', 'out of stock'];
 const MAX_QUOTED_LENGTH = 40;
 
 function quoteCell(cell: string): string {
@@ -36,11 +36,12 @@ function hasSplitPrice({ layout, cells }: ItemRow, locale: string): boolean {
   return isTextColumnNext || getSeparators(locale).decimal === ',';
 }
 
-function assertWellFormed(row: ItemRow, locale: string): void {
+function assertRowWellFormed(row: ItemRow, locale: string): void {
   if (row.hasUnbalancedQuote) {
     const lineCount = row.cells.join('').split('\n').length;
-    const extent = lineCount > 1 ? ` ${lineCount} lines from here could not be read.` : '';
-    throw new UserError(`A quotation mark (") is out of place or not closed.${extent}`);
+    const unreadLinesMessage =
+      lineCount > 1 ? ` ${lineCount} lines from here could not be read.` : '';
+    throw new UserError(`A quotation mark (") is out of place or not closed.${unreadLinesMessage}`);
   }
   const hasExtraCells = row.cells.slice(row.layout.headerCells?.length ?? Infinity).some(Boolean);
   if (hasExtraCells || hasSplitPrice(row, locale)) {
@@ -55,19 +56,19 @@ function assertLength(label: string, text: string | undefined, maxLength: number
   throw new UserError(`The ${label} has ${text.length} characters; the limit is ${maxLength}.`);
 }
 
-function parsePriceCell(cell: string | undefined, money: MoneySettings): number {
+function parsePriceCell(cell: string | undefined, moneySettings: MoneySettings): number {
   if (!cell) throw new UserError('The price is missing.');
-  const priceCents = parsePrice(cell, money.currency, money.locale);
+  const priceCents = parsePrice(cell, moneySettings.currency, moneySettings.locale);
   if (priceCents !== null) return priceCents;
   throw new UserError(
-    `${quoteCell(cell)} is not one clear price in ${money.currency}. Write it like ${formatExamplePrice(money)}.`,
+    `${quoteCell(cell)} is not one clear price in ${moneySettings.currency}. Write it like ${formatExamplePrice(moneySettings)}.`,
   );
 }
 
 function parseAvailableCell(cell: string | undefined): boolean | undefined {
   if (!cell) return undefined;
-  if (isTrueWord(cell)) return true;
-  if (FALSE_WORDS.includes(normalizeName(cell))) return false;
+  if (isTruthyValue(cell)) return true;
+  if (FALSY_VALUES.includes(normalizeName(cell))) return false;
   throw new UserError(`Availability must be Yes or No, not ${quoteCell(cell)}.`);
 }
 
@@ -82,9 +83,9 @@ function parseTagsCell(cell: string | undefined): string[] | undefined {
 }
 
 /** Throws a `UserError` that names the row's first problem. */
-export function parseRow(row: ItemRow, money: MoneySettings): ImportedItem {
+export function parseRow(row: ItemRow, moneySettings: MoneySettings): ImportedItem {
   const { name, price, category, description, dietaryTags, available } = row.values;
-  assertWellFormed(row, money.locale);
+  assertRowWellFormed(row, moneySettings.locale);
   if (!name) throw new UserError('The name is missing.');
   assertLength('name', name, MAX_LENGTH.itemName);
   assertLength('category', category, MAX_LENGTH.categoryName);
@@ -92,7 +93,7 @@ export function parseRow(row: ItemRow, money: MoneySettings): ImportedItem {
   return {
     rowNumber: row.rowNumber,
     name: name.replace(/\s+/g, ' '),
-    priceCents: parsePriceCell(price, money),
+    priceCents: parsePriceCell(price, moneySettings),
     categoryName: category || undefined,
     description,
     dietaryTags: parseTagsCell(dietaryTags),

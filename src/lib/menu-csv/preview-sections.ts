@@ -11,7 +11,7 @@ export interface PreviewEntry {
   key: string;
   title: string;
   detail?: string;
-  problem?: string;
+  errorMessage?: string;
   priceCents?: number;
   previousPriceCents?: number;
 }
@@ -33,14 +33,14 @@ function listChangeLabels({
   return labels;
 }
 
-function createErrorEntry({ rowNumber, name, message, isRepeat }: RowError): PreviewEntry {
+function createErrorEntry({ rowNumber, name, message, isDuplicate }: RowError): PreviewEntry {
   const title = [`Row ${rowNumber}`, truncateText(name, MAX_LENGTH.itemName)]
     .filter(Boolean)
     .join(': ');
   return {
     key: String(rowNumber),
     title,
-    ...(isRepeat ? { detail: message } : { problem: message }),
+    ...(isDuplicate ? { detail: message } : { errorMessage: message }),
   };
 }
 
@@ -61,12 +61,15 @@ export function buildPreviewSections(
     priceCents: changes.priceCents ?? item.priceCents,
     previousPriceCents: item.priceCents,
   });
-  const [repeats, problems] = partition(plan.rowErrors, ({ isRepeat }) => isRepeat === true);
+  const [duplicateRows, blockingErrors] = partition(
+    plan.rowErrors,
+    ({ isDuplicate }) => isDuplicate === true,
+  );
   // A till exports an item whose price is entered at each sale with a price of zero.
   const [freeItems, pricedItems] = partition(plan.newItems, ({ priceCents }) => priceCents === 0);
 
   return [
-    { title: 'Won’t be imported', data: problems.map(createErrorEntry) },
+    { title: 'Won’t be imported', data: blockingErrors.map(createErrorEntry) },
     { title: 'New, with a price of zero', data: freeItems.map((item) => createEntry(item)) },
     {
       title: 'Changed',
@@ -74,6 +77,6 @@ export function buildPreviewSections(
     },
     { title: 'New', data: pricedItems.map((item) => createEntry(item)) },
     { title: 'Unchanged', data: plan.unchangedItems.map((item) => createEntry(item)) },
-    { title: 'Repeated rows', data: repeats.map(createErrorEntry) },
+    { title: 'Repeated rows', data: duplicateRows.map(createErrorEntry) },
   ].filter(({ data }) => data.length > 0);
 }

@@ -46,7 +46,7 @@ function assertUtf8Text(text: string): void {
   );
 }
 
-function countFilledCells({ cells }: SheetRow): number {
+function countNonEmptyCells({ cells }: SheetRow): number {
   return cells.filter((cell) => cell !== '').length;
 }
 
@@ -64,7 +64,7 @@ function splitRows(text: string, delimiter: string, maxRowCount = 0): SheetRow[]
       cells: cells.map((cell) => cell.trim()),
       hasUnbalancedQuote: malformedIndexes.has(index),
     }))
-    .filter((row) => countFilledCells(row) > 0);
+    .filter((row) => countNonEmptyCells(row) > 0);
 }
 
 function findRecognizedHeader(rows: SheetRow[]): SheetRow | undefined {
@@ -73,8 +73,8 @@ function findRecognizedHeader(rows: SheetRow[]): SheetRow | undefined {
 
 /** The first row of several cells, unless it has a digit and so could be an item with a price. */
 function findUnrecognizedHeader(rows: SheetRow[]): SheetRow | undefined {
-  const firstWideRow = rows.find((row) => countFilledCells(row) > 1);
-  return firstWideRow?.cells.some((cell) => /\d/.test(cell)) ? undefined : firstWideRow;
+  const firstMultiCellRow = rows.find((row) => countNonEmptyCells(row) > 1);
+  return firstMultiCellRow?.cells.some((cell) => /\d/.test(cell)) ? undefined : firstMultiCellRow;
 }
 
 /** Papa's own detection expects rows of equal length, which a title above the header defeats. */
@@ -85,7 +85,7 @@ function chooseDelimiter(text: string): string {
   }));
   const bestSample =
     samples.find(({ rows }) => findRecognizedHeader(rows)) ??
-    maxBy(samples, ({ rows }) => rows.filter((row) => countFilledCells(row) > 1).length);
+    maxBy(samples, ({ rows }) => rows.filter((row) => countNonEmptyCells(row) > 1).length);
   return bestSample?.delimiter ?? ',';
 }
 
@@ -101,7 +101,7 @@ export function readSheet(text: string): Sheet {
   const rows = allRows.filter(({ rowNumber }) => rowNumber > headerRowNumber);
 
   if (rows.length === 0) throw new UserError('There are no items in this sheet.');
-  if (!allRows.some((row) => countFilledCells(row) > 1)) {
+  if (!allRows.some((row) => countNonEmptyCells(row) > 1)) {
     throw new UserError(
       'This sheet has only one column. Put names and prices in separate columns.',
     );

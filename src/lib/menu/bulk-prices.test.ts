@@ -23,18 +23,18 @@ test.each([
 ])('%d adjusted by %j is %d', (priceCents, adjustment, expected) => {
   expect(planChange(priceCents, adjustment)).toMatchObject({
     newPriceCents: expected,
-    problem: undefined,
+    errorMessage: undefined,
   });
 });
 
 test('a price is not lowered to zero', () => {
-  expect(planChange(100, { direction: 'lower', unit: 'amount', value: '1' }).problem).toMatch(
+  expect(planChange(100, { direction: 'lower', unit: 'amount', value: '1' }).errorMessage).toMatch(
     /zero/,
   );
 });
 
-test('rounding never turns a rise into a cut', () => {
-  expect(planChange(420, { value: '2', roundingStep: '100' }).problem).toBe(
+test('rejects a price that roundingStep moves against direction', () => {
+  expect(planChange(420, { value: '2', roundingStep: '100' }).errorMessage).toBe(
     'Rounding would lower the price',
   );
 });

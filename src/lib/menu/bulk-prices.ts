@@ -1,7 +1,7 @@
 import { MAX_PRICE_CENTS } from '@/src/lib/limits';
 import { getCurrencyExponent } from '@/src/lib/money/currency';
 import { formatPrice } from '@/src/lib/money/format-price';
-import { findPriceProblem, parseValidPrice } from '@/src/lib/money/price-input';
+import { validatePrice, parseValidPrice } from '@/src/lib/money/price-input';
 import { validateNewPrices, type PriceContext } from '@/src/lib/promotions/price-conflicts';
 import { normalizeDigits } from '@/src/lib/text';
 import type { MoneySettings, Option } from '@/src/types/display';
@@ -10,30 +10,34 @@ import type { Menu, MenuChange, MenuItem } from '@/src/types/menu';
 import { buildMenuSections, filterMenuSections } from './sections';
 
 export interface PriceAdjustment {
-  /** Empty for the whole menu. */
+  /** This is '' for the whole menu. */
   categoryId: string;
   direction: 'raise' | 'lower';
   unit: 'percent' | 'amount';
   value: string;
-  /** The multiple that new prices are rounded to, in minor units, as text. */
+  /** New prices are rounded to a multiple of this many minor units. */
   roundingStep: string;
 }
 
 export interface PriceChange {
   item: MenuItem;
   newPriceCents: number;
-  /** Why the item keeps its price. */
-  problem?: string;
+  /** If this is set, `newPriceCents` is invalid and is not written. */
+  errorMessage?: string;
 }
 
 const MAX_PERCENT = 100;
 const BASIS_POINTS_PER_UNIT = 10_000;
 
-export function listRoundingOptions(money: MoneySettings): Option[] {
-  const steps = getCurrencyExponent(money.currency) === 2 ? [5, 10, 50, 100] : [10, 50, 100, 1000];
+export function listRoundingOptions(moneySettings: MoneySettings): Option[] {
+  const steps =
+    getCurrencyExponent(moneySettings.currency) === 2 ? [5, 10, 50, 100] : [10, 50, 100, 1000];
   return [
     { value: '1', label: 'No rounding' },
-    ...steps.map((step) => ({ value: String(step), label: `Nearest ${formatPrice(step, money)}` })),
+    ...steps.map((step) => ({
+      value: String(step),
+      label: `Nearest ${formatPrice(step, moneySettings)}`,
+    })),
   ];
 }
 
@@ -42,23 +46,23 @@ function parsePercent(text: string): number {
   return Number(match?.[1]?.replace(',', '.'));
 }
 
-export function findAdjustmentProblem(
+export function validateAdjustment(
   { unit, value }: PriceAdjustment,
-  money: MoneySettings,
+  moneySettings: MoneySettings,
 ): string | undefined {
-  if (unit === 'amount') return findPriceProblem(value, money);
+  if (unit === 'amount') return validatePrice(value, moneySettings);
   return parsePercent(value) <= MAX_PERCENT ? undefined : `Enter a percent up to ${MAX_PERCENT}`;
 }
 
 function createPriceAdjuster(
   adjustment: PriceAdjustment,
-  money: MoneySettings,
+  moneySettings: MoneySettings,
 ): (priceCents: number) => number {
   const { direction, unit, value } = adjustment;
   const sign = direction === 'raise' ? 1 : -1;
   const step = Number(adjustment.roundingStep);
-  const amountCents = unit === 'amount' ? parseValidPrice(value, money) : 0;
-  // Whole basis points keep a half exact, so that it rounds up.
+  const amountCents = unit === 'amount' ? parseValidPrice(value, moneySettings) : 0;
+  // Integer basis points avoid a floating-point error at .5, so that `Math.round` rounds half up.
   const basisPoints = unit === 'percent' ? Math.round(parsePercent(value) * 100) : 0;
 
   return (priceCents) => {
@@ -67,7 +71,7 @@ function createPriceAdjuster(
   };
 }
 
-function findRangeProblem(
+function validateRange(
   oldPriceCents: number,
   newPriceCents: number,
   { direction }: PriceAdjustment,
@@ -79,15 +83,15 @@ function findRangeProblem(
   return actualDirection === direction ? undefined : `Rounding would ${actualDirection} the price`;
 }
 
-function markConflicts(changes: PriceChange[], context: PriceContext): PriceChange[] {
-  const validChanges = changes.filter(({ problem }) => !problem);
+function markConflicts(changes: PriceChange[], priceContext: PriceContext): PriceChange[] {
+  const validChanges = changes.filter(({ errorMessage }) => !errorMessage);
   const newPrices = new Map(
     validChanges.map(({ item, newPriceCents }) => [item.id, newPriceCents]),
   );
-  const conflicts = validateNewPrices(newPrices, context);
+  const conflicts = validateNewPrices(newPrices, priceContext);
   return changes.map((change) => ({
     ...change,
-    problem: change.problem ?? conflicts.get(change.item.id),
+    errorMessage: change.errorMessage ?? conflicts.get(change.item.id),
   }));
 }
 
@@ -95,9 +99,9 @@ function markConflicts(changes: PriceChange[], context: PriceContext): PriceChan
 export function planPriceChanges(
   menu: Menu,
   adjustment: PriceAdjustment,
-  context: PriceContext,
+  priceContext: PriceContext,
 ): PriceChange[] {
-  const adjustPrice = createPriceAdjuster(adjustment, context.money);
+  const adjustPrice = createPriceAdjuster(adjustment, priceContext.moneySettings);
   const sections = filterMenuSections(buildMenuSections(menu), {
     searchText: '',
     categoryId: adjustment.categoryId,
@@ -108,27 +112,34 @@ export function planPriceChanges(
     return {
       item,
       newPriceCents,
-      problem: findRangeProblem(item.priceCents, newPriceCents, adjustment),
+      errorMessage: validateRange(item.priceCents, newPriceCents, adjustment),
     };
   });
-  return markConflicts(changes, context);
+  return markConflicts(changes, priceContext);
 }
 
 /** Reverses `appliedChanges`, except for items that have been deleted or repriced since. */
-export function planPriceUndo(appliedChanges: PriceChange[], context: PriceContext): PriceChange[] {
-  const itemsById = new Map(context.items.map((item) => [item.id, item]));
-  const changes = appliedChanges.flatMap((applied) => {
-    const item = itemsById.get(applied.item.id);
-    // The old price is accepted too, because the listener may not have delivered the new one yet.
-    if (!item || ![applied.item.priceCents, applied.newPriceCents].includes(item.priceCents)) {
+export function planPriceUndo(
+  appliedChanges: PriceChange[],
+  priceContext: PriceContext,
+): PriceChange[] {
+  const itemsById = new Map(priceContext.items.map((item) => [item.id, item]));
+  const changes = appliedChanges.flatMap((appliedChange) => {
+    const item = itemsById.get(appliedChange.item.id);
+    // `item` can still have its old price, because the listener may not have delivered
+    // `newPriceCents` yet.
+    if (
+      !item ||
+      ![appliedChange.item.priceCents, appliedChange.newPriceCents].includes(item.priceCents)
+    ) {
       return [];
     }
     return {
-      item: { ...item, priceCents: applied.newPriceCents },
-      newPriceCents: applied.item.priceCents,
+      item: { ...item, priceCents: appliedChange.newPriceCents },
+      newPriceCents: appliedChange.item.priceCents,
     };
   });
-  return markConflicts(changes, context).filter(({ problem }) => !problem);
+  return markConflicts(changes, priceContext).filter(({ errorMessage }) => !errorMessage);
 }
 
 export function createPriceMenuChange(changes: PriceChange[]): MenuChange {

@@ -6,7 +6,7 @@ import { createRule, createTextSchema } from '@/src/lib/validation';
 import type { Option } from '@/src/types/display';
 import type { MenuCategory, MenuItem, MenuItemUpdate } from '@/src/types/menu';
 
-import { getNextSortOrder, sortByOrder } from './ordering';
+import { getNextSortOrder, sortRecordsBySortOrder } from './ordering';
 
 export const CATEGORY_LIMIT_MESSAGE = `A menu can have up to ${MAX_COUNT.categories} categories`;
 
@@ -30,11 +30,11 @@ export function listCategoryItems(items: MenuItem[], categoryId: string): MenuIt
 export function createCategorySchema(
   otherCategories: MenuCategory[],
 ): Joi.ObjectSchema<{ name: string }> {
-  function findNameProblem(name: string): string | undefined {
+  function validateName(name: string): string | undefined {
     if (findCategoryByName(otherCategories, name)) return 'You already have this category';
     return otherCategories.length >= MAX_COUNT.categories ? CATEGORY_LIMIT_MESSAGE : undefined;
   }
-  return Joi.object({ name: categoryNameSchema.custom(createRule(findNameProblem)) });
+  return Joi.object({ name: categoryNameSchema.custom(createRule(validateName)) });
 }
 
 /** Appends the items of one category to another, in their current order. */
@@ -44,12 +44,12 @@ export function planCategoryMerge(
   targetId: string,
 ): MenuItemUpdate[] {
   const firstSortOrder = getNextSortOrder(listCategoryItems(items, targetId));
-  return sortByOrder(listCategoryItems(items, sourceId)).map(({ id }, index) => ({
+  return sortRecordsBySortOrder(listCategoryItems(items, sourceId)).map(({ id }, index) => ({
     id,
     changes: { categoryId: targetId, sortOrder: firstSortOrder + index },
   }));
 }
 
 export function listCategoryOptions(categories: MenuCategory[]): Option[] {
-  return sortByOrder(categories).map(({ id, name }) => ({ value: id, label: name }));
+  return sortRecordsBySortOrder(categories).map(({ id, name }) => ({ value: id, label: name }));
 }

@@ -1,7 +1,7 @@
 import { normalizeName } from '@/src/lib/text';
 import type { Option } from '@/src/types/display';
 
-/** The tags that the item editor offers. An import can add others. */
+/** An import can store tags that are not among these. */
 export const DIETARY_TAGS: Option[] = [
   { value: 'vegetarian', label: 'Vegetarian' },
   { value: 'vegan', label: 'Vegan' },

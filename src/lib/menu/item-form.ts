@@ -3,7 +3,7 @@ import Joi from 'joi';
 import { createImageValue, imageSchema } from '@/src/lib/images';
 import { MAX_COUNT, MAX_LENGTH } from '@/src/lib/limits';
 import { formatPriceInput } from '@/src/lib/money/format-price';
-import { findPriceProblem, parseValidPrice } from '@/src/lib/money/price-input';
+import { validatePrice, parseValidPrice } from '@/src/lib/money/price-input';
 import { validateNewPrices, type PriceContext } from '@/src/lib/promotions/price-conflicts';
 import { normalizeName } from '@/src/lib/text';
 import { createRule, createTextSchema } from '@/src/lib/validation';
@@ -18,7 +18,7 @@ import {
   listCategoryItems,
 } from './categories';
 
-/** The value of `categoryId` while the owner is naming a new category. */
+/** `categoryId` has this value while the owner is naming a new category. */
 export const NEW_CATEGORY_ID = 'new-category';
 
 export interface ItemFormValues {
@@ -45,9 +45,9 @@ export function createEmptyItemValues(categoryId = NEW_CATEGORY_ID): ItemFormVal
   };
 }
 
-export function createItemValues(item: MenuItem, money: MoneySettings): ItemFormValues {
+export function createItemValues(item: MenuItem, moneySettings: MoneySettings): ItemFormValues {
   const { name, description, categoryId, dietaryTags, available } = item;
-  const price = formatPriceInput(item.priceCents, money);
+  const price = formatPriceInput(item.priceCents, moneySettings);
   const image = createImageValue(item.imageUrl);
   return {
     name,
@@ -61,14 +61,19 @@ export function createItemValues(item: MenuItem, money: MoneySettings): ItemForm
   };
 }
 
-export function buildItemFields(values: ItemFormValues, money: MoneySettings): MenuItemFields {
+export function buildItemFields(
+  values: ItemFormValues,
+  moneySettings: MoneySettings,
+): MenuItemFields {
   const { name, description, categoryId, dietaryTags, available } = values;
-  const priceCents = parseValidPrice(values.price, money);
+  const priceCents = parseValidPrice(values.price, moneySettings);
   const imageUrl = values.image?.uri ?? null;
   return { name, description, priceCents, categoryId, imageUrl, dietaryTags, available };
 }
 
-/** A "new" category with the name of an existing one is that one. */
+/**
+ * A `newCategoryName` that equals the name of one of `categories` resolves to that category's id.
+ */
 export function findExistingCategoryId(
   { categoryId, newCategoryName }: ItemFormValues,
   categories: MenuCategory[],
@@ -83,37 +88,38 @@ export function createItemSchema(
   categories: MenuCategory[],
   priceContext: PriceContext,
 ): Joi.ObjectSchema<ItemFormValues> {
-  /** An import finds an item by its category and name, so the pair has to be unique. */
-  function findNameProblem(name: string, values: ItemFormValues): string | undefined {
+  function validateName(name: string, values: ItemFormValues): string | undefined {
     const categoryId = findExistingCategoryId(values, categories) ?? NEW_CATEGORY_ID;
     const sameNameIds = listCategoryItems(priceContext.items, categoryId)
       .filter((item) => normalizeName(item.name) === normalizeName(name))
       .map(({ id }) => id);
-    const isTaken = sameNameIds.length > 0 && !sameNameIds.includes(itemId);
-    return isTaken ? 'This category already has an item with this name' : undefined;
+    const isDuplicateName = sameNameIds.length > 0 && !sameNameIds.includes(itemId);
+    return isDuplicateName ? 'This category already has an item with this name' : undefined;
   }
 
-  function findItemPriceProblem(text: string): string | undefined {
-    return findPriceProblem(text, priceContext.money, (priceCents) =>
+  function validateItemPrice(text: string): string | undefined {
+    return validatePrice(text, priceContext.moneySettings, (priceCents) =>
       validateNewPrices(new Map([[itemId, priceCents]]), priceContext).get(itemId),
     );
   }
 
-  function findNewCategoryProblem(name: string): string | undefined {
-    const isFull = categories.length >= MAX_COUNT.categories;
-    return isFull && !findCategoryByName(categories, name) ? CATEGORY_LIMIT_MESSAGE : undefined;
+  function validateNewCategory(name: string): string | undefined {
+    const isAtCategoryLimit = categories.length >= MAX_COUNT.categories;
+    return isAtCategoryLimit && !findCategoryByName(categories, name)
+      ? CATEGORY_LIMIT_MESSAGE
+      : undefined;
   }
 
   return Joi.object({
-    name: createTextSchema(MAX_LENGTH.itemName, 'Enter a name').custom(createRule(findNameProblem)),
-    price: Joi.custom(createRule(findItemPriceProblem)),
+    name: createTextSchema(MAX_LENGTH.itemName, 'Enter a name').custom(createRule(validateName)),
+    price: Joi.custom(createRule(validateItemPrice)),
     description: createTextSchema(MAX_LENGTH.itemDescription),
     categoryId: Joi.valid(NEW_CATEGORY_ID, ...categories.map(({ id }) => id)).messages({
       'any.only': 'Choose a category',
     }),
     newCategoryName: Joi.when('categoryId', {
       is: NEW_CATEGORY_ID,
-      then: categoryNameSchema.custom(createRule(findNewCategoryProblem)),
+      then: categoryNameSchema.custom(createRule(validateNewCategory)),
     }),
     image: imageSchema,
     dietaryTags: Joi.array()

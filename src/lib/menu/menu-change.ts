@@ -66,11 +66,11 @@ export function assertUniqueCategoryNames(
   storedCategories: MenuCategory[],
 ): void {
   for (const { id, name } of changedCategories) {
-    const namesake = findCategoryByName(
+    const duplicateCategory = findCategoryByName(
       storedCategories.filter((category) => category.id !== id),
       name,
     );
-    if (namesake)
+    if (duplicateCategory)
       throw new UserError(`“${name}” has just been added on another device. Try again.`);
   }
 }

@@ -9,7 +9,7 @@ const categories = [
   buildCategory({ id: 'second', sortOrder: 1 }),
 ];
 
-/** Rows: header, a, b, c, header, d. */
+/** The rows are a header, the items a, b and c, another header, and the item d. */
 function moveRow(fromIndex, toIndex, sortOrders = [0, 5, 9]) {
   const items = [
     ...['a', 'b', 'c'].map((id, index) =>

@@ -10,7 +10,7 @@ export function planItemMove(
   toIndex: number,
 ): MenuItemUpdate[] {
   const item = rows[fromIndex];
-  // Row 0 is always a header.
+  // `targetIndex` is at least 1, because `rows[0]` is always a section header.
   const targetIndex = Math.min(Math.max(toIndex, 1), rows.length - 1);
   const rowsAbove = moveElement(rows, fromIndex, targetIndex).slice(0, targetIndex);
   const section = rowsAbove.filter(isSectionRow).at(-1);
@@ -22,9 +22,9 @@ export function planItemMove(
     return planReorder(moveElement(items, items.indexOf(item), indexInSection));
   }
 
-  const appended = { ...item, sortOrder: getNextSortOrder(items) };
-  const updates = planReorder(moveElement([...items, appended], items.length, indexInSection));
-  const { sortOrder } = updates.find(({ id }) => id === item.id)?.changes ?? appended;
+  const appendedItem = { ...item, sortOrder: getNextSortOrder(items) };
+  const updates = planReorder(moveElement([...items, appendedItem], items.length, indexInSection));
+  const { sortOrder } = updates.find(({ id }) => id === item.id)?.changes ?? appendedItem;
   return [
     { id: item.id, changes: { categoryId: category.id, sortOrder } },
     ...updates.filter(({ id }) => id !== item.id),

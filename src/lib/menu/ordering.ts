@@ -1,24 +1,28 @@
 import type { OrderUpdate } from '@/src/types/menu';
 
-interface Ordered {
+interface OrderedRecord {
   id: string;
   sortOrder: number;
 }
 
-export function sortByOrder<TRecord extends Ordered>(records: TRecord[]): TRecord[] {
-  // Two devices can assign the same sortOrder; the id makes them agree on the result.
+export function sortRecordsBySortOrder<TRecord extends OrderedRecord>(
+  records: TRecord[],
+): TRecord[] {
+  // `id` breaks ties, because two devices can assign the same `sortOrder`.
   return [...records].sort(
     (first, second) => first.sortOrder - second.sortOrder || (first.id < second.id ? -1 : 1),
   );
 }
 
-export function getNextSortOrder(records: Pick<Ordered, 'sortOrder'>[]): number {
+export function getNextSortOrder(records: Pick<OrderedRecord, 'sortOrder'>[]): number {
   return Math.max(-1, ...records.map(({ sortOrder }) => sortOrder)) + 1;
 }
 
-/** Reuses the records' existing sortOrder values, so those that did not move are not written. */
-export function planReorder(recordsInNewOrder: Ordered[]): OrderUpdate[] {
-  const existingOrders = sortByOrder(recordsInNewOrder).map(({ sortOrder }) => sortOrder);
+/** Reuses the existing `sortOrder` values, so that a record that did not move needs no write. */
+export function planReorder(recordsInNewOrder: OrderedRecord[]): OrderUpdate[] {
+  const existingOrders = sortRecordsBySortOrder(recordsInNewOrder).map(
+    ({ sortOrder }) => sortOrder,
+  );
   const updates: OrderUpdate[] = [];
   let sortOrder = -1;
   for (const [index, record] of recordsInNewOrder.entries()) {

@@ -19,7 +19,7 @@ interface ItemSaveInput {
   /** This is the item that the form started from, or undefined for a new item. */
   baseItem: MenuItem | undefined;
   menu: Menu;
-  money: MoneySettings;
+  moneySettings: MoneySettings;
 }
 
 function resolveCategory({ values, menu, restaurantId, newCategoryId }: ItemSaveInput): {
@@ -37,16 +37,16 @@ function resolveCategory({ values, menu, restaurantId, newCategoryId }: ItemSave
 }
 
 export function planItemSave(input: ItemSaveInput): MenuChange {
-  const { restaurantId, itemId, values, baseItem, menu, money } = input;
+  const { restaurantId, itemId, values, baseItem, menu, moneySettings } = input;
   const otherItems = menu.items.filter(({ id }) => id !== itemId);
   if (!baseItem && otherItems.length >= MAX_COUNT.menuItems)
     throw new UserError(ITEM_LIMIT_MESSAGE);
 
   const { categoryId, newCategories } = resolveCategory(input);
-  const { available, ...fields } = buildItemFields({ ...values, categoryId }, money);
+  const { available, ...fields } = buildItemFields({ ...values, categoryId }, moneySettings);
   const sortOrder = getNextSortOrder(listCategoryItems(otherItems, categoryId));
   if (!baseItem) {
-    const { currency } = money;
+    const { currency } = moneySettings;
     return {
       newCategories,
       newItems: [

@@ -1,16 +1,16 @@
 import { indexItemsById, type ItemsById } from '@/src/lib/promotions/item-links';
 import { addLocalDays, getWeekday } from '@/src/lib/time/calendar';
 import { formatTime, getShortWeekdayName } from '@/src/lib/time/format';
-import { convertToInstant, convertToLocal } from '@/src/lib/time/zoned-time';
+import { convertToInstant, convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import type { DisplaySettings } from '@/src/types/display';
 import type { MenuItem } from '@/src/types/menu';
 import type { Instant } from '@/src/types/time';
 
-/** After the latest closing times and before the earliest opening times. */
+/** At 04:00, nearly every restaurant has closed and not yet opened again. */
 const RESTOCK_TIME = '04:00';
 
 export function getNextRestockInstant(now: Date, timeZone: string): Instant {
-  const { date, time } = convertToLocal(now, timeZone);
+  const { date, time } = convertToLocalDateTime(now, timeZone);
   const restockDate = time < RESTOCK_TIME ? date : addLocalDays(date, 1);
   return convertToInstant({ date: restockDate, time: RESTOCK_TIME }, timeZone);
 }
@@ -20,10 +20,13 @@ export function isAvailableAt({ available, availableAt }: MenuItem, now: Date): 
 }
 
 /** For example "Sold out" and "Back Sat 04:00". */
-export function describeSoldOut(availableAt: Instant | null, display: DisplaySettings): string {
+export function formatSoldOutLabel(
+  availableAt: Instant | null,
+  displaySettings: DisplaySettings,
+): string {
   if (availableAt === null) return 'Sold out';
-  const { date, time } = convertToLocal(availableAt, display.timeZone);
-  return `Back ${getShortWeekdayName(getWeekday(date))} ${formatTime(time, display)}`;
+  const { date, time } = convertToLocalDateTime(availableAt, displaySettings.timeZone);
+  return `Back ${getShortWeekdayName(getWeekday(date))} ${formatTime(time, displaySettings)}`;
 }
 
 export function indexAvailableItems(items: MenuItem[], now: Date): ItemsById {

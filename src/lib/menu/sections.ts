@@ -3,14 +3,13 @@ import { groupBy } from 'es-toolkit/array';
 import { normalizeSearchText } from '@/src/lib/text';
 import type { Menu, MenuCategory, MenuItem } from '@/src/types/menu';
 
-import { sortByOrder } from './ordering';
+import { sortRecordsBySortOrder } from './ordering';
 
 export interface MenuSection {
   category: Pick<MenuCategory, 'id' | 'name'>;
   items: MenuItem[];
 }
 
-/** A row of a flat list: a section's header or one of its items. */
 export type MenuRow = MenuSection | MenuItem;
 
 export interface MenuFilter {
@@ -19,7 +18,7 @@ export interface MenuFilter {
   isSoldOutOnly?: boolean;
 }
 
-/** Holds an item that one device added while another deleted its category. */
+/** This groups items whose `categoryId` refers to a category that another device has deleted. */
 const FALLBACK_CATEGORY = { id: 'no-category', name: 'No category' };
 
 export function buildMenuSections({ categories, items }: Menu): MenuSection[] {
@@ -27,12 +26,16 @@ export function buildMenuSections({ categories, items }: Menu): MenuSection[] {
   const itemsByCategory = groupBy(items, ({ categoryId }) =>
     categoryIds.has(categoryId) ? categoryId : FALLBACK_CATEGORY.id,
   );
-  return [...sortByOrder(categories), FALLBACK_CATEGORY]
-    .map((category) => ({ category, items: sortByOrder(itemsByCategory[category.id] ?? []) }))
+  return [...sortRecordsBySortOrder(categories), FALLBACK_CATEGORY]
+    .map((category) => ({
+      category,
+      items: sortRecordsBySortOrder(itemsByCategory[category.id] ?? []),
+    }))
     .filter((section) => section.items.length > 0);
 }
 
-// Normalizing 2,000 names on each keystroke would be felt, and unchanged items keep their identity.
+// This caches `normalizeSearchText(item.name)` by item reference, because each keystroke checks
+// every item.
 const searchNames = new WeakMap<MenuItem, string>();
 
 function getSearchName(item: MenuItem): string {

@@ -8,7 +8,8 @@ export function getMoneyCacheKey({ currency, locale }: MoneySettings): string {
   return `${currency} ${locale}`;
 }
 
-// Constructing a NumberFormat takes milliseconds on a phone.
+// The formats are memoized, because constructing an `Intl.NumberFormat` takes milliseconds on a
+// phone.
 const getPriceFormat = memoize(
   ({ currency, locale, digitCount }: MoneySettings & { digitCount: number }) =>
     new Intl.NumberFormat(locale, {
@@ -20,7 +21,7 @@ const getPriceFormat = memoize(
   { getCacheKey: (settings) => `${getMoneyCacheKey(settings)} ${settings.digitCount}` },
 );
 
-/** Read from formatted samples, because Hermes on iOS has no `formatToParts`. */
+/** Reads the separators from formatted numbers, because Hermes on iOS has no `formatToParts`. */
 export const getSeparators = memoize((locale: string) => ({
   decimal: (1.5).toLocaleString(locale).includes(',') ? ',' : '.',
   group: /[.,]/.exec((1_000_000).toLocaleString(locale))?.[0] ?? ' ',
@@ -33,7 +34,7 @@ export function formatPrice(priceCents: number, { currency, locale }: MoneySetti
   );
 }
 
-/** The price as a text field holds it: no symbol and no grouping. */
+/** Formats a price for a text input, without a currency symbol or grouping. */
 export function formatPriceInput(priceCents: number, { currency, locale }: MoneySettings): string {
   const exponent = getCurrencyExponent(currency);
   const decimalText = (priceCents / 10 ** exponent).toFixed(
@@ -42,15 +43,15 @@ export function formatPriceInput(priceCents: number, { currency, locale }: Money
   return decimalText.replace('.', getSeparators(locale).decimal);
 }
 
-export function getCurrencySymbol(money: MoneySettings): string {
-  return formatPrice(0, money).replace(/\p{Nd}([.,٫]\p{Nd}+)?|[\s\p{Cf}]/gu, '');
+export function getCurrencySymbol(moneySettings: MoneySettings): string {
+  return formatPrice(0, moneySettings).replace(/\p{Nd}([.,٫]\p{Nd}+)?|[\s\p{Cf}]/gu, '');
 }
 
-/** A sample for error messages, such as "12.50". */
-export function formatExamplePrice(money: MoneySettings): string {
-  const hasFraction = countFractionDigits(0, money.currency) > 0;
+/** Returns a sample price for error messages, such as "12.50". */
+export function formatExamplePrice(moneySettings: MoneySettings): string {
+  const hasFraction = countFractionDigits(0, moneySettings.currency) > 0;
   return formatPriceInput(
-    hasFraction ? 1250 : 1250 * 10 ** getCurrencyExponent(money.currency),
-    money,
+    hasFraction ? 1250 : 1250 * 10 ** getCurrencyExponent(moneySettings.currency),
+    moneySettings,
   );
 }

@@ -52,7 +52,7 @@ test.each([
   ['1,250', 'KWD', 'en-KW'],
   ['1. 250', 'KWD', 'en-KW'],
   ['KWD.750', 'KWD', 'en-KW'],
-])('refuses the ambiguous %p in %s and %s', (text, currency, locale) => {
+])('returns null for the ambiguous %p in %s and %s', (text, currency, locale) => {
   expect(parsePrice(text, currency, locale)).toBeNull();
 });
 
@@ -75,11 +75,11 @@ test.each([
   '0.005',
   '5²',
   '100000000',
-])('refuses %p as a price in USD', (text) => {
+])('returns null for %p in USD', (text) => {
   expect(parsePrice(text, 'USD', 'en-US')).toBeNull();
 });
 
-test('refuses a fraction in a currency without decimals', () => {
+test('returns null for a fraction in a currency without decimals', () => {
   expect(parsePrice('85,5', 'CLP', 'es-CL')).toBeNull();
 });
 
@@ -96,8 +96,10 @@ test.each([
 
 test.each([formatPrice, formatPriceInput])('reads back whatever %p writes', (format) => {
   fc.assert(
-    fc.property(priceArbitrary, moneyArbitrary, (priceCents, money) => {
-      expect(parsePrice(format(priceCents, money), money.currency, money.locale)).toBe(priceCents);
+    fc.property(priceArbitrary, moneyArbitrary, (priceCents, moneySettings) => {
+      expect(
+        parsePrice(format(priceCents, moneySettings), moneySettings.currency, moneySettings.locale),
+      ).toBe(priceCents);
     }),
   );
 });

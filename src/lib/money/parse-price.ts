@@ -7,15 +7,18 @@ import { isCurrencySymbol } from './currency-symbols';
 import { getSeparators } from './format-price';
 
 const MAX_PRICE_TEXT_LENGTH = 60;
-/** A leading point is a decimal point in "$.99", and part of the mark in "Rs.50" and "S/.25". */
+/** A leading point is a decimal point in "$.99", and part of the symbol in "Rs.50" and "S/.25". */
 const NUMBER_PATTERN = /(?:\d|(?<![\p{L}/₹])[.,](?=\d))(?:[\d.,' ]*\d)?/u;
 /** After any other letters, as in "KWD.750", the point could also be a decimal point. */
 const ABBREVIATED_SYMBOL_PATTERN = /^(bs|fr|gs|kr|rp|rs)\./i;
-/** Groups of three, or Indian groups of two before the last three, with one separator. */
+/**
+ * Matches groups of three digits, or Indian groups of two before the last three, with one kind of
+ * separator.
+ */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
 
-/** Returns the number in `text`, or null if anything but a mark of the currency surrounds it. */
-function extractNumber(text: string, money: MoneySettings): string | null {
+/** Returns the number in `text`, or null if the rest of `text` is not a symbol of the currency. */
+function extractNumber(text: string, moneySettings: MoneySettings): string | null {
   const normalizedText = normalizeDigits(text)
     .replaceAll('’', "'")
     .replace(/(?<=\d)([.,][-–]*|\/[-=])(?=\D*$)/, ''); // "12,-", "12." and "120/-" are integers.
@@ -25,7 +28,9 @@ function extractNumber(text: string, money: MoneySettings): string | null {
   const numberText = NUMBER_PATTERN.exec(normalizedText)?.[0];
   if (numberText === undefined) return null;
   const currencySymbol = normalizedText.replace(numberText, '').trim();
-  return currencySymbol === '' || isCurrencySymbol(currencySymbol, money) ? numberText : null;
+  return currencySymbol === '' || isCurrencySymbol(currencySymbol, moneySettings)
+    ? numberText
+    : null;
 }
 
 /** Decides the role of the last point or comma in `numberText`. */
@@ -38,7 +43,8 @@ function classifySeparator(
   const exponent = getCurrencyExponent(currency);
   if (separators.length !== 1 || exponent === 0) return 'group';
 
-  // "1.250" is a whole or a fractional amount: the locale and the currency must agree on which.
+  // "1.250" can be 1250 or 1.25, so it is accepted only if `locale` and `currency` imply the same
+  // reading.
   const roleByCurrency = exponent < 3 ? 'group' : 'decimal';
   return separators[0] === getSeparators(locale)[roleByCurrency] ? roleByCurrency : 'ambiguous';
 }

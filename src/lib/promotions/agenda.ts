@@ -1,12 +1,12 @@
 import { sortBy } from 'es-toolkit/array';
 
-import { convertToLocal } from '@/src/lib/time/zoned-time';
+import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import type { HappyHour, Promotion, PromotionKind, PromotionStatus } from '@/src/types/promotion';
 import type { Instant } from '@/src/types/time';
 
 import { findNextStart, isHappyHourRunning, startsOnDate } from './happy-hour-schedule';
 import { FINISHED_STATUSES, isHappyHour, isOffer, UNFINISHED_STATUSES } from './kinds';
-import { getPromotionStatus, isAdvertised } from './status';
+import { getPromotionStatus, isPublishedAndUnfinished } from './status';
 
 export interface StatusGroup {
   status: PromotionStatus;
@@ -18,27 +18,30 @@ export function isRunning(promotion: Promotion, now: Date, timeZone: string): bo
   return ['active', 'live'].includes(getPromotionStatus(promotion, now));
 }
 
-/** Published promotions that are not running and start after `now`, soonest first. */
-export function listUpcoming(
+/** Lists the published promotions that are not running at `now`, ordered by their next start. */
+export function listUpcomingPromotions(
   promotions: Promotion[],
   now: Date,
   timeZone: string,
 ): { promotion: Promotion; startsAt: Instant }[] {
-  const upcoming = promotions
-    .filter((promotion) => isAdvertised(promotion, now) && !isRunning(promotion, now, timeZone))
+  const upcomingRows = promotions
+    .filter(
+      (promotion) =>
+        isPublishedAndUnfinished(promotion, now) && !isRunning(promotion, now, timeZone),
+    )
     .flatMap((promotion) => {
       const startsAt = isHappyHour(promotion)
         ? findNextStart(promotion, now, timeZone)
         : promotion.startsAt;
       return startsAt === undefined ? [] : { promotion, startsAt };
     });
-  return sortBy(upcoming, ['startsAt']);
+  return sortBy(upcomingRows, ['startsAt']);
 }
 
 /** Includes a window that started yesterday and is still running. */
-function runsToday(happyHour: HappyHour, now: Date, timeZone: string): boolean {
-  const today = convertToLocal(now, timeZone).date;
-  const startsToday = isAdvertised(happyHour, now) && startsOnDate(happyHour, today);
+function isHappyHourToday(happyHour: HappyHour, now: Date, timeZone: string): boolean {
+  const today = convertToLocalDateTime(now, timeZone).date;
+  const startsToday = isPublishedAndUnfinished(happyHour, now) && startsOnDate(happyHour, today);
   return startsToday || isHappyHourRunning(happyHour, now, timeZone);
 }
 
@@ -48,18 +51,20 @@ export function countCurrentPromotions(
   now: Date,
   timeZone: string,
 ): Record<PromotionKind, number> {
-  const countWithStatus = (records: Promotion[], status: PromotionStatus): number =>
+  const countPromotionsWithStatus = (records: Promotion[], status: PromotionStatus): number =>
     records.filter((record) => getPromotionStatus(record, now) === status).length;
   const happyHours = promotions.filter(isHappyHour);
   return {
-    offer: countWithStatus(promotions.filter(isOffer), 'active'),
-    event: countWithStatus(promotions, 'upcoming'),
-    happyHour: happyHours.filter((happyHour) => runsToday(happyHour, now, timeZone)).length,
+    offer: countPromotionsWithStatus(promotions.filter(isOffer), 'active'),
+    event: countPromotionsWithStatus(promotions, 'upcoming'),
+    happyHour: happyHours.filter((happyHour) => isHappyHourToday(happyHour, now, timeZone)).length,
   };
 }
 
-/** Unfinished groups list the earliest start first; finished groups the latest end first. */
-export function groupByStatus(
+/**
+ * An unfinished group is ordered by ascending start, and a finished group by descending `endsAt`.
+ */
+export function groupPromotionsByStatus(
   kind: PromotionKind,
   promotions: Promotion[],
   now: Date,
@@ -68,9 +73,11 @@ export function groupByStatus(
     (promotion) => (isHappyHour(promotion) ? promotion.startTime : promotion.startsAt),
   ]);
   const byLatestEnd = sortBy(promotions, [(promotion) => -(promotion.endsAt ?? 0)]);
-  const createGroup = (status: PromotionStatus, sorted: Promotion[]): StatusGroup => ({
+  const createGroup = (status: PromotionStatus, sortedPromotions: Promotion[]): StatusGroup => ({
     status,
-    promotions: sorted.filter((promotion) => getPromotionStatus(promotion, now) === status),
+    promotions: sortedPromotions.filter(
+      (promotion) => getPromotionStatus(promotion, now) === status,
+    ),
   });
   return [
     ...UNFINISHED_STATUSES[kind].map((status) => createGroup(status, byStart)),

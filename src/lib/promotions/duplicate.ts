@@ -8,7 +8,7 @@ import {
 } from '@/src/lib/time/calendar';
 import {
   convertToInstantRange,
-  convertToLocal,
+  convertToLocalDateTime,
   convertToLocalRange,
 } from '@/src/lib/time/zoned-time';
 import type { HappyHour, Promotion } from '@/src/types/promotion';
@@ -17,7 +17,9 @@ import type { InstantRange, LocalDate } from '@/src/types/time';
 import { calculateEndsAt } from './happy-hour-schedule';
 import { isHappyHour } from './kinds';
 
-/** The fewest whole weeks, in days, that move the start past `endDate` and to `today` or later. */
+/**
+ * Returns the smallest multiple of 7 that moves `startDate` past `endDate` and to `today` or later.
+ */
 function countShiftDays(startDate: LocalDate, endDate: LocalDate, today: LocalDate): number {
   const minimumDays = Math.max(
     countDaysBetween(startDate, endDate) + 1,
@@ -38,24 +40,27 @@ function shiftHappyHour(happyHour: HappyHour, today: LocalDate, timeZone: string
     return { ...happyHour, validFrom: getLaterDate(validFrom, today) };
   }
   const dayCount = countShiftDays(validFrom, validUntil, today);
-  const shifted = {
+  const shiftedPromotion = {
     ...happyHour,
     validFrom: addLocalDays(validFrom, dayCount),
     validUntil: addLocalDays(validUntil, dayCount),
   };
-  return { ...shifted, endsAt: calculateEndsAt(shifted, timeZone) };
+  return { ...shiftedPromotion, endsAt: calculateEndsAt(shiftedPromotion, timeZone) };
 }
 
-/** A draft copy whose dates move forward by whole weeks, keeping weekdays and local times. */
+/**
+ * Returns a draft copy whose dates are later by whole weeks, which keeps its weekdays and local
+ * times.
+ */
 export function createDuplicate(
   promotion: Promotion,
   id: string,
   now: Date,
   timeZone: string,
 ): Promotion {
-  const today = convertToLocal(now, timeZone).date;
-  const shifted = isHappyHour(promotion)
+  const today = convertToLocalDateTime(now, timeZone).date;
+  const shiftedPromotion = isHappyHour(promotion)
     ? shiftHappyHour(promotion, today, timeZone)
     : { ...promotion, ...shiftRange(promotion, today, timeZone) };
-  return { ...shifted, id, status: 'draft', pushedAt: null };
+  return { ...shiftedPromotion, id, status: 'draft', pushedAt: null };
 }

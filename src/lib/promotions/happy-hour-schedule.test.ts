@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import {
   formatUtcDate,
   happyHourArbitrary,
-  zonedMomentArbitrary,
+  zonedInstantArbitrary,
 } from '@/test/support/arbitraries';
 import { buildHappyHour } from '@/test/support/builders';
 
@@ -20,7 +20,9 @@ const saturdayNight = buildHappyHour({ weekdays: [6], startTime: '22:00', endTim
 
 const getSlot = (time) => Number(time.slice(0, 2)) * 2 + Math.floor(Number(time.slice(3)) / 30);
 
-/** A reference model: the half hours of the week that a happy hour covers. */
+/**
+ * Lists the half hours of the week that a happy hour covers, as a reference for the overlap check.
+ */
 function listWeekSlots({ weekdays, startTime, endTime }) {
   const endSlot = getSlot(endTime) + (endTime < startTime ? 48 : 0);
   return weekdays.flatMap((weekday) =>
@@ -51,7 +53,7 @@ describe('isHappyHourRunning', () => {
     expect(isHappyHourRunning(happyHour, new Date('2027-01-10T01:00Z'), LONDON)).toBe(true);
   });
 
-  test('the first valid day does not inherit the night before', () => {
+  test('returns false for an overnight window that starts before validFrom', () => {
     const happyHour = { ...saturdayNight, validFrom: '2027-01-10' };
 
     expect(isHappyHourRunning(happyHour, new Date('2027-01-10T01:00Z'), LONDON)).toBe(false);
@@ -65,7 +67,7 @@ describe('isHappyHourRunning', () => {
 
   test('follows the wall clock of the restaurant around DST changes', () => {
     fc.assert(
-      fc.property(happyHourArbitrary, zonedMomentArbitrary, (happyHour, { now, timeZone }) => {
+      fc.property(happyHourArbitrary, zonedInstantArbitrary, (happyHour, { now, timeZone }) => {
         const expected = listWeekSlots(happyHour).includes(getWeekSlot(now, timeZone));
 
         expect(isHappyHourRunning(happyHour, now, timeZone)).toBe(expected);
@@ -81,7 +83,7 @@ describe('findOverlappingHappyHour', () => {
     expect(findOverlappingHappyHour(sundayMorning, [saturdayNight])).toBe(saturdayNight);
   });
 
-  test('windows that only touch do not conflict', () => {
+  test('returns undefined when startTime equals the other endTime', () => {
     expect(
       findOverlappingHappyHour({ ...sundayMorning, startTime: '02:00' }, [saturdayNight]),
     ).toBeUndefined();
@@ -121,7 +123,7 @@ describe('calculateEndsAt', () => {
     fc.assert(
       fc.property(
         happyHourArbitrary,
-        zonedMomentArbitrary,
+        zonedInstantArbitrary,
         fc.integer({ min: -1, max: 1 }),
         (schedule, { now, timeZone }, dayOffset) => {
           const happyHour = { ...schedule, validUntil: formatUtcDate(now, dayOffset) };

@@ -7,7 +7,7 @@ import {
   isOvernight,
   type WeeklyWindow,
 } from '@/src/lib/time/weekly-window';
-import { convertToInstant, convertToLocal } from '@/src/lib/time/zoned-time';
+import { convertToInstant, convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import type { HappyHour } from '@/src/types/promotion';
 import type { Instant, LocalDate } from '@/src/types/time';
 
@@ -23,7 +23,7 @@ export function startsOnDate(schedule: HappyHourSchedule, date: LocalDate): bool
   return isValid && weekdays.includes(getWeekday(date));
 }
 
-/** The start dates from `firstDate` to the same weekday a week later, inclusive. */
+/** Lists the dates on which a window starts, from `firstDate` to 7 days later, inclusive. */
 function listStartDates(schedule: HappyHourSchedule, firstDate: LocalDate): LocalDate[] {
   const dates = Array.from({ length: daysInWeek + 1 }, (_, index) =>
     addLocalDays(firstDate, index),
@@ -39,7 +39,7 @@ export function hasAnyWindow(schedule: HappyHourSchedule): boolean {
 export function isHappyHourRunning(happyHour: HappyHour, now: Date, timeZone: string): boolean {
   if (happyHour.status !== 'active') return false;
   const { startTime, endTime } = happyHour;
-  const { date, time } = convertToLocal(now, timeZone);
+  const { date, time } = convertToLocalDateTime(now, timeZone);
   if (!isOvernight(startTime, endTime)) {
     return time >= startTime && time < endTime && startsOnDate(happyHour, date);
   }
@@ -52,13 +52,13 @@ export function findNextStart(
   now: Date,
   timeZone: string,
 ): Instant | undefined {
-  const today = convertToLocal(now, timeZone).date;
+  const today = convertToLocalDateTime(now, timeZone).date;
   return listStartDates(schedule, getLaterDate(schedule.validFrom, today))
     .map((date) => convertToInstant({ date, time: schedule.startTime }, timeZone))
     .find((instant) => instant > now.getTime());
 }
 
-/** The end of the last window, or null if the schedule has no `validUntil`. */
+/** Returns the end of the last window, or null if `validUntil` is null. */
 export function calculateEndsAt(schedule: HappyHourSchedule, timeZone: string): Instant | null {
   const { startTime, endTime, validUntil } = schedule;
   if (validUntil === null) return null;

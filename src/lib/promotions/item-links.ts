@@ -4,7 +4,7 @@ import type { MenuItem } from '@/src/types/menu';
 import type { HappyHour, Offer, Promotion } from '@/src/types/promotion';
 
 import { KIND_NAMES, UNFINISHED_STATUSES } from './kinds';
-import { getPromotionStatus, isAdvertised } from './status';
+import { getPromotionStatus, isPublishedAndUnfinished } from './status';
 
 export type ItemsById = Map<string, MenuItem>;
 
@@ -82,7 +82,7 @@ export function unlinkDeletedItems(
   now: Date,
 ): Offer | HappyHour {
   const unlinkedPromotion = removeMissingItems(promotion, remainingItems);
-  if (!isAdvertised(promotion, now) || hasValidItems(unlinkedPromotion, remainingItems))
+  if (!isPublishedAndUnfinished(promotion, now) || hasValidItems(unlinkedPromotion, remainingItems))
     return unlinkedPromotion;
   return unlinkedPromotion.kind === 'offer'
     ? { ...unlinkedPromotion, status: 'draft' }

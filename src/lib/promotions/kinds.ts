@@ -21,14 +21,14 @@ export const PROMOTION_COLLECTIONS = {
   happyHour: 'happyHours',
 } as const;
 
-/** Records stored with one of these statuses are always loaded. In display order. */
+/** Records with these statuses are always loaded, and their groups are displayed in this order. */
 export const UNFINISHED_STATUSES: Record<PromotionKind, PromotionStatus[]> = {
   offer: ['active', 'scheduled', 'draft'],
   event: ['live', 'upcoming', 'draft'],
   happyHour: ['active', 'paused', 'draft'],
 };
 
-/** Records stored with one of these statuses are loaded a page at a time. In display order. */
+/** Records with these statuses are paged, and their groups are displayed in this order. */
 export const FINISHED_STATUSES: Record<PromotionKind, PromotionStatus[]> = {
   offer: ['expired', 'archived'],
   event: ['ended', 'cancelled'],

@@ -28,7 +28,7 @@ test.each([happyHour, offer])('a price above the limit of "$title" is accepted',
   expect(findConflict(601, promotion)).toBeUndefined();
 });
 
-test.each([happyHour, offer])('a draft of "$title" blocks nothing', (promotion) => {
+test.each([happyHour, offer])('a draft of "$title" causes no conflict', (promotion) => {
   expect(findConflict(600, { ...promotion, status: 'draft' })).toBeUndefined();
 });
 

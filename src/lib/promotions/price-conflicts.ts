@@ -4,12 +4,12 @@ import type { MenuItem } from '@/src/types/menu';
 import type { HappyHour, Offer, Promotion } from '@/src/types/promotion';
 
 import { isHappyHour, isOffer } from './kinds';
-import { isAdvertised } from './status';
+import { isPublishedAndUnfinished } from './status';
 
 export interface PriceContext {
   items: MenuItem[];
   promotions: Promotion[];
-  money: MoneySettings;
+  moneySettings: MoneySettings;
   now: Date;
 }
 
@@ -25,7 +25,7 @@ interface PriceConflict {
  */
 export function findPriceConflicts(
   newPrices: Map<string, number>,
-  { items, promotions, now }: Omit<PriceContext, 'money'>,
+  { items, promotions, now }: Omit<PriceContext, 'moneySettings'>,
 ): Map<string, PriceConflict> {
   const conflicts = new Map<string, PriceConflict>();
   const currentPrices = new Map(items.map((item) => [item.id, item.priceCents]));
@@ -33,7 +33,9 @@ export function findPriceConflicts(
     newPrices.get(itemId) ?? currentPrices.get(itemId) ?? 0;
   const isReduced = (itemId: string): boolean =>
     getPrice(itemId) < (currentPrices.get(itemId) ?? 0);
-  const publishedPromotions = promotions.filter((promotion) => isAdvertised(promotion, now));
+  const publishedPromotions = promotions.filter((promotion) =>
+    isPublishedAndUnfinished(promotion, now),
+  );
 
   for (const promotion of publishedPromotions.filter(isHappyHour)) {
     for (const { itemId, specialPriceCents: limitCents } of promotion.items) {
@@ -64,7 +66,7 @@ export function validateNewPrices(
       promotion.kind === 'offer' ? 'the discount in the offer' : 'its price in the happy hour';
     messages.set(
       itemId,
-      `Must stay above ${formatPrice(limitCents, priceContext.money)}, ${limitName} “${promotion.title}”`,
+      `Must stay above ${formatPrice(limitCents, priceContext.moneySettings)}, ${limitName} “${promotion.title}”`,
     );
   }
   return messages;

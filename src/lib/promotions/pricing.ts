@@ -5,7 +5,7 @@ import { isHappyHour, isOffer } from './kinds';
 
 export interface EffectivePrice {
   priceCents: number;
-  /** The promotion that sets the price, or null at the normal price. */
+  /** This is null if the normal price applies. */
   promotion: Promotion | null;
 }
 
@@ -35,7 +35,9 @@ function calculatePromotionPrice(item: MenuItem, promotion: Promotion): number {
   return entry ? calculateHappyHourItemPrice(item.priceCents, entry) : item.priceCents;
 }
 
-/** Promotions do not stack: the lowest price applies. */
+/**
+ * Returns the lowest price under any one of `runningPromotions`, because promotions do not stack.
+ */
 export function calculateEffectivePrice(
   item: MenuItem,
   runningPromotions: Promotion[],

@@ -35,7 +35,10 @@ function getHappyHourStatus(happyHour: HappyHour, now: Date): HappyHourStatus {
   return hasPassed(happyHour.endsAt, now) ? 'ended' : happyHour.status;
 }
 
-/** The status at `now`. The stored one lags until the next run of the status job. */
+/**
+ * Derives the status at `now`, because the stored `status` lags until the next run of the status
+ * job.
+ */
 export function getPromotionStatus(promotion: Promotion, now: Date): PromotionStatus {
   if (isOffer(promotion)) return getOfferStatus(promotion, now);
   if (isHappyHour(promotion)) return getHappyHourStatus(promotion, now);
@@ -69,12 +72,11 @@ export function isPushable(promotion: Promotion, now: Date): boolean {
   return PUSHABLE_STATUSES.includes(getPromotionStatus(promotion, now));
 }
 
-/** True if `promotion` is published and has not finished: diners see it as current or coming. */
-export function isAdvertised(promotion: Promotion, now: Date): boolean {
+export function isPublishedAndUnfinished(promotion: Promotion, now: Date): boolean {
   return isPushable(promotion, now) || getPromotionStatus(promotion, now) === 'live';
 }
 
-/** The instants at which the status of any of `promotions` can change. */
+/** Lists the instants at which the status of any of `promotions` can change. */
 export function listTransitionInstants(promotions: Promotion[]): Instant[] {
   return promotions.flatMap((promotion) =>
     isHappyHour(promotion) ? (promotion.endsAt ?? []) : [promotion.startsAt, promotion.endsAt],

@@ -9,7 +9,7 @@ import {
   formatTimeRange,
   formatWeekdays,
 } from '@/src/lib/time/format';
-import { convertToLocal } from '@/src/lib/time/zoned-time';
+import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import type { ClockSettings, DisplaySettings } from '@/src/types/display';
 import type { MenuItem } from '@/src/types/menu';
 import type { HappyHour, Offer, Promotion } from '@/src/types/promotion';
@@ -19,7 +19,7 @@ import { listLinkedItems } from './item-links';
 import { isHappyHour, isOffer } from './kinds';
 
 export interface SummaryContext {
-  display: DisplaySettings;
+  displaySettings: DisplaySettings;
   now: Date;
   itemsById: Map<string, MenuItem>;
 }
@@ -30,61 +30,70 @@ function describeLinkedItems(promotion: Promotion, { itemsById }: SummaryContext
   );
 }
 
-function describeOffer(offer: Offer, context: SummaryContext): string {
+function describeOffer(offer: Offer, summaryContext: SummaryContext): string {
   if (offer.discountValue === null) return offer.discountText ?? '';
-  const linkedItems = offer.scope === 'menu' ? undefined : describeLinkedItems(offer, context);
+  const linkedItems =
+    offer.scope === 'menu' ? undefined : describeLinkedItems(offer, summaryContext);
   return offer.discountType === 'percent'
     ? `${offer.discountValue}% off ${linkedItems ?? 'the whole menu'}`
-    : `${formatPrice(offer.discountValue, context.display)} off ${linkedItems ?? 'the bill'}`;
+    : `${formatPrice(offer.discountValue, summaryContext.displaySettings)} off ${linkedItems ?? 'the bill'}`;
 }
 
-function describeHappyHour(happyHour: HappyHour, context: SummaryContext): string {
+function describeHappyHour(happyHour: HappyHour, summaryContext: SummaryContext): string {
   const [firstEntry] = happyHour.items;
   if (!firstEntry) return 'No items';
   const percent = firstEntry.discountPercent;
   const isUniform =
     percent !== null && happyHour.items.every((entry) => entry.discountPercent === percent);
   const discount = isUniform ? `${percent}% off` : 'Special prices on';
-  return `${discount} ${describeLinkedItems(happyHour, context)}`;
+  return `${discount} ${describeLinkedItems(happyHour, summaryContext)}`;
 }
 
-/** What diners get, for example "20% off Hummus" and "Workshop at 12 Market Street". */
-export function describeBenefit(promotion: Promotion, context: SummaryContext): string {
-  if (isOffer(promotion)) return describeOffer(promotion, context);
-  if (isHappyHour(promotion)) return describeHappyHour(promotion, context);
+/** For example "20% off Hummus" and "Workshop at 12 Market Street". */
+export function describeBenefit(promotion: Promotion, summaryContext: SummaryContext): string {
+  if (isOffer(promotion)) return describeOffer(promotion, summaryContext);
+  if (isHappyHour(promotion)) return describeHappyHour(promotion, summaryContext);
   const categoryName = promotion.category === 'other' ? 'Event' : upperFirst(promotion.category);
   return `${categoryName} at ${promotion.venue}`;
 }
 
 /** For example "Mon–Fri 15:00–17:00". */
-export function describeWeeklyTimes(happyHour: HappyHour, clock: ClockSettings): string {
+export function describeWeeklyTimes(happyHour: HappyHour, clockSettings: ClockSettings): string {
   const { weekdays, startTime, endTime } = happyHour;
-  return `${formatWeekdays(weekdays)} ${formatTimeRange(startTime, endTime, clock)}`;
+  return `${formatWeekdays(weekdays)} ${formatTimeRange(startTime, endTime, clockSettings)}`;
 }
 
 function describeRange(
   { startsAt, endsAt }: InstantRange,
-  { display, now }: SummaryContext,
+  { displaySettings, now }: SummaryContext,
 ): string {
-  const end = convertToLocal(endsAt, display.timeZone);
-  const isSingleDay = convertToLocal(startsAt, display.timeZone).date === end.date;
-  const endText = isSingleDay ? formatTime(end.time, display) : formatInstant(endsAt, now, display);
-  return `${upperFirst(formatInstant(startsAt, now, display))} until ${endText}`;
+  const end = convertToLocalDateTime(endsAt, displaySettings.timeZone);
+  const isSingleDay = convertToLocalDateTime(startsAt, displaySettings.timeZone).date === end.date;
+  const endText = isSingleDay
+    ? formatTime(end.time, displaySettings)
+    : formatInstant(endsAt, now, displaySettings);
+  return `${upperFirst(formatInstant(startsAt, now, displaySettings))} until ${endText}`;
 }
 
-export function describeSchedule(promotion: Promotion, context: SummaryContext): string {
-  if (!isHappyHour(promotion)) return describeRange(promotion, context);
+export function describeSchedule(promotion: Promotion, summaryContext: SummaryContext): string {
+  if (!isHappyHour(promotion)) return describeRange(promotion, summaryContext);
   const { validFrom, validUntil } = promotion;
-  const today = convertToLocal(context.now, context.display.timeZone).date;
-  const parts = [describeWeeklyTimes(promotion, context.display)];
+  const today = convertToLocalDateTime(
+    summaryContext.now,
+    summaryContext.displaySettings.timeZone,
+  ).date;
+  const parts = [describeWeeklyTimes(promotion, summaryContext.displaySettings)];
   if (validFrom > today) parts.push(`from ${formatRelativeDate(validFrom, today)}`);
   if (validUntil) parts.push(`until ${formatRelativeDate(validUntil, today)}`);
   return parts.join(', ');
 }
 
-/** When a running promotion stops, for example "Ends today at 17:00". */
-export function describeEnd(promotion: Promotion, { display, now }: SummaryContext): string {
+/** For example "Ends today at 17:00". */
+export function describeEnd(
+  promotion: Promotion,
+  { displaySettings, now }: SummaryContext,
+): string {
   return isHappyHour(promotion)
-    ? `Ends at ${formatTime(promotion.endTime, display)}`
-    : `Ends ${formatInstant(promotion.endsAt, now, display)}`;
+    ? `Ends at ${formatTime(promotion.endTime, displaySettings)}`
+    : `Ends ${formatInstant(promotion.endsAt, now, displaySettings)}`;
 }

@@ -20,13 +20,15 @@ export interface TimelineBar extends TimeRange {
   length: number;
 }
 
-export interface WeekTimeline {
-  /** Evenly spaced, from the start of the axis to its end. */
+export interface WeekTimelineLayout {
+  /** These times are evenly spaced, and include both ends of the axis. */
   axisTimes: LocalTime[];
   days: { weekday: number; openingBars: TimelineBar[]; happyHourBars: TimelineBar[] }[];
 }
 
-/** Hours since the starting day's midnight, so an overnight range ends after 24. */
+/**
+ * Returns hours since midnight of the starting day, so the end of an overnight range is above 24.
+ */
 function getHourBounds({ startTime, endTime }: TimeRange): [number, number] {
   const { startMinute, durationMinutes } = createWeeklyWindow(0, startTime, endTime);
   return [startMinute / minutesInHour, (startMinute + durationMinutes) / minutesInHour];
@@ -37,7 +39,10 @@ function convertPeriod({ open, close }: OpeningPeriod): TimeRange {
 }
 
 /** Lays out one row per weekday. An overnight range stays in the row of its starting day. */
-export function buildWeekTimeline(hours: OpeningPeriod[], happyHours: HappyHour[]): WeekTimeline {
+export function buildWeekTimeline(
+  hours: OpeningPeriod[],
+  happyHours: HappyHour[],
+): WeekTimelineLayout {
   const hoursInDay = minutesInDay / minutesInHour;
   const openPeriods = listOpenPeriods(hours);
   const usedBounds = [...openPeriods.map(convertPeriod), ...happyHours].flatMap(getHourBounds);

@@ -6,7 +6,7 @@ import {
 } from '@/src/lib/promotions/summaries';
 import { truncateText } from '@/src/lib/text';
 import { formatAbsoluteDate, formatTime } from '@/src/lib/time/format';
-import { convertToLocal, convertToLocalRange } from '@/src/lib/time/zoned-time';
+import { convertToLocalDateTime, convertToLocalRange } from '@/src/lib/time/zoned-time';
 import type { Promotion } from '@/src/types/promotion';
 import type { PushMessage } from '@/src/types/push';
 import type { Restaurant } from '@/src/types/restaurant';
@@ -16,20 +16,20 @@ import type { LocalDateTime } from '@/src/types/time';
 const MAX_RESTAURANT_NAME_LENGTH = 50;
 
 /** Uses absolute dates, because a push can be read on a later day. */
-function describeDates(promotion: Promotion, { display, now }: SummaryContext): string {
-  const today = convertToLocal(now, display.timeZone).date;
+function describeDates(promotion: Promotion, { displaySettings, now }: SummaryContext): string {
+  const today = convertToLocalDateTime(now, displaySettings.timeZone).date;
   if (promotion.kind === 'happyHour') {
     const startText =
       promotion.validFrom > today ? `, from ${formatAbsoluteDate(promotion.validFrom, today)}` : '';
-    return `, ${describeWeeklyTimes(promotion, display).replace('Every', 'every')}${startText}`;
+    return `, ${describeWeeklyTimes(promotion, displaySettings).replace('Every', 'every')}${startText}`;
   }
 
-  const { start, end } = convertToLocalRange(promotion, display.timeZone);
+  const { start, end } = convertToLocalRange(promotion, displaySettings.timeZone);
   const formatDateTime = ({ date, time }: LocalDateTime): string =>
-    `${formatAbsoluteDate(date, today)}, ${formatTime(time, display)}`;
+    `${formatAbsoluteDate(date, today)}, ${formatTime(time, displaySettings)}`;
   if (promotion.startsAt <= now.getTime()) return ` until ${formatDateTime(end)}`;
   if (start.date === end.date)
-    return ` on ${formatDateTime(start)}–${formatTime(end.time, display)}`;
+    return ` on ${formatDateTime(start)}–${formatTime(end.time, displaySettings)}`;
   return ` from ${formatDateTime(start)} until ${formatDateTime(end)}`;
 }
 
@@ -37,10 +37,10 @@ function describeDates(promotion: Promotion, { display, now }: SummaryContext): 
 export function createDefaultMessage(
   promotion: Promotion,
   restaurant: Pick<Restaurant, 'name' | 'address'>,
-  context: SummaryContext,
+  summaryContext: SummaryContext,
 ): PushMessage {
   const name = truncateText(restaurant.name, MAX_RESTAURANT_NAME_LENGTH);
-  const datesText = describeDates(promotion, context);
+  const datesText = describeDates(promotion, summaryContext);
   const joinBody = (text: string, suffix: string): string =>
     truncateText(text, MAX_LENGTH.pushBody - suffix.length) + suffix;
 
@@ -49,7 +49,7 @@ export function createDefaultMessage(
     return {
       title,
       body: joinBody(
-        describeBenefit(promotion, context).replace(/[.!]+$/, ''),
+        describeBenefit(promotion, summaryContext).replace(/[.!]+$/, ''),
         ` at ${name}${datesText}.`,
       ),
     };

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { MAX_COUNT } from '@/src/lib/limits';
 import { isPushable } from '@/src/lib/promotions/status';
-import type { RefusalReason } from '@/src/types/callables';
+import type { RejectionReason } from '@/src/types/callables';
 import type { Promotion } from '@/src/types/promotion';
 import type { PushStatus } from '@/src/types/push';
 import type { Restaurant } from '@/src/types/restaurant';
@@ -21,13 +21,13 @@ export function calculatePushQuota(sentInstants: Instant[]): PushQuota {
   };
 }
 
-/** The composer uses this to disable Send, and `sendPush` to refuse. */
-export function findPushRefusal(
+/** The composer calls this to disable Send, and `reserveQuota` to reject the request. */
+export function getPushRejectionReason(
   restaurant: Restaurant | undefined,
   promotion: Promotion | undefined,
   status: PushStatus,
   now: Date,
-): RefusalReason | undefined {
+): RejectionReason | undefined {
   if (!promotion) return 'promotion-not-found';
   if (restaurant?.status !== 'published') return 'restaurant-not-published';
   if (!isPushable(promotion, now)) return 'promotion-not-pushable';

@@ -1,5 +1,5 @@
 import { formatInstant, formatTime } from '@/src/lib/time/format';
-import { convertToLocal } from '@/src/lib/time/zoned-time';
+import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import type { DisplaySettings } from '@/src/types/display';
 import type { Promotion } from '@/src/types/promotion';
 
@@ -7,20 +7,22 @@ import { PUSH_QUOTA_WINDOW_MS } from './eligibility';
 
 const QUIET_HOURS = { start: '22:00', end: '08:00' };
 
-/** What the owner has to confirm before a push about `promotion` is sent at `now`. */
+/** Lists the warnings that the owner has to confirm before a push is sent at `now`. */
 export function listPushWarnings(
   { pushedAt }: Promotion,
   now: Date,
-  display: DisplaySettings,
+  displaySettings: DisplaySettings,
 ): string[] {
   const warnings = [];
   if (pushedAt !== null && now.getTime() - pushedAt < PUSH_QUOTA_WINDOW_MS) {
-    warnings.push(`A push about this already went out ${formatInstant(pushedAt, now, display)}.`);
+    warnings.push(
+      `A push about this already went out ${formatInstant(pushedAt, now, displaySettings)}.`,
+    );
   }
-  const { time } = convertToLocal(now, display.timeZone);
+  const { time } = convertToLocalDateTime(now, displaySettings.timeZone);
   if (time >= QUIET_HOURS.start || time < QUIET_HOURS.end) {
     warnings.push(
-      `It is ${formatTime(time, display)} at your restaurant. A push could wake your followers.`,
+      `It is ${formatTime(time, displaySettings)} at your restaurant. A push could wake your followers.`,
     );
   }
   return warnings;

@@ -11,7 +11,7 @@ function mergeChangesById(updates: RecordUpdate[]): Map<string, RecordUpdate['ch
   return changesById;
 }
 
-/** Records without an update keep their identity. */
+/** A record without an update keeps its object identity. */
 export function applyUpdates<TRecord extends { id: string }>(
   records: TRecord[],
   updates: RecordUpdate[],

@@ -13,7 +13,7 @@ test.each([
 });
 
 test.each(['', '51.5', '51,5', '91.0, 0.0', '0.0, 181.0', `51°99'N 0°7'W`, 'London'])(
-  'refuses %p',
+  'returns null for %p',
   (text) => {
     expect(parseCoordinates(text)).toBeNull();
   },

@@ -3,7 +3,7 @@ import { createWeeklyWindow } from '@/src/lib/time/weekly-window';
 import {
   createNextPeriod,
   describeOpeningState,
-  findHoursProblem,
+  validateHours,
   isOpenThroughout,
 } from './opening-hours';
 
@@ -37,14 +37,14 @@ test('added periods do not overlap the existing ones', () => {
   periods.push(createNextPeriod(1, periods));
   periods.push(createNextPeriod(1, periods));
 
-  expect(findHoursProblem(periods)).toBeUndefined();
+  expect(validateHours(periods)).toBeUndefined();
 });
 
 describe('with two periods on Monday', () => {
   const hours = [buildPeriod(1, '11:30', '14:30'), buildPeriod(1, '17:30', '02:00')];
 
   test('the hours are valid', () => {
-    expect(findHoursProblem(hours)).toBeUndefined();
+    expect(validateHours(hours)).toBeUndefined();
   });
 
   test.each([
@@ -56,7 +56,7 @@ describe('with two periods on Monday', () => {
     expect(describeStateAt(hours, date, time).text).toBe(expected);
   });
 
-  test('a window across the break is outside the opening hours', () => {
+  test('isOpenThroughout is false for a window that spans two periods', () => {
     expect(isOpenThroughout(hours, createWeeklyWindow(1, '14:00', '18:00'))).toBe(false);
   });
 
@@ -75,6 +75,6 @@ test.each([
     [buildPeriod(6, '20:00', '03:00'), buildPeriod(0, '02:00', '10:00')],
     'Saturday’s hours overlap Sunday’s',
   ],
-])('invalid hours are named: case %#', (hours, expected) => {
-  expect(findHoursProblem(hours)).toBe(expected);
+])('validateHours returns an error for %j', (hours, expected) => {
+  expect(validateHours(hours)).toBe(expected);
 });

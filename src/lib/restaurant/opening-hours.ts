@@ -12,7 +12,7 @@ import {
   getMinuteOfWeek,
   type WeeklyWindow,
 } from '@/src/lib/time/weekly-window';
-import { convertToLocal } from '@/src/lib/time/zoned-time';
+import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import type { DisplaySettings } from '@/src/types/display';
 import type { OpeningPeriod } from '@/src/types/restaurant';
 
@@ -37,11 +37,11 @@ export function listDayPeriods(hours: OpeningPeriod[], weekday: number): Opening
 }
 
 export function createDefaultHours(): OpeningPeriod[] {
-  return copyToWeekdays([], [{ ...DEFAULT_PERIOD, weekday: 0 }], WEEKDAYS);
+  return copyPeriodsToWeekdays([], [{ ...DEFAULT_PERIOD, weekday: 0 }], WEEKDAYS);
 }
 
 /** Replaces the periods of each of `weekdays` with `periods`. */
-export function copyToWeekdays(
+export function copyPeriodsToWeekdays(
   hours: OpeningPeriod[],
   periods: OpeningPeriod[],
   weekdays: number[],
@@ -52,12 +52,15 @@ export function copyToWeekdays(
 }
 
 /** Gives every open day the periods of `sourceWeekday`. Closed days stay closed. */
-export function copyToOpenDays(hours: OpeningPeriod[], sourceWeekday: number): OpeningPeriod[] {
+export function copyPeriodsToOpenDays(
+  hours: OpeningPeriod[],
+  sourceWeekday: number,
+): OpeningPeriod[] {
   const openWeekdays = new Set(listOpenPeriods(hours).map(({ weekday }) => weekday));
-  return copyToWeekdays(hours, listDayPeriods(hours, sourceWeekday), [...openWeekdays]);
+  return copyPeriodsToWeekdays(hours, listDayPeriods(hours, sourceWeekday), [...openWeekdays]);
 }
 
-/** True if the restaurant is open when `window` starts and at each closing time inside it. */
+/** Returns true if `hours` cover the start of `window` and each closing time inside it. */
 export function isOpenThroughout(hours: OpeningPeriod[], window: WeeklyWindow): boolean {
   const openWindows = listOpenPeriods(hours).map(getWindow);
   const closingMinutes = openWindows
@@ -68,18 +71,20 @@ export function isOpenThroughout(hours: OpeningPeriod[], window: WeeklyWindow): 
   );
 }
 
-/** The first suggestion that overlaps none of `dayPeriods`, if there is one. */
+/**
+ * Returns the first of `SUGGESTED_PERIODS` that overlaps none of `dayPeriods`, or `DEFAULT_PERIOD`.
+ */
 export function createNextPeriod(weekday: number, dayPeriods: OpeningPeriod[]): OpeningPeriod {
   const suggestions = SUGGESTED_PERIODS.map((times) => ({ ...times, weekday, closed: false }));
   return (
-    suggestions.find((period) => !findHoursProblem([...dayPeriods, period])) ?? {
+    suggestions.find((period) => !validateHours([...dayPeriods, period])) ?? {
       ...DEFAULT_PERIOD,
       weekday,
     }
   );
 }
 
-export function findHoursProblem(hours: OpeningPeriod[]): string | undefined {
+export function validateHours(hours: OpeningPeriod[]): string | undefined {
   const openPeriods = listOpenPeriods(hours);
   for (const period of openPeriods) {
     const dayName = getWeekdayName(period.weekday);
@@ -87,11 +92,12 @@ export function findHoursProblem(hours: OpeningPeriod[]): string | undefined {
     if (listDayPeriods(hours, period.weekday).length > MAX_COUNT.periodsPerWeekday) {
       return `${dayName} can have up to ${MAX_COUNT.periodsPerWeekday} periods`;
     }
-    const overlapping = openPeriods.find(
+    const overlappingPeriod = openPeriods.find(
       (other) => other !== period && areWindowsOverlapping(getWindow(period), getWindow(other)),
     );
-    if (overlapping?.weekday === period.weekday) return `Two periods on ${dayName} overlap`;
-    if (overlapping) return `${dayName}’s hours overlap ${getWeekdayName(overlapping.weekday)}’s`;
+    if (overlappingPeriod?.weekday === period.weekday) return `Two periods on ${dayName} overlap`;
+    if (overlappingPeriod)
+      return `${dayName}’s hours overlap ${getWeekdayName(overlappingPeriod.weekday)}’s`;
   }
   return undefined;
 }
@@ -101,7 +107,7 @@ function findCurrentPeriod(
   now: Date,
   timeZone: string,
 ): OpeningPeriod | undefined {
-  const minuteOfWeek = getMinuteOfWeek(convertToLocal(now, timeZone));
+  const minuteOfWeek = getMinuteOfWeek(convertToLocalDateTime(now, timeZone));
   return listOpenPeriods(hours).find((period) => containsMinute(getWindow(period), minuteOfWeek));
 }
 
@@ -109,14 +115,14 @@ function findCurrentPeriod(
 export function describeOpeningState(
   hours: OpeningPeriod[],
   now: Date,
-  display: DisplaySettings,
+  displaySettings: DisplaySettings,
 ): { isOpen: boolean; text: string } {
-  const currentPeriod = findCurrentPeriod(hours, now, display.timeZone);
+  const currentPeriod = findCurrentPeriod(hours, now, displaySettings.timeZone);
   if (currentPeriod) {
-    return { isOpen: true, text: `Open until ${formatTime(currentPeriod.close, display)}` };
+    return { isOpen: true, text: `Open until ${formatTime(currentPeriod.close, displaySettings)}` };
   }
 
-  const localNow = convertToLocal(now, display.timeZone);
+  const localNow = convertToLocalDateTime(now, displaySettings.timeZone);
   const countMinutesUntil = (period: OpeningPeriod): number =>
     countMinutesForward(getMinuteOfWeek(localNow), getWindow(period).startMinute);
   const nextPeriod = minBy(listOpenPeriods(hours), countMinutesUntil);
@@ -125,7 +131,7 @@ export function describeOpeningState(
   const minutesFromMidnight = getMinuteOfDay(localNow.time) + countMinutesUntil(nextPeriod);
   const dayOffset = Math.floor(minutesFromMidnight / minutesInDay);
   const dayName = ['today', 'tomorrow'][dayOffset] ?? getWeekdayName(nextPeriod.weekday);
-  const openingTime = formatTime(nextPeriod.open, display);
+  const openingTime = formatTime(nextPeriod.open, displaySettings);
   return { isOpen: false, text: `Closed · opens ${dayName} at ${openingTime}` };
 }
 

@@ -12,7 +12,7 @@ import type { OpeningPeriod, ProfileFields, Restaurant } from '@/src/types/resta
 
 import { formatCoordinates, parseCoordinates } from './coordinates';
 import { describeLockedCurrency } from './currency-lock';
-import { createDefaultHours, findHoursProblem } from './opening-hours';
+import { createDefaultHours, validateHours } from './opening-hours';
 
 export interface ProfileFormValues {
   name: string;
@@ -74,12 +74,12 @@ export function buildProfileFields(values: ProfileFormValues): ProfileFields {
   };
 }
 
-function findNameProblem(name: string): string | undefined {
+function validateName(name: string): string | undefined {
   if ([...name].length >= MIN_RESTAURANT_NAME_LENGTH) return undefined;
   return `Use at least ${MIN_RESTAURANT_NAME_LENGTH} characters`;
 }
 
-function findPhoneProblem(phone: string): string | undefined {
+function validatePhone(phone: string): string | undefined {
   const compactPhone = normalizeDigits(phone).replace(/[\s()./\p{Pd}]/gu, '');
   return PHONE_PATTERN.test(compactPhone) ? undefined : 'Enter a phone number diners can call';
 }
@@ -89,7 +89,7 @@ export function createProfileSchema(
   isPublished: boolean,
   lockedCurrency?: string,
 ): Joi.ObjectSchema<ProfileFormValues> {
-  function findCoordinatesProblem(text: string): string | undefined {
+  function validateCoordinates(text: string): string | undefined {
     if (text.trim() !== '') {
       return parseCoordinates(text) ? undefined : 'Enter coordinates like 51.5136, -0.1365';
     }
@@ -98,7 +98,7 @@ export function createProfileSchema(
       : undefined;
   }
 
-  function findCoverProblem(
+  function validateCover(
     cover: ImageValue | null,
     { logo }: ProfileFormValues,
   ): string | undefined {
@@ -109,14 +109,14 @@ export function createProfileSchema(
 
   return Joi.object({
     name: createTextSchema(MAX_LENGTH.restaurantName, 'Enter your restaurant’s name').custom(
-      createRule(findNameProblem),
+      createRule(validateName),
     ),
     cuisineTags: Joi.array()
       .items(createTextSchema(MAX_LENGTH.tag))
       .max(MAX_COUNT.tags)
       .messages({ 'array.max': 'Choose up to {#limit} cuisines' }),
     phone: createTextSchema(MAX_LENGTH.phone, 'Enter a phone number').custom(
-      createRule(findPhoneProblem),
+      createRule(validatePhone),
     ),
     currency: lockedCurrency
       ? Joi.valid(lockedCurrency).messages({
@@ -124,10 +124,10 @@ export function createProfileSchema(
         })
       : Joi.string(),
     address: createTextSchema(MAX_LENGTH.address, 'Enter your address'),
-    coordinates: Joi.any().custom(createRule(findCoordinatesProblem)),
+    coordinates: Joi.any().custom(createRule(validateCoordinates)),
     placeId: Joi.string().allow(null),
     logo: imageSchema,
-    cover: imageSchema.custom(createRule(findCoverProblem)),
-    openingHours: Joi.array().custom(createRule(findHoursProblem)),
+    cover: imageSchema.custom(createRule(validateCover)),
+    openingHours: Joi.array().custom(createRule(validateHours)),
   });
 }

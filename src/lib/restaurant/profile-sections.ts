@@ -6,7 +6,7 @@ interface ProfileSection {
   fieldNames: (keyof ProfileFormValues)[];
 }
 
-/** The steps of the setup, and the sections of the profile editor. */
+/** The setup shows these as steps, and the profile editor as tabs. */
 export const PROFILE_SECTIONS: ProfileSection[] = [
   { id: 'details', title: 'Details', fieldNames: ['name', 'cuisineTags', 'phone', 'currency'] },
   { id: 'location', title: 'Location', fieldNames: ['address', 'coordinates', 'placeId'] },

@@ -1,6 +1,6 @@
 import type { Restaurant } from '@/src/types/restaurant';
 
-/** What the restaurant lacks for publishing, in the owner's words. Empty if it lacks nothing. */
+/** Lists the unmet requirements for publishing, as text for the owner. */
 export function listMissingRequirements(
   restaurant: Pick<Restaurant, 'lat' | 'logoUrl' | 'coverUrl'>,
 ): string[] {

@@ -6,9 +6,9 @@ import { parseISO } from 'date-fns/parseISO';
 
 import type { LocalDate, LocalDateTime, LocalRange, LocalTime } from '@/src/types/time';
 
-import { convertToInstant, convertToLocal } from './zoned-time';
+import { convertToInstant, convertToLocalDateTime } from './zoned-time';
 
-/** Weekday numbers in display order. 0 is Sunday. */
+/** These are in display order, and 0 is Sunday. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
@@ -34,7 +34,7 @@ export function shiftRangeEnd({ start, end }: LocalRange, newStart: LocalDateTim
   const newStartMs = convertToInstant(newStart, 'UTC');
   const durationMs = endMs - convertToInstant(start, 'UTC');
   if (durationMs <= 0) return end;
-  return convertToLocal(newStartMs + durationMs, 'UTC');
+  return convertToLocalDateTime(newStartMs + durationMs, 'UTC');
 }
 
 export function getLaterDate(first: LocalDate, second: LocalDate): LocalDate {

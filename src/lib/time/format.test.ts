@@ -24,9 +24,11 @@ test.each([
   ['2027-05-08T06:30Z', 'Sat 8 May at 12:00'],
   ['2028-01-03T06:30Z', 'Mon 3 Jan 2028 at 12:00'],
 ])('%s is shown as %p in Kolkata', (isoText, expected) => {
-  const display = { timeZone: 'Asia/Kolkata', uses24HourClock: true };
+  const displaySettings = { timeZone: 'Asia/Kolkata', uses24HourClock: true };
 
-  expect(formatInstant(Date.parse(isoText), new Date('2027-05-01T06:00Z'), display)).toBe(expected);
+  expect(formatInstant(Date.parse(isoText), new Date('2027-05-01T06:00Z'), displaySettings)).toBe(
+    expected,
+  );
 });
 
 test.each([

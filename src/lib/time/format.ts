@@ -5,7 +5,7 @@ import type { ClockSettings, DisplaySettings } from '@/src/types/display';
 import type { Instant, LocalDate, LocalTime } from '@/src/types/time';
 
 import { countDaysBetween, WEEKDAYS } from './calendar';
-import { convertToLocal } from './zoned-time';
+import { convertToLocalDateTime } from './zoned-time';
 
 const WEEKDAY_NAMES = [
   'Sunday',
@@ -45,8 +45,12 @@ export function formatTime(time: LocalTime, { uses24HourClock }: ClockSettings):
   return `${hour % 12 || 12}:${time.slice(3)}\u00a0${hour < 12 ? 'AM' : 'PM'}`;
 }
 
-export function formatTimeRange(start: LocalTime, end: LocalTime, clock: ClockSettings): string {
-  return `${formatTime(start, clock)}–${formatTime(end, clock)}`;
+export function formatTimeRange(
+  start: LocalTime,
+  end: LocalTime,
+  clockSettings: ClockSettings,
+): string {
+  return `${formatTime(start, clockSettings)}–${formatTime(end, clockSettings)}`;
 }
 
 export function formatFullDate(date: LocalDate): string {
@@ -65,10 +69,14 @@ export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
 }
 
 /** For example "tomorrow at 18:00". */
-export function formatInstant(instant: Instant, now: Date, display: DisplaySettings): string {
-  const { date, time } = convertToLocal(instant, display.timeZone);
-  const today = convertToLocal(now, display.timeZone).date;
-  return `${formatRelativeDate(date, today)} at ${formatTime(time, display)}`;
+export function formatInstant(
+  instant: Instant,
+  now: Date,
+  displaySettings: DisplaySettings,
+): string {
+  const { date, time } = convertToLocalDateTime(instant, displaySettings.timeZone);
+  const today = convertToLocalDateTime(now, displaySettings.timeZone).date;
+  return `${formatRelativeDate(date, today)} at ${formatTime(time, displaySettings)}`;
 }
 
 /** For example "New York time" and "GMT−4". */

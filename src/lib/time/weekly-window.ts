@@ -6,9 +6,9 @@ import { getMinuteOfDay, getWeekday } from './calendar';
 
 const MINUTES_IN_WEEK = daysInWeek * minutesInDay;
 
-/** A half-open interval that repeats each week. It may wrap from Saturday into Sunday. */
+/** This half-open interval repeats each week, and can wrap from Saturday into Sunday. */
 export interface WeeklyWindow {
-  /** Minutes since Sunday 00:00. */
+  /** This counts minutes since Sunday 00:00. */
   startMinute: number;
   durationMinutes: number;
 }

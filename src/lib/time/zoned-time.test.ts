@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { zonedMomentArbitrary } from '@/test/support/arbitraries';
+import { zonedInstantArbitrary } from '@/test/support/arbitraries';
 
-import { convertToInstant, convertToLocal } from './zoned-time';
+import { convertToInstant, convertToLocalDateTime } from './zoned-time';
 
 test('a local time is converted in the given zone, not the zone of the device', () => {
   expect(convertToInstant({ date: '2027-05-01', time: '23:00' }, 'Asia/Kolkata')).toBe(
@@ -13,7 +13,7 @@ test('a local time is converted in the given zone, not the zone of the device', 
 test('a time that DST skips moves forward by the gap', () => {
   const instant = convertToInstant({ date: '2027-03-28', time: '01:30' }, 'Europe/London');
 
-  expect(convertToLocal(instant, 'Europe/London').time).toBe('02:30');
+  expect(convertToLocalDateTime(instant, 'Europe/London').time).toBe('02:30');
 });
 
 test.each([
@@ -27,8 +27,8 @@ test.each([
 
 test('an instant is one of the occurrences of its local time', () => {
   fc.assert(
-    fc.property(zonedMomentArbitrary, ({ now, timeZone }) => {
-      const local = convertToLocal(now, timeZone);
+    fc.property(zonedInstantArbitrary, ({ now, timeZone }) => {
+      const local = convertToLocalDateTime(now, timeZone);
       const instants = ['first', 'last'].map((occurrence) =>
         convertToInstant(local, timeZone, occurrence),
       );
@@ -39,5 +39,7 @@ test('an instant is one of the occurrences of its local time', () => {
 });
 
 test('an unknown zone is an error, not a wrong time', () => {
-  expect(() => convertToLocal(0, 'Mars/Olympus')).toThrow('Unsupported timeZone "Mars/Olympus"');
+  expect(() => convertToLocalDateTime(0, 'Mars/Olympus')).toThrow(
+    'Unsupported timeZone "Mars/Olympus"',
+  );
 });

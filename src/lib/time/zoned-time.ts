@@ -9,8 +9,11 @@ function getOffsetMs(instant: Instant, timeZone: string): number {
   return offsetMinutes * millisecondsInMinute;
 }
 
-export function convertToLocal(moment: Instant | Date, timeZone: string): LocalDateTime {
-  const instant = Number(moment);
+export function convertToLocalDateTime(
+  dateOrInstant: Instant | Date,
+  timeZone: string,
+): LocalDateTime {
+  const instant = Number(dateOrInstant);
   const isoText = new Date(instant + getOffsetMs(instant, timeZone)).toISOString();
   return { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
 }
@@ -41,7 +44,10 @@ export function convertToLocalRange(
   { startsAt, endsAt }: InstantRange,
   timeZone: string,
 ): LocalRange {
-  return { start: convertToLocal(startsAt, timeZone), end: convertToLocal(endsAt, timeZone) };
+  return {
+    start: convertToLocalDateTime(startsAt, timeZone),
+    end: convertToLocalDateTime(endsAt, timeZone),
+  };
 }
 
 export function convertToInstantRange({ start, end }: LocalRange, timeZone: string): InstantRange {

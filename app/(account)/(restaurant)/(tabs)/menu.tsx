@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { LoadingState } from '@/src/components/layout/loading-state';
 import { Screen } from '@/src/components/layout/screen';
 import { EmptyMenu } from '@/src/components/menu/empty-menu';
-import { MenuFilterBar } from '@/src/components/menu/menu-filter-bar';
 import { MenuList } from '@/src/components/menu/menu-list';
+import { MenuListFilters } from '@/src/components/menu/menu-list-filters';
+import { useMenuFilter } from '@/src/components/menu/use-menu-filter';
 import { IconButton } from '@/src/components/ui/icon-button';
-import { useMenuFilter } from '@/src/hooks/menu/use-menu-filter';
 import { useMenu } from '@/src/hooks/queries/menu';
 
 export default function MenuRoute(): ReactNode {
@@ -39,7 +39,7 @@ export default function MenuRoute(): ReactNode {
       {menu?.items.length === 0 && <EmptyMenu />}
       {menu && menu.items.length > 0 && (
         <>
-          <MenuFilterBar {...filter} categories={menu.categories} onChange={changeFilter} />
+          <MenuListFilters {...filter} categories={menu.categories} onChange={changeFilter} />
           <MenuList menu={menu} filter={filter} />
         </>
       )}

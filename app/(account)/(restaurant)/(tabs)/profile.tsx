@@ -2,15 +2,15 @@ import Constants from 'expo-constants';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { AccountRows } from '@/src/components/account/account-rows';
 import { Screen } from '@/src/components/layout/screen';
 import { ScrollContent } from '@/src/components/layout/scroll-content';
-import { AccountRows } from '@/src/components/profile/account-rows';
 import { DraftRestaurantNotice } from '@/src/components/profile/draft-restaurant-notice';
-import { RestaurantIdentity } from '@/src/components/profile/restaurant-identity';
-import { AppText } from '@/src/components/ui/app-text';
+import { RestaurantHeader } from '@/src/components/profile/restaurant-header';
 import { ListRow } from '@/src/components/ui/list-row';
 import { RowGroup } from '@/src/components/ui/row-group';
 import { SectionHeading } from '@/src/components/ui/section-heading';
+import { Typography } from '@/src/components/ui/typography';
 import { useNow } from '@/src/hooks/use-now';
 import { describeOpenDays } from '@/src/lib/restaurant/opening-hours';
 import { formatTimeZone } from '@/src/lib/time/format';
@@ -27,7 +27,7 @@ export default function ProfileRoute(): ReactNode {
   return (
     <Screen title="Profile" isTopLevel>
       <ScrollContent>
-        <RestaurantIdentity now={now} />
+        <RestaurantHeader now={now} />
         <DraftRestaurantNotice />
         <SectionHeading title="Restaurant" />
         <RowGroup>
@@ -58,9 +58,9 @@ export default function ProfileRoute(): ReactNode {
         </RowGroup>
         <SectionHeading title="Account" />
         <AccountRows />
-        <AppText variant="detail" style={commonStyles.centeredText}>
+        <Typography variant="detail" style={commonStyles.centeredText}>
           Platebell {Constants.expoConfig?.version}
-        </AppText>
+        </Typography>
       </ScrollContent>
     </Screen>
   );

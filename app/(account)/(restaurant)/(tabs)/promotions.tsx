@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { Screen } from '@/src/components/layout/screen';
 import { PromotionList } from '@/src/components/promotions/promotion-list';
+import { getEditorRoute } from '@/src/components/promotions/routes';
 import { IconButton } from '@/src/components/ui/icon-button';
 import { SegmentedControl } from '@/src/components/ui/segmented-control';
-import { getEditorRoute } from '@/src/hooks/promotions/routes';
 import { KIND_NAMES, parsePromotionKind } from '@/src/lib/promotions/kinds';
 import { commonStyles } from '@/src/theme';
 import type { Option } from '@/src/types/display';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { LoadingState } from '@/src/components/layout/loading-state';
 import { Screen } from '@/src/components/layout/screen';
-import { CategoryList } from '@/src/components/menu/category-list';
+import { CategoryList } from '@/src/components/menu-categories/category-list';
 import { IconButton } from '@/src/components/ui/icon-button';
 import { useMenu } from '@/src/hooks/queries/menu';
 

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { RecordLoader } from '@/src/components/layout/record-loader';
-import { CategoryEditor } from '@/src/components/menu/category-editor';
+import { CategoryEditor } from '@/src/components/menu-categories/category-editor';
 import { useCategories } from '@/src/hooks/queries/menu';
 
 export default function CategoryRoute(): ReactNode {

@@ -4,20 +4,28 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { Screen } from '@/src/components/layout/screen';
 import { SheetReview } from '@/src/components/menu-import/sheet-review';
 import { SheetSourceForm } from '@/src/components/menu-import/sheet-source-form';
-import { useImportBackGuard } from '@/src/hooks/menu/use-import-back-guard';
-import { useSheetSource } from '@/src/hooks/menu/use-sheet-source';
+import { useImportNavigation } from '@/src/components/menu-import/use-import-navigation';
+import { useSheetSource } from '@/src/components/menu-import/use-sheet-source';
 
 export default function ImportRoute(): ReactNode {
-  const source = useSheetSource();
-  // Held here, so that the pasted rows are still there after going back from the preview.
+  const sheetSource = useSheetSource();
+  // The route owns `form`, so that `pastedText` survives while `SheetReview` replaces the input.
   const form = useForm({ defaultValues: { pastedText: '' } });
-  useImportBackGuard(source, form.formState.isDirty);
+  const finishImport = useImportNavigation(sheetSource, form.formState.isDirty);
 
-  if (source.sheet) return <SheetReview initialSheet={source.sheet} onBack={source.clearSheet} />;
+  if (sheetSource.sheet) {
+    return (
+      <SheetReview
+        initialSheet={sheetSource.sheet}
+        onBack={sheetSource.clearSheet}
+        onFinish={finishImport}
+      />
+    );
+  }
   return (
     <Screen title="Import menu">
       <FormProvider {...form}>
-        <SheetSourceForm source={source} />
+        <SheetSourceForm sheetSource={sheetSource} />
       </FormProvider>
     </Screen>
   );

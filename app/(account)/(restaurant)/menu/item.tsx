@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { RecordLoader } from '@/src/components/layout/record-loader';
-import { ItemEditor } from '@/src/components/menu/item-editor';
+import { ItemEditor } from '@/src/components/menu-item/item-editor';
 import { useMenuItems } from '@/src/hooks/queries/menu';
 
 export default function ItemRoute(): ReactNode {

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 
 import { Screen } from '@/src/components/layout/screen';
 import { ScrollContent } from '@/src/components/layout/scroll-content';
+import { useMenuExport } from '@/src/components/menu-import/use-menu-export';
 import { ListRow } from '@/src/components/ui/list-row';
 import { Notice } from '@/src/components/ui/notice';
 import { RowGroup } from '@/src/components/ui/row-group';
-import { useMenuExport } from '@/src/hooks/menu/use-menu-export';
 import { useMenu } from '@/src/hooks/queries/menu';
 
 export default function MenuToolsRoute(): ReactNode {

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 
 import { EditorScreen } from '@/src/components/form/editor-screen';
 import { SubmitButton } from '@/src/components/form/write-buttons';
-import { ProfileFields } from '@/src/components/profile/profile-fields';
+import { ProfileSections } from '@/src/components/profile/profile-sections';
+import { useProfileEditor } from '@/src/components/profile/use-profile-editor';
 import { Chip, ChipScroller } from '@/src/components/ui/chip';
-import { useProfileEditor } from '@/src/hooks/profile/use-profile-editor';
 import { PROFILE_SECTIONS } from '@/src/lib/restaurant/profile-sections';
 
 export default function EditProfileRoute(): ReactNode {
@@ -36,7 +36,7 @@ export default function EditProfileRoute(): ReactNode {
       }
       footer={<SubmitButton label="Save" isLoading={editor.isSaving} onPress={editor.submitForm} />}
     >
-      <ProfileFields sectionIndex={sectionIndex} lockedCurrency={lockedCurrency} />
+      <ProfileSections sectionIndex={sectionIndex} lockedCurrency={lockedCurrency} />
     </EditorScreen>
   );
 }

@@ -5,5 +5,5 @@ import { PromotionEditor } from '@/src/components/promotions/promotion-editor';
 import { eventForm } from '@/src/lib/promotions/forms/event-form';
 
 export default function EventRoute(): ReactNode {
-  return <PromotionEditor definition={eventForm} Fields={EventFields} />;
+  return <PromotionEditor formDefinition={eventForm} Fields={EventFields} />;
 }

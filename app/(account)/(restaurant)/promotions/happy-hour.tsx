@@ -5,5 +5,5 @@ import { PromotionEditor } from '@/src/components/promotions/promotion-editor';
 import { happyHourForm } from '@/src/lib/promotions/forms/happy-hour-form';
 
 export default function HappyHourRoute(): ReactNode {
-  return <PromotionEditor definition={happyHourForm} Fields={HappyHourFields} />;
+  return <PromotionEditor formDefinition={happyHourForm} Fields={HappyHourFields} />;
 }

@@ -5,5 +5,5 @@ import { PromotionEditor } from '@/src/components/promotions/promotion-editor';
 import { offerForm } from '@/src/lib/promotions/forms/offer-form';
 
 export default function OfferRoute(): ReactNode {
-  return <PromotionEditor definition={offerForm} Fields={OfferFields} />;
+  return <PromotionEditor formDefinition={offerForm} Fields={OfferFields} />;
 }

@@ -4,13 +4,11 @@ import { FieldError } from '@/src/lib/errors';
 import { createImageValue, imageSchema } from '@/src/lib/images';
 import { MAX_LENGTH } from '@/src/lib/limits';
 import { hasEnded } from '@/src/lib/promotions/status';
-import { convertToInstant, convertToLocal } from '@/src/lib/time/zoned-time';
+import { convertToInstant, convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import { createRule, createTextSchema } from '@/src/lib/validation';
 import type { ImageValue } from '@/src/types/image';
 import type { Offer } from '@/src/types/promotion';
 import type { LocalDateTime } from '@/src/types/time';
-
-// The fields that offers and events share.
 
 type DatedFields = Pick<Offer, 'title' | 'description' | 'imageUrl' | 'startsAt' | 'endsAt'>;
 
@@ -29,8 +27,8 @@ export function createDatedValues(fields: DatedFields, timeZone: string): DatedF
     title: fields.title,
     description: fields.description,
     image: createImageValue(fields.imageUrl),
-    start: convertToLocal(fields.startsAt, timeZone),
-    end: convertToLocal(fields.endsAt, timeZone),
+    start: convertToLocalDateTime(fields.startsAt, timeZone),
+    end: convertToLocalDateTime(fields.endsAt, timeZone),
   };
 }
 
@@ -45,7 +43,7 @@ export function buildDatedFields(values: DatedFormValues, timeZone: string): Dat
 }
 
 export function createDatedSchemaKeys(timeZone: string): Joi.SchemaMap<DatedFormValues> {
-  function findEndProblem(end: LocalDateTime, { start }: DatedFormValues): string | undefined {
+  function validateEnd(end: LocalDateTime, { start }: DatedFormValues): string | undefined {
     const isOrdered = convertToInstant(end, timeZone) > convertToInstant(start, timeZone);
     return isOrdered ? undefined : 'The end must be after the start';
   }
@@ -55,11 +53,11 @@ export function createDatedSchemaKeys(timeZone: string): Joi.SchemaMap<DatedForm
     description: createTextSchema(MAX_LENGTH.promotionDescription),
     image: imageSchema,
     start: Joi.object(),
-    end: Joi.object().custom(createRule(findEndProblem)),
+    end: Joi.object().custom(createRule(validateEnd)),
   };
 }
 
-export function assertNotEnded(fields: DatedFields, now: Date): void {
+export function assertPromotionNotEnded(fields: DatedFields, now: Date): void {
   if (hasEnded(fields, now)) {
     throw new FieldError('end', 'This is already over. Choose a later end.');
   }

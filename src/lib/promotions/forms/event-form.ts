@@ -2,17 +2,12 @@ import Joi from 'joi';
 
 import { MAX_COUNT, MAX_LENGTH } from '@/src/lib/limits';
 import { addLocalDays } from '@/src/lib/time/calendar';
-import { convertToLocal } from '@/src/lib/time/zoned-time';
-import {
-  createRule,
-  createTextSchema,
-  findWholeNumberProblem,
-  parseWholeNumber,
-} from '@/src/lib/validation';
+import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
+import { createRule, createTextSchema, validateInteger, parseInteger } from '@/src/lib/validation';
 import type { EventCategory, PromotionFields, RestaurantEvent } from '@/src/types/promotion';
 
 import {
-  assertNotEnded,
+  assertPromotionNotEnded,
   buildDatedFields,
   createDatedSchemaKeys,
   createDatedValues,
@@ -26,8 +21,11 @@ export interface EventFormValues extends DatedFormValues {
   capacity: string;
 }
 
-function createEmptyValues(context: PromotionFormContext, now: Date): EventFormValues {
-  const tomorrow = addLocalDays(convertToLocal(now, context.display.timeZone).date, 1);
+function createEmptyValues(formContext: PromotionFormContext, now: Date): EventFormValues {
+  const tomorrow = addLocalDays(
+    convertToLocalDateTime(now, formContext.displaySettings.timeZone).date,
+    1,
+  );
   return {
     title: '',
     description: '',
@@ -35,42 +33,47 @@ function createEmptyValues(context: PromotionFormContext, now: Date): EventFormV
     start: { date: tomorrow, time: '19:00' },
     end: { date: tomorrow, time: '22:00' },
     category: 'gathering',
-    venue: context.restaurantAddress,
+    venue: formContext.restaurantAddress,
     capacity: '',
   };
 }
 
-function createValues(event: RestaurantEvent, { display }: PromotionFormContext): EventFormValues {
+function createValues(
+  event: RestaurantEvent,
+  { displaySettings }: PromotionFormContext,
+): EventFormValues {
   return {
-    ...createDatedValues(event, display.timeZone),
+    ...createDatedValues(event, displaySettings.timeZone),
     category: event.category,
     venue: event.venue,
     capacity: event.capacity?.toString() ?? '',
   };
 }
 
-function createSchema({ display }: PromotionFormContext): Joi.ObjectSchema<EventFormValues> {
+function createSchema({
+  displaySettings,
+}: PromotionFormContext): Joi.ObjectSchema<EventFormValues> {
   return Joi.object({
-    ...createDatedSchemaKeys(display.timeZone),
+    ...createDatedSchemaKeys(displaySettings.timeZone),
     category: Joi.string(),
     venue: createTextSchema(MAX_LENGTH.address, 'Enter the venue'),
     capacity: Joi.string()
       .trim()
       .allow('')
-      .custom(createRule((text: string) => findWholeNumberProblem(text, MAX_COUNT.eventCapacity))),
+      .custom(createRule((text: string) => validateInteger(text, MAX_COUNT.eventCapacity))),
   });
 }
 
 function buildFields(
   values: EventFormValues,
-  { display }: PromotionFormContext,
+  { displaySettings }: PromotionFormContext,
 ): PromotionFields<'event'> {
   return {
-    ...buildDatedFields(values, display.timeZone),
+    ...buildDatedFields(values, displaySettings.timeZone),
     kind: 'event',
     category: values.category,
     venue: values.venue,
-    capacity: values.capacity === '' ? null : parseWholeNumber(values.capacity),
+    capacity: values.capacity === '' ? null : parseInteger(values.capacity),
   };
 }
 
@@ -80,5 +83,5 @@ export const eventForm: PromotionFormDefinition<'event', EventFormValues> = {
   createValues,
   createSchema,
   buildFields,
-  assertPublishable: assertNotEnded,
+  assertFieldsPublishable: assertPromotionNotEnded,
 };

@@ -5,18 +5,18 @@ import type { MenuItem } from '@/src/types/menu';
 import type { PromotionByKind, PromotionFields, PromotionKind } from '@/src/types/promotion';
 
 export interface PromotionFormContext {
-  display: DisplaySettings;
+  displaySettings: DisplaySettings;
   itemsById: Map<string, MenuItem>;
   restaurantAddress: string;
 }
 
-/** What differs between the editors of the three kinds. */
+/** `usePromotionEditor` takes one of these for each `PromotionKind`. */
 export interface PromotionFormDefinition<TKind extends PromotionKind, TValues> {
   kind: TKind;
-  createEmptyValues(context: PromotionFormContext, now: Date): TValues;
-  createValues(promotion: PromotionByKind[TKind], context: PromotionFormContext): TValues;
-  createSchema(context: PromotionFormContext): Joi.ObjectSchema<TValues>;
-  buildFields(values: TValues, context: PromotionFormContext): PromotionFields<TKind>;
+  createEmptyValues(formContext: PromotionFormContext, now: Date): TValues;
+  createValues(promotion: PromotionByKind[TKind], formContext: PromotionFormContext): TValues;
+  createSchema(formContext: PromotionFormContext): Joi.ObjectSchema<TValues>;
+  buildFields(values: TValues, formContext: PromotionFormContext): PromotionFields<TKind>;
   /** Throws a `FieldError` for values that a draft may hold and a published record may not. */
-  assertPublishable(fields: PromotionFields<TKind>, now: Date): void;
+  assertFieldsPublishable(fields: PromotionFields<TKind>, now: Date): void;
 }

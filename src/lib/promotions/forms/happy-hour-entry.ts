@@ -2,22 +2,22 @@ import { countBy, maxBy } from 'es-toolkit/array';
 
 import { MAX_HAPPY_HOUR_PERCENT } from '@/src/lib/limits';
 import { formatPrice, formatPriceInput } from '@/src/lib/money/format-price';
-import { findPriceProblem, parseValidPrice } from '@/src/lib/money/price-input';
+import { validatePrice, parseValidPrice } from '@/src/lib/money/price-input';
 import { calculateHappyHourItemPrice } from '@/src/lib/promotions/pricing';
-import { findWholeNumberProblem, parseWholeNumber } from '@/src/lib/validation';
+import { validateInteger, parseInteger } from '@/src/lib/validation';
 import type { MoneySettings } from '@/src/types/display';
 import type { MenuItem } from '@/src/types/menu';
 import type { HappyHourItem } from '@/src/types/promotion';
 
-/** One item of the happy-hour form. In `shared` mode it takes the form's percent, not `value`. */
+/** An entry whose `mode` is `shared` uses the form's `sharedPercent` instead of `value`. */
 export interface HappyHourEntry {
   itemId: string;
   mode: 'shared' | 'percent' | 'price';
   value: string;
 }
 
-export function findPercentProblem(text: string): string | undefined {
-  return findWholeNumberProblem(text, MAX_HAPPY_HOUR_PERCENT);
+export function validatePercent(text: string): string | undefined {
+  return validateInteger(text, MAX_HAPPY_HOUR_PERCENT);
 }
 
 /** Returns the most frequent percent, or the first of several, or '' if no item has a percent. */
@@ -30,10 +30,10 @@ export function findSharedPercent(items: HappyHourItem[]): string {
 export function createEntry(
   { itemId, discountPercent, specialPriceCents }: HappyHourItem,
   sharedPercent: string,
-  money: MoneySettings,
+  moneySettings: MoneySettings,
 ): HappyHourEntry {
   if (specialPriceCents !== null) {
-    return { itemId, mode: 'price', value: formatPriceInput(specialPriceCents, money) };
+    return { itemId, mode: 'price', value: formatPriceInput(specialPriceCents, moneySettings) };
   }
   const value = String(discountPercent);
   return value === sharedPercent ? createSharedEntry(itemId) : { itemId, mode: 'percent', value };
@@ -43,46 +43,50 @@ export function createSharedEntry(itemId: string): HappyHourEntry {
   return { itemId, mode: 'shared', value: '' };
 }
 
-export function findEntryProblem(
+export function validateEntry(
   { mode, value }: HappyHourEntry,
   item: MenuItem,
-  money: MoneySettings,
+  moneySettings: MoneySettings,
 ): string | undefined {
   if (mode === 'shared') return undefined;
-  if (mode === 'percent') return findPercentProblem(value);
-  return findPriceProblem(value, money, (priceCents) =>
+  if (mode === 'percent') return validatePercent(value);
+  return validatePrice(value, moneySettings, (priceCents) =>
     priceCents > 0 && priceCents < item.priceCents
       ? undefined
-      : `Must be above zero and less than ${formatPrice(item.priceCents, money)}`,
+      : `Must be above zero and less than ${formatPrice(item.priceCents, moneySettings)}`,
   );
 }
 
 export function buildHappyHourItem(
   { itemId, mode, value }: HappyHourEntry,
   sharedPercent: string,
-  money: MoneySettings,
+  moneySettings: MoneySettings,
 ): HappyHourItem {
   if (mode === 'price') {
-    return { itemId, discountPercent: null, specialPriceCents: parseValidPrice(value, money) };
+    return {
+      itemId,
+      discountPercent: null,
+      specialPriceCents: parseValidPrice(value, moneySettings),
+    };
   }
-  const discountPercent = parseWholeNumber(mode === 'shared' ? sharedPercent : value);
+  const discountPercent = parseInteger(mode === 'shared' ? sharedPercent : value);
   return { itemId, discountPercent, specialPriceCents: null };
 }
 
-/** The happy price for what is typed so far, or null while that is invalid. */
+/** Returns the happy price of `entry`, or null while its input is invalid. */
 export function previewHappyPrice(
   entry: HappyHourEntry,
   sharedPercent: string,
   item: MenuItem,
-  money: MoneySettings,
+  moneySettings: MoneySettings,
 ): number | null {
-  const problem =
+  const errorMessage =
     entry.mode === 'shared'
-      ? findPercentProblem(sharedPercent)
-      : findEntryProblem(entry, item, money);
-  if (problem) return null;
+      ? validatePercent(sharedPercent)
+      : validateEntry(entry, item, moneySettings);
+  if (errorMessage) return null;
   return calculateHappyHourItemPrice(
     item.priceCents,
-    buildHappyHourItem(entry, sharedPercent, money),
+    buildHappyHourItem(entry, sharedPercent, moneySettings),
   );
 }

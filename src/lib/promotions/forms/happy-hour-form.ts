@@ -9,7 +9,7 @@ import {
   type HappyHourSchedule,
 } from '@/src/lib/promotions/happy-hour-schedule';
 import { hasEnded } from '@/src/lib/promotions/status';
-import { convertToLocal } from '@/src/lib/time/zoned-time';
+import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import { createRule } from '@/src/lib/validation';
 import type { HappyHour, PromotionFields } from '@/src/types/promotion';
 import type { LocalDate, LocalTime } from '@/src/types/time';
@@ -19,8 +19,8 @@ import type { PromotionFormContext, PromotionFormDefinition } from './form-defin
 import {
   buildHappyHourItem,
   createEntry,
-  findEntryProblem,
-  findPercentProblem,
+  validateEntry,
+  validatePercent,
   findSharedPercent,
   type HappyHourEntry,
 } from './happy-hour-entry';
@@ -33,13 +33,16 @@ export interface HappyHourFormValues extends HappyHourSchedule {
 
 const DEFAULT_PERCENT = '20';
 
-function createEmptyValues({ display }: PromotionFormContext, now: Date): HappyHourFormValues {
+function createEmptyValues(
+  { displaySettings }: PromotionFormContext,
+  now: Date,
+): HappyHourFormValues {
   return {
     title: '',
     weekdays: [1, 2, 3, 4, 5],
     startTime: '15:00',
     endTime: '17:00',
-    validFrom: convertToLocal(now, display.timeZone).date,
+    validFrom: convertToLocalDateTime(now, displaySettings.timeZone).date,
     validUntil: null,
     sharedPercent: DEFAULT_PERCENT,
     entries: [],
@@ -48,19 +51,19 @@ function createEmptyValues({ display }: PromotionFormContext, now: Date): HappyH
 
 function createValues(
   happyHour: HappyHour,
-  { display }: PromotionFormContext,
+  { displaySettings }: PromotionFormContext,
 ): HappyHourFormValues {
   const { title, weekdays, startTime, endTime, validFrom, validUntil, items } = happyHour;
   const sharedPercent = findSharedPercent(items) || DEFAULT_PERCENT;
-  const entries = items.map((item) => createEntry(item, sharedPercent, display));
+  const entries = items.map((item) => createEntry(item, sharedPercent, displaySettings));
   return { title, weekdays, startTime, endTime, validFrom, validUntil, sharedPercent, entries };
 }
 
-function findEndTimeProblem(endTime: LocalTime, values: HappyHourFormValues): string | undefined {
+function validateEndTime(endTime: LocalTime, values: HappyHourFormValues): string | undefined {
   return endTime === values.startTime ? 'The end must differ from the start' : undefined;
 }
 
-function findValidUntilProblem(
+function validateValidUntil(
   validUntil: LocalDate,
   values: HappyHourFormValues,
 ): string | undefined {
@@ -69,35 +72,32 @@ function findValidUntilProblem(
   return 'None of the chosen days falls between these dates';
 }
 
-function findSharedPercentProblem(
-  text: string,
-  { entries }: HappyHourFormValues,
-): string | undefined {
-  return entries.some(({ mode }) => mode === 'shared') ? findPercentProblem(text) : undefined;
+function validateSharedPercent(text: string, { entries }: HappyHourFormValues): string | undefined {
+  return entries.some(({ mode }) => mode === 'shared') ? validatePercent(text) : undefined;
 }
 
 function createSchema({
-  display,
+  displaySettings,
   itemsById,
 }: PromotionFormContext): Joi.ObjectSchema<HappyHourFormValues> {
-  function findValueProblem(_value: string, entry: HappyHourEntry): string | undefined {
+  function validateValue(_value: string, entry: HappyHourEntry): string | undefined {
     const item = itemsById.get(entry.itemId);
-    return item && findEntryProblem(entry, item, display);
+    return item && validateEntry(entry, item, displaySettings);
   }
 
   const entrySchema = Joi.object<HappyHourEntry>({
     itemId: Joi.string(),
     mode: Joi.string(),
-    value: Joi.custom(createRule(findValueProblem)),
+    value: Joi.custom(createRule(validateValue)),
   });
   return Joi.object({
     title: titleSchema,
     weekdays: Joi.array().min(1).messages({ 'array.min': 'Choose at least one day' }),
     startTime: Joi.string(),
-    endTime: Joi.string().custom(createRule(findEndTimeProblem)),
+    endTime: Joi.string().custom(createRule(validateEndTime)),
     validFrom: Joi.string(),
-    validUntil: Joi.string().allow(null).custom(createRule(findValidUntilProblem)),
-    sharedPercent: Joi.custom(createRule(findSharedPercentProblem)),
+    validUntil: Joi.string().allow(null).custom(createRule(validateValidUntil)),
+    sharedPercent: Joi.custom(createRule(validateSharedPercent)),
     entries: Joi.array()
       .items(entrySchema)
       .max(MAX_COUNT.promotionItems)
@@ -107,7 +107,7 @@ function createSchema({
 
 function buildFields(
   { sharedPercent, entries, ...values }: HappyHourFormValues,
-  { display, itemsById }: PromotionFormContext,
+  { displaySettings, itemsById }: PromotionFormContext,
 ): PromotionFields<'happyHour'> {
   // Shared entries come first, because `findSharedPercent` resolves a tie by the stored order.
   const sortedEntries = partition(entries, ({ mode }) => mode === 'shared').flat();
@@ -116,12 +116,12 @@ function buildFields(
     kind: 'happyHour',
     items: sortedEntries
       .filter(({ itemId }) => itemsById.has(itemId))
-      .map((entry) => buildHappyHourItem(entry, sharedPercent, display)),
-    endsAt: calculateEndsAt(values, display.timeZone),
+      .map((entry) => buildHappyHourItem(entry, sharedPercent, displaySettings)),
+    endsAt: calculateEndsAt(values, displaySettings.timeZone),
   };
 }
 
-function assertPublishable(fields: PromotionFields<'happyHour'>, now: Date): void {
+function assertFieldsPublishable(fields: PromotionFields<'happyHour'>, now: Date): void {
   if (fields.items.length === 0) throw new FieldError('entries', 'Choose at least one item');
   if (hasEnded(fields, now)) {
     throw new FieldError('validUntil', 'This is already over. Choose a later last day.');
@@ -134,5 +134,5 @@ export const happyHourForm: PromotionFormDefinition<'happyHour', HappyHourFormVa
   createValues,
   createSchema,
   buildFields,
-  assertPublishable,
+  assertFieldsPublishable,
 };

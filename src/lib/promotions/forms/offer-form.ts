@@ -3,19 +3,14 @@ import Joi from 'joi';
 import { FieldError } from '@/src/lib/errors';
 import { MAX_COUNT, MAX_LENGTH, MAX_OFFER_PERCENT } from '@/src/lib/limits';
 import { formatPrice, formatPriceInput } from '@/src/lib/money/format-price';
-import { findPriceProblem, parseValidPrice } from '@/src/lib/money/price-input';
+import { validatePrice, parseValidPrice } from '@/src/lib/money/price-input';
 import { addLocalDays } from '@/src/lib/time/calendar';
-import { convertToLocal } from '@/src/lib/time/zoned-time';
-import {
-  createRule,
-  createTextSchema,
-  findWholeNumberProblem,
-  parseWholeNumber,
-} from '@/src/lib/validation';
+import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
+import { createRule, createTextSchema, validateInteger, parseInteger } from '@/src/lib/validation';
 import type { DiscountType, Offer, OfferScope, PromotionFields } from '@/src/types/promotion';
 
 import {
-  assertNotEnded,
+  assertPromotionNotEnded,
   buildDatedFields,
   createDatedSchemaKeys,
   createDatedValues,
@@ -23,7 +18,9 @@ import {
 } from './dated-form';
 import type { PromotionFormContext, PromotionFormDefinition } from './form-definition';
 
-/** Each discount type has its own input, so switching types loses nothing. */
+/**
+ * `percent`, `amount` and `discountText` are separate, so changing `discountType` keeps each input.
+ */
 export interface OfferFormValues extends DatedFormValues {
   discountType: DiscountType;
   percent: string;
@@ -36,8 +33,8 @@ export interface OfferFormValues extends DatedFormValues {
 
 const DEFAULT_DURATION_DAYS = 7;
 
-function createEmptyValues({ display }: PromotionFormContext, now: Date): OfferFormValues {
-  const start = convertToLocal(now, display.timeZone);
+function createEmptyValues({ displaySettings }: PromotionFormContext, now: Date): OfferFormValues {
+  const start = convertToLocalDateTime(now, displaySettings.timeZone);
   return {
     title: '',
     description: '',
@@ -54,13 +51,13 @@ function createEmptyValues({ display }: PromotionFormContext, now: Date): OfferF
   };
 }
 
-function createValues(offer: Offer, { display }: PromotionFormContext): OfferFormValues {
+function createValues(offer: Offer, { displaySettings }: PromotionFormContext): OfferFormValues {
   const { discountType, discountValue, discountText, scope, itemIds, terms } = offer;
   return {
-    ...createDatedValues(offer, display.timeZone),
+    ...createDatedValues(offer, displaySettings.timeZone),
     discountType,
     percent: discountType === 'percent' ? String(discountValue) : '',
-    amount: discountType === 'amount' ? formatPriceInput(discountValue ?? 0, display) : '',
+    amount: discountType === 'amount' ? formatPriceInput(discountValue ?? 0, displaySettings) : '',
     discountText: discountText ?? '',
     scope,
     itemIds,
@@ -69,37 +66,32 @@ function createValues(offer: Offer, { display }: PromotionFormContext): OfferFor
 }
 
 function createSchema({
-  display,
+  displaySettings,
   itemsById,
 }: PromotionFormContext): Joi.ObjectSchema<OfferFormValues> {
   const listPrices = (itemIds: string[]): number[] =>
     itemIds.flatMap((itemId) => itemsById.get(itemId)?.priceCents ?? []);
 
-  function findAmountProblem(
-    text: string,
-    { scope, itemIds }: OfferFormValues,
-  ): string | undefined {
-    return findPriceProblem(text, display, (amountCents) => {
+  function validateAmount(text: string, { scope, itemIds }: OfferFormValues): string | undefined {
+    return validatePrice(text, displaySettings, (amountCents) => {
       if (amountCents === 0) return 'Enter an amount above zero';
       const prices = scope === 'items' ? listPrices(itemIds) : [];
       const highestPrice = Math.max(...prices);
       if (prices.length === 0 || amountCents < highestPrice) return undefined;
-      return `Must be less than ${formatPrice(highestPrice, display)}, the highest item price`;
+      return `Must be less than ${formatPrice(highestPrice, displaySettings)}, the highest item price`;
     });
   }
 
   return Joi.object({
-    ...createDatedSchemaKeys(display.timeZone),
+    ...createDatedSchemaKeys(displaySettings.timeZone),
     discountType: Joi.string(),
     percent: Joi.when('discountType', {
       is: 'percent',
-      then: Joi.custom(
-        createRule((text: string) => findWholeNumberProblem(text, MAX_OFFER_PERCENT)),
-      ),
+      then: Joi.custom(createRule((text: string) => validateInteger(text, MAX_OFFER_PERCENT))),
     }),
     amount: Joi.when('discountType', {
       is: 'amount',
-      then: Joi.custom(createRule(findAmountProblem)),
+      then: Joi.custom(createRule(validateAmount)),
     }),
     discountText: Joi.when('discountType', {
       is: 'text',
@@ -116,37 +108,37 @@ function createSchema({
 
 function parseDiscountValue(
   values: OfferFormValues,
-  { display }: PromotionFormContext,
+  { displaySettings }: PromotionFormContext,
 ): number | null {
-  if (values.discountType === 'percent') return parseWholeNumber(values.percent);
-  return values.discountType === 'amount' ? parseValidPrice(values.amount, display) : null;
+  if (values.discountType === 'percent') return parseInteger(values.percent);
+  return values.discountType === 'amount' ? parseValidPrice(values.amount, displaySettings) : null;
 }
 
 function buildFields(
   values: OfferFormValues,
-  context: PromotionFormContext,
+  formContext: PromotionFormContext,
 ): PromotionFields<'offer'> {
   return {
-    ...buildDatedFields(values, context.display.timeZone),
+    ...buildDatedFields(values, formContext.displaySettings.timeZone),
     kind: 'offer',
     discountType: values.discountType,
-    discountValue: parseDiscountValue(values, context),
+    discountValue: parseDiscountValue(values, formContext),
     discountText: values.discountType === 'text' ? values.discountText : null,
     scope: values.scope,
     itemIds:
       values.scope === 'items'
-        ? values.itemIds.filter((itemId) => context.itemsById.has(itemId))
+        ? values.itemIds.filter((itemId) => formContext.itemsById.has(itemId))
         : [],
     terms: values.terms,
   };
 }
 
-function assertPublishable(fields: PromotionFields<'offer'>, now: Date): void {
+function assertFieldsPublishable(fields: PromotionFields<'offer'>, now: Date): void {
   if (fields.scope === null) throw new FieldError('scope', 'Choose what the offer applies to');
   if (fields.scope === 'items' && fields.itemIds.length === 0) {
     throw new FieldError('itemIds', 'Choose at least one item');
   }
-  assertNotEnded(fields, now);
+  assertPromotionNotEnded(fields, now);
 }
 
 export const offerForm: PromotionFormDefinition<'offer', OfferFormValues> = {
@@ -155,5 +147,5 @@ export const offerForm: PromotionFormDefinition<'offer', OfferFormValues> = {
   createValues,
   createSchema,
   buildFields,
-  assertPublishable,
+  assertFieldsPublishable,
 };

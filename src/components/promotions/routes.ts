@@ -1,0 +1,18 @@
+import type { Href } from 'expo-router';
+
+import type { PromotionKind } from '@/src/types/promotion';
+
+const EDITOR_PATHS = {
+  offer: '/promotions/offer',
+  event: '/promotions/event',
+  happyHour: '/promotions/happy-hour',
+} as const;
+
+/** Without `id`, the editor creates a record. */
+export function getEditorRoute(kind: PromotionKind, id?: string): Href {
+  return { pathname: EDITOR_PATHS[kind], params: id ? { id } : {} };
+}
+
+export function getComposerRoute(kind: PromotionKind, id: string): Href {
+  return { pathname: '/pushes/new', params: { kind, id } };
+}
