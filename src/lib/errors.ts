@@ -43,7 +43,7 @@ export class PhotoMissingError extends UserError {
 
 /** A function has rejected the request with `reason`, and has changed nothing. */
 export class RejectionError extends Error {
-  override name = 'RefusalError';
+  override name = 'RejectionError';
   readonly reason: RejectionReason;
 
   constructor(reason: RejectionReason) {
