@@ -45,6 +45,9 @@ describe.each(['reset', 'stalled'])('with connections %s', (fault) => {
     proxy.restoreNetwork();
   }
 
+  // `killApp` would otherwise wait 30 seconds for a stalled request of Firebase Auth.
+  afterEach(removeFault);
+
   async function launchAppOffline(route) {
     injectFault();
     await launchApp({ route, ports: proxy.ports, timeouts });
