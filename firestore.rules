@@ -89,6 +89,15 @@ service cloud.firestore {
       return value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
     }
 
+    function isWeeklySchedule(schedule) {
+      return isList(schedule.weekdays, 7)
+        && schedule.weekdays.size() > 0
+        && schedule.weekdays.hasOnly([0, 1, 2, 3, 4, 5, 6])
+        && isLocalTime(schedule.startTime)
+        && isLocalTime(schedule.endTime)
+        && schedule.startTime != schedule.endTime;
+    }
+
     function isSortOrder(value) {
       return value is int && value >= 0;
     }
@@ -171,8 +180,14 @@ service cloud.firestore {
     }
 
     match /menuCategories/{id} {
+      function isServingHours(value) {
+        return value == null
+          || (hasKeys(value, ['weekdays', 'startTime', 'endTime'], []) && isWeeklySchedule(value));
+      }
+
       function isValidCategory(category) {
-        return hasKeys(category, ['id', 'restaurantId', 'name', 'sortOrder'], [])
+        return hasKeys(category, ['id', 'restaurantId', 'name', 'sortOrder'], ['servingHours'])
+          && isServingHours(category.get('servingHours', null))
           && isText(category.name, 1, 40)
           && isSortOrder(category.sortOrder);
       }
@@ -184,11 +199,37 @@ service cloud.firestore {
     }
 
     match /menuItems/{id} {
+      function isVariant(value) {
+        return value == null
+          || (hasKeys(value, ['groupId', 'groupName', 'label'], [])
+            && isText(value.groupId, 1, 128)
+            && isText(value.groupName, 1, 80)
+            && isText(value.label, 1, 30));
+      }
+
+      function isAllergenList(value) {
+        return value == null
+          || (isList(value, 15)
+            && value.hasOnly([
+              'celery', 'crustaceans', 'eggs', 'fish', 'gluten', 'lupin', 'milk', 'molluscs',
+              'mustard', 'peanuts', 'sesame', 'soy', 'sulphites', 'tree-nuts', 'wheat'
+            ])
+            && (!('wheat' in value) || 'gluten' in value));
+      }
+
+      function hasValidHiddenFlag(item) {
+        return item.get('isHidden', false) == false
+          || (item.isHidden == true && !item.available && item.availableAt == null);
+      }
+
       function isValidItem(item) {
         return hasKeys(item, [
             'id', 'restaurantId', 'categoryId', 'name', 'description', 'priceCents', 'currency',
             'imageUrl', 'dietaryTags', 'available', 'availableAt', 'sortOrder', 'updatedAt'
-          ], [])
+          ], ['variant', 'allergens', 'isHidden'])
+          && isVariant(item.get('variant', null))
+          && isAllergenList(item.get('allergens', null))
+          && hasValidHiddenFlag(item)
           && isText(item.categoryId, 1, 128)
           && isText(item.name, 1, 80)
           && isText(item.description, 0, 300)
@@ -274,12 +315,7 @@ service cloud.firestore {
 
     match /happyHours/{id} {
       function hasValidSchedule(happyHour) {
-        return isList(happyHour.weekdays, 7)
-          && happyHour.weekdays.size() > 0
-          && happyHour.weekdays.hasOnly([0, 1, 2, 3, 4, 5, 6])
-          && isLocalTime(happyHour.startTime)
-          && isLocalTime(happyHour.endTime)
-          && happyHour.startTime != happyHour.endTime
+        return isWeeklySchedule(happyHour)
           && isLocalDate(happyHour.validFrom)
           && (happyHour.validUntil == null
             ? happyHour.endsAt == null

@@ -106,6 +106,7 @@ export const commonStyles = StyleSheet.create({
   },
   stack: { gap: spacing.md },
   centeredText: { textAlign: 'center' },
+  struckText: { textDecorationLine: 'line-through' },
   gutter: {
     width: '100%',
     maxWidth: sizes.contentWidth,

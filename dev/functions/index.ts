@@ -19,6 +19,7 @@ export const {
   createOwner,
   updateOwnerEmail,
   resolveTimeZone,
+  readWorkbook,
   getPushStatus,
   sendPush,
   uploadImage,

@@ -1,128 +1,188 @@
 import { deburr, kebabCase } from 'es-toolkit/string';
 
-import type { Menu } from '@/src/types/menu';
+import { AVAILABLE, HIDDEN, SOLD_OUT } from '@/src/lib/menu/availability';
+import { createNameFields } from '@/src/lib/menu/dishes';
+import type { Availability, Menu, MenuItem } from '@/src/types/menu';
 import type { Restaurant } from '@/src/types/restaurant';
+import type { WeeklySchedule } from '@/src/types/time';
 
 import { drawDish, type DishShape } from './images';
 
-type Dish = [
-  name: string,
-  priceCents: number,
-  description: string,
-  dietaryTags: string[],
-  shape: DishShape,
-  color: string,
-];
+interface DemoDish extends Partial<Pick<MenuItem, 'dietaryTags' | 'allergens'>> {
+  /** A dish without sizes has one price, whose key is ''. */
+  prices: Record<string, number>;
+  description: string;
+  image?: [shape: DishShape, color: string];
+  availability?: Availability;
+}
 
-const DISHES_BY_CATEGORY: Record<string, Dish[]> = {
-  Mezze: [
-    [
-      'Hummus',
-      650,
-      'Chickpeas, tahini and lemon, with warm flatbread.',
-      ['vegan'],
-      'bowl',
-      '#E3C27D',
-    ],
-    [
-      'Falafel',
-      700,
-      'Fried to order, with pickled turnip.',
-      ['vegan', 'gluten-free'],
-      'pieces',
-      '#8A5A24',
-    ],
-    ['Tabbouleh', 695, 'Parsley, mint, tomato and fine bulgur.', ['vegan'], 'bowl', '#6BA553'],
-    ['Grilled Halloumi', 850, 'With honey and za’atar.', ['vegetarian'], 'pieces', '#EBCB8B'],
-    [
-      'Muhammara',
-      725,
-      'Roast red pepper and walnut dip.',
-      ['vegan', 'contains-nuts', 'spicy'],
-      'bowl',
-      '#C8502E',
-    ],
-  ],
-  Grill: [
-    ['Lamb Kofta', 1250, 'Two skewers with sumac onions.', ['halal'], 'skewers', '#7A3B22'],
-    [
-      'Shish Taouk',
-      1395,
-      'Chicken marinated in yoghurt and garlic.',
-      ['halal'],
-      'skewers',
-      '#D8923F',
-    ],
-    [
-      'Sea Bass Harra',
-      1850,
-      'With chilli, coriander and tahini.',
-      ['spicy', 'gluten-free'],
-      'skewers',
-      '#C9B8A3',
-    ],
-    [
-      'Charred Cauliflower',
-      1100,
-      'With pomegranate and green tahini.',
-      ['vegan'],
-      'pieces',
-      '#D9BE8A',
-    ],
-  ],
-  Desserts: [
-    [
-      'Baklava',
-      550,
-      'Three pieces, with pistachio.',
-      ['vegetarian', 'contains-nuts'],
-      'pieces',
-      '#C98A2E',
-    ],
-    [
-      'Knafeh',
-      750,
-      'Warm cheese pastry in orange blossom syrup.',
-      ['vegetarian'],
-      'bowl',
-      '#E88A2A',
-    ],
-  ],
-  Drinks: [
-    ['Mint Lemonade', 425, 'Pressed each morning.', ['vegan'], 'glass', '#BFDD7A'],
-    ['House Rosé', 700, '175 ml.', [], 'glass', '#F0A0A0'],
-    ['Pale Lager', 575, '330 ml.', [], 'glass', '#F0BE3C'],
-  ],
+const DISHES_BY_CATEGORY: Record<string, Record<string, DemoDish>> = {
+  Mezze: {
+    Hummus: {
+      prices: { '': 650 },
+      description: 'Chickpeas, tahini and lemon, with warm flatbread.',
+      dietaryTags: ['vegan'],
+      allergens: ['gluten', 'sesame', 'wheat'],
+      image: ['bowl', '#E3C27D'],
+    },
+    Falafel: {
+      prices: { '': 700 },
+      description: 'Fried to order, with pickled turnip.',
+      dietaryTags: ['vegan', 'gluten-free'],
+      allergens: ['sesame'],
+      image: ['pieces', '#8A5A24'],
+    },
+    Tabbouleh: {
+      prices: { '': 695 },
+      description: 'Parsley, mint, tomato and fine bulgur.',
+      dietaryTags: ['vegan'],
+      image: ['bowl', '#6BA553'],
+      availability: SOLD_OUT,
+    },
+    'Grilled Halloumi': {
+      prices: { '': 850 },
+      description: 'With honey and za’atar.',
+      dietaryTags: ['vegetarian'],
+      allergens: ['milk'],
+      image: ['pieces', '#EBCB8B'],
+    },
+    Muhammara: {
+      prices: { '': 725 },
+      description: 'Roast red pepper and walnut dip.',
+      dietaryTags: ['vegan', 'spicy'],
+      allergens: ['tree-nuts'],
+      image: ['bowl', '#C8502E'],
+    },
+  },
+  Grill: {
+    'Lamb Kofta': {
+      prices: { '': 1250 },
+      description: 'Two skewers with sumac onions.',
+      dietaryTags: ['halal'],
+      allergens: [],
+      image: ['skewers', '#7A3B22'],
+    },
+    'Shish Taouk': {
+      prices: { '': 1395 },
+      description: 'Chicken marinated in yoghurt and garlic.',
+      dietaryTags: ['halal'],
+      allergens: ['milk'],
+      image: ['skewers', '#D8923F'],
+    },
+    'Sea Bass Harra': {
+      prices: { '': 1850 },
+      description: 'With chilli, coriander and tahini.',
+      allergens: ['fish', 'sesame'],
+      image: ['skewers', '#C9B8A3'],
+      availability: SOLD_OUT,
+    },
+    'Charred Cauliflower': {
+      prices: { '': 1100 },
+      description: 'With pomegranate and green tahini.',
+      dietaryTags: ['vegan'],
+      image: ['pieces', '#D9BE8A'],
+    },
+  },
+  'Weekend Brunch': {
+    Shakshuka: {
+      prices: { '': 1050 },
+      description: 'Two eggs baked in tomato and pepper.',
+      allergens: ['eggs'],
+      image: ['bowl', '#D2452B'],
+    },
+  },
+  Desserts: {
+    Baklava: {
+      prices: { '': 550 },
+      description: 'Three pieces, with pistachio.',
+      allergens: ['gluten', 'milk', 'tree-nuts', 'wheat'],
+      image: ['pieces', '#C98A2E'],
+    },
+    Knafeh: {
+      prices: { '': 750 },
+      description: 'Warm cheese pastry in orange blossom syrup.',
+      image: ['bowl', '#E88A2A'],
+    },
+    'Watermelon Granita': {
+      prices: { '': 500 },
+      description: 'Summer only.',
+      image: ['bowl', '#F27D8A'],
+      availability: HIDDEN,
+    },
+  },
+  Drinks: {
+    'Mint Lemonade': {
+      prices: { '': 425 },
+      description: 'Pressed each morning.',
+      allergens: [],
+      image: ['glass', '#BFDD7A'],
+    },
+    'House Rosé': {
+      prices: { Glass: 700, Bottle: 2600 },
+      description: '',
+      allergens: ['sulphites'],
+      image: ['glass', '#F0A0A0'],
+    },
+    'Pale Lager': {
+      prices: { Half: 320, Pint: 595 },
+      description: '',
+      allergens: ['gluten'],
+      image: ['glass', '#F0BE3C'],
+    },
+  },
 };
 
-const SOLD_OUT_NAMES = ['Tabbouleh', 'Sea Bass Harra'];
+const SERVING_HOURS_BY_CATEGORY: Record<string, WeeklySchedule> = {
+  'Weekend Brunch': { weekdays: [0, 6], startTime: '12:00', endTime: '15:00' },
+};
 
-/** A record's id is its name in kebab case. */
+/** The id of each record is its name in kebab case. */
 export function buildDemoMenu({ id: restaurantId, currency, updatedAt }: Restaurant): Menu {
-  const categoryEntries = Object.entries(DISHES_BY_CATEGORY);
+  const createId = (name: string): string => kebabCase(deburr(name));
+
+  function buildItems(
+    categoryName: string,
+    dishName: string,
+    dish: DemoDish,
+  ): Omit<MenuItem, 'sortOrder'>[] {
+    const {
+      prices,
+      description,
+      dietaryTags = [],
+      allergens = null,
+      image,
+      availability = AVAILABLE,
+    } = dish;
+    return Object.entries(prices).map(([sizeLabel, priceCents]) => ({
+      ...createNameFields({ id: createId(dishName), name: dishName }, sizeLabel),
+      ...availability,
+      id: createId(`${dishName} ${sizeLabel}`),
+      restaurantId,
+      categoryId: createId(categoryName),
+      description,
+      priceCents,
+      currency,
+      imageUrl: image ? drawDish(...image) : null,
+      dietaryTags,
+      allergens,
+      updatedAt,
+    }));
+  }
+
   return {
-    categories: categoryEntries.map(([name], sortOrder) => ({
-      id: kebabCase(name),
+    categories: Object.keys(DISHES_BY_CATEGORY).map((name, sortOrder) => ({
+      id: createId(name),
       restaurantId,
       name,
+      servingHours: SERVING_HOURS_BY_CATEGORY[name] ?? null,
       sortOrder,
     })),
-    items: categoryEntries.flatMap(([categoryName, dishes]) =>
-      dishes.map(([name, priceCents, description, dietaryTags, shape, color], sortOrder) => ({
-        id: kebabCase(deburr(name)),
-        restaurantId,
-        categoryId: kebabCase(categoryName),
-        name,
-        description,
-        priceCents,
-        currency,
-        imageUrl: drawDish(shape, color),
-        dietaryTags,
-        available: !SOLD_OUT_NAMES.includes(name),
-        availableAt: null,
-        sortOrder,
-        updatedAt,
-      })),
-    ),
+    items: Object.entries(DISHES_BY_CATEGORY)
+      .flatMap(([categoryName, dishes]) =>
+        Object.entries(dishes).flatMap(([dishName, dish]) =>
+          buildItems(categoryName, dishName, dish),
+        ),
+      )
+      .map((item, sortOrder) => ({ ...item, sortOrder })),
   };
 }

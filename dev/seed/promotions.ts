@@ -121,7 +121,7 @@ export function buildDemoHappyHours(
       endTime: '18:00',
       validFrom: addLocalDays(today, -60),
       validUntil: null,
-      items: ['house-rose', 'pale-lager', 'mint-lemonade'].map(buildPercentItem),
+      items: ['house-rose-glass', 'pale-lager-pint', 'mint-lemonade'].map(buildPercentItem),
       status: 'active',
       endsAt: null,
       pushedAt: null,

@@ -22,6 +22,7 @@ import { handleUploadImage } from './images/upload-image';
 import type { PushSender } from './pushes/push-sender';
 import { getPushStatus } from './pushes/push-status';
 import { pushRequestSchema, sendPush } from './pushes/send-push';
+import { readWorkbook, workbookRequestSchema } from './read-workbook';
 import { runStatusJob } from './status-job';
 import { coordinatesSchema, findTimeZone } from './time-zone';
 
@@ -58,6 +59,11 @@ export function createFunctions({
       options: { memory: '512MiB' },
       schema: coordinatesSchema,
       handleRequest: async (_caller, { lat, lng }) => ({ timeZone: findTimeZone(lat, lng) }),
+    }),
+    readWorkbook: createCallable<'readWorkbook'>({
+      options: { memory: '512MiB', concurrency: 2 },
+      schema: workbookRequestSchema,
+      handleRequest: (_caller, { base64 }) => readWorkbook(Buffer.from(base64, 'base64')),
     }),
     getPushStatus: createCallable<'getPushStatus'>({
       schema: emptyRequestSchema,

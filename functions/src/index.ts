@@ -14,6 +14,7 @@ export const {
   createOwner,
   updateOwnerEmail,
   resolveTimeZone,
+  readWorkbook,
   getPushStatus,
   sendPush,
   uploadImage,

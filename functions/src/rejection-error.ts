@@ -12,6 +12,8 @@ const ERROR_CODES: Record<RejectionReason, FunctionsErrorCode> = {
   'push-limit-reached': 'resource-exhausted',
   'no-followers': 'failed-precondition',
   'gateway-not-configured': 'failed-precondition',
+  'workbook-too-large': 'invalid-argument',
+  'workbook-unreadable': 'invalid-argument',
   'image-too-large': 'invalid-argument',
   'image-type-unsupported': 'invalid-argument',
   'image-storage-full': 'resource-exhausted',

@@ -5,7 +5,7 @@ import type { Callables } from '@/src/types/callables';
 import type { AuthClient } from './client';
 import { runRequest } from './request';
 
-const LONG_RUNNING_NAMES: (keyof Callables)[] = ['sendPush', 'deleteAccount'];
+const LONG_RUNNING_NAMES: (keyof Callables)[] = ['readWorkbook', 'sendPush', 'deleteAccount'];
 
 export async function callFunction<TName extends keyof Callables>(
   { functions, timeouts }: AuthClient,

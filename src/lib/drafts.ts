@@ -33,6 +33,7 @@ export function migrateFormat1Draft({
 }: Format1Draft): FormDraft {
   const values = { ...changedValues };
   if (Array.isArray(values.itemIds)) values.scope = values.itemIds.length > 0 ? 'items' : null;
+  if (values.entries) values.sharedMode = 'percent';
   return { values, recordId, createdAt, isSubmitted: false };
 }
 

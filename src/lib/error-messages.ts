@@ -13,9 +13,11 @@ import {
   MAX_COUNT,
   MAX_IMAGE_BYTES,
   MAX_RESTAURANT_IMAGE_BYTES,
+  MAX_UNCOMPRESSED_WORKBOOK_BYTES,
   MEGABYTE,
   UNUSED_IMAGE_RETENTION_DAYS,
 } from './limits';
+import { formatCount } from './text';
 
 export const REJECTION_MESSAGES: Record<RejectionReason, string> = {
   'account-deleted': 'This account is being deleted.',
@@ -28,6 +30,9 @@ export const REJECTION_MESSAGES: Record<RejectionReason, string> = {
   'no-followers': 'Nobody follows your restaurant yet, so there is no one to send this to.',
   'gateway-not-configured':
     'Push delivery is not switched on yet. Diners can still see your promotion.',
+  'workbook-too-large': `This workbook is too large. The limits are ${MAX_UNCOMPRESSED_WORKBOOK_BYTES / MEGABYTE} MB unpacked and ${formatCount(MAX_COUNT.workbookCells, 'cell')}. Copy your menu into a new one.`,
+  'workbook-unreadable':
+    'This workbook can’t be read. Remove its password if it has one, or save it as “CSV UTF-8”.',
   'image-too-large': `This photo is over ${MAX_IMAGE_BYTES / MEGABYTE} MB. Choose a smaller one.`,
   'image-type-unsupported': 'Choose a JPEG, PNG or HEIC photo.',
   'image-storage-full':

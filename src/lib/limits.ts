@@ -13,7 +13,9 @@ export const MAX_LENGTH = {
   address: 200,
   categoryName: 40,
   itemName: 80,
+  sizeLabel: 30,
   itemDescription: 300,
+  importCell: 5000,
   promotionTitle: 60,
   promotionDescription: 500,
   discountText: 60,
@@ -27,6 +29,10 @@ export const MAX_COUNT = {
   periodsPerWeekday: 3,
   menuItems: 2000,
   categories: 100,
+  sizes: 8,
+  importRows: 10_000,
+  importColumns: 500,
+  workbookCells: 1_000_000,
   promotionItems: 200,
   eventCapacity: 100_000,
   pushesPerDay: 3,
@@ -37,6 +43,7 @@ export const MAX_OFFER_PERCENT = 100;
 export const MAX_HAPPY_HOUR_PERCENT = 90;
 
 export const MAX_IMPORT_BYTES = 2 * MEGABYTE;
+export const MAX_UNCOMPRESSED_WORKBOOK_BYTES = 20 * MEGABYTE;
 export const MAX_IMAGE_BYTES = 10 * MEGABYTE;
 export const MAX_IMAGE_SIDE_PIXELS = 1600;
 export const MAX_RESTAURANT_IMAGE_BYTES = 1000 * MEGABYTE;

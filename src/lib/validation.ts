@@ -4,13 +4,14 @@ import { normalizeDigits } from './text';
 
 /**
  * Adapts a function that returns a message for an invalid value to a joi rule.
- * `parent` is the object that holds the value.
+ * `parent` is the object that holds the value, and `root` holds all values of the form.
  */
-export function createRule<TValue, TParent = unknown>(
-  validateValue: (value: TValue, parent: TParent) => string | undefined,
+export function createRule<TValue, TParent = unknown, TRoot = unknown>(
+  validateValue: (value: TValue, parent: TParent, root: TRoot) => string | undefined,
 ): Joi.CustomValidator<TValue> {
   return (value, helpers) => {
-    const errorMessage = validateValue(value, helpers.state.ancestors[0]);
+    const { ancestors } = helpers.state;
+    const errorMessage = validateValue(value, ancestors[0], ancestors.at(-1));
     // `errorMessage` is a template variable, because joi would evaluate braces in the owner's text.
     return errorMessage ? helpers.message({ custom: '{#errorMessage}' }, { errorMessage }) : value;
   };

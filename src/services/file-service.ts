@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-export type PickedFile = Pick<Blob, 'size' | 'arrayBuffer'>;
+export type PickedFile = Pick<Blob, 'size' | 'arrayBuffer'> & { name: string };
 
 export interface FileService {
   /** Resolves to null if the owner cancels. */
@@ -15,7 +15,10 @@ export const deviceFileService: FileService = {
     // There is no `type` filter, because document providers give CSV files many different MIME
     // types.
     const { assets } = await getDocumentAsync();
-    return assets?.[0] ? new File(assets[0].uri) : null;
+    if (!assets?.[0]) return null;
+    // The copy in the cache has a generated name, so `name` comes from the asset.
+    const file = new File(assets[0].uri);
+    return { name: assets[0].name, size: file.size, arrayBuffer: () => file.arrayBuffer() };
   },
 
   async shareCsv(fileName, text) {

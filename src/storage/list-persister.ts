@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { chunk } from 'es-toolkit/array';
 
 import type { DocumentFields } from '@/src/lib/records/encoding';
+import { hasSameElements } from '@/src/lib/records/updates';
 
 import { STORAGE_VERSION } from './account-storage';
 
@@ -26,10 +27,6 @@ export async function loadList(key: string): Promise<DocumentFields[] | undefine
   return chunks.flatMap((json): DocumentFields[] => JSON.parse(json ?? '[]'));
 }
 
-function hasSameRecords(first: unknown[], second: unknown[] = []): boolean {
-  return first.length === second.length && first.every((record, index) => record === second[index]);
-}
-
 /** Returns a function that stores the list, writing only the chunks changed since its last call. */
 export function createListWriter(key: string): (records: unknown[]) => Promise<void> {
   let storedChunks: unknown[][] = [];
@@ -37,7 +34,7 @@ export function createListWriter(key: string): (records: unknown[]) => Promise<v
   return async (records) => {
     const chunks = chunk(records, RECORDS_PER_CHUNK);
     const changedEntries = chunks.flatMap((chunkRecords, index): [string, string][] =>
-      hasSameRecords(chunkRecords, storedChunks[index])
+      hasSameElements(chunkRecords, storedChunks[index])
         ? []
         : [[`${key}/${index}`, JSON.stringify(chunkRecords)]],
     );

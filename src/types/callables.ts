@@ -1,3 +1,4 @@
+import type { Worksheet } from './menu';
 import type { PushRequest, PushResult, PushStatus } from './push';
 import type { Coordinates } from './restaurant';
 
@@ -6,6 +7,7 @@ export interface Callables {
   createOwner: { request: null; response: unknown };
   updateOwnerEmail: { request: null; response: unknown };
   resolveTimeZone: { request: Coordinates; response: { timeZone: string } };
+  readWorkbook: { request: { base64: string }; response: Worksheet[] };
   getPushStatus: { request: null; response: PushStatus };
   sendPush: { request: PushRequest; response: PushResult };
   startAccountDeletion: { request: null; response: unknown };
@@ -24,6 +26,8 @@ export type RejectionReason =
   | 'push-limit-reached'
   | 'no-followers'
   | 'gateway-not-configured'
+  | 'workbook-too-large'
+  | 'workbook-unreadable'
   | 'image-too-large'
   | 'image-type-unsupported'
   | 'image-storage-full';

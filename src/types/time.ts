@@ -21,3 +21,11 @@ export interface LocalRange {
   start: LocalDateTime;
   end: LocalDateTime;
 }
+
+/** A window whose `endTime` is before its `startTime` ends on the day after its weekday. */
+export interface WeeklySchedule {
+  /** 0 is Sunday. */
+  weekdays: number[];
+  startTime: LocalTime;
+  endTime: LocalTime;
+}

@@ -1,16 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { countBy } from 'es-toolkit/array';
-import { noop } from 'es-toolkit/function';
 import { range } from 'es-toolkit/math';
 import { omit } from 'es-toolkit/object';
 
 import { commitMenuChange } from '@/src/api/menu/commit-menu-change';
-import { importMenu } from '@/src/api/menu/import-menu';
 import { deletePromotion, savePromotion } from '@/src/api/promotions';
 import { updateRestaurant } from '@/src/api/restaurant';
-import { planImport } from '@/src/lib/menu-csv/import-plan';
-import { parseMenuCsv } from '@/src/lib/menu-csv/parse-menu-csv';
+import { parseMenuCsv } from '@/src/lib/menu-import/parse-menu-csv';
+import { planImport } from '@/src/lib/menu-import/plan/import-plan';
 import { createPriceMenuChange } from '@/src/lib/menu/bulk-prices';
 import { buildProfileFields, createProfileValues } from '@/src/lib/restaurant/profile-form';
 import {
@@ -178,7 +176,10 @@ test.each([
         menu: { categories, items: [] },
       };
       const parsedMenu = parseMenuCsv('Category,Name,Price\nMains,Soup,6', 'USD', 'en-US');
-      return importMenu(client, planImport(parsedMenu, importTarget, buildPriceContext([])), noop);
+      return commitMenuChange(
+        client,
+        planImport(parsedMenu, importTarget, buildPriceContext([])).change,
+      );
     }
 
     const { account } = await interleaveWrites(

@@ -24,6 +24,7 @@ async function callFunctionAs(account, name, payload = null) {
 test.each([
   'createOwner',
   'resolveTimeZone',
+  'readWorkbook',
   'getPushStatus',
   'sendPush',
   'deleteAccountImages',
@@ -40,6 +41,7 @@ test.each([
   ['resolveTimeZone', { lat: 91, lng: 0 }],
   ['resolveTimeZone', { lat: '51', lng: 0 }],
   ['getPushStatus', { restaurantId: 'other-owner' }],
+  ['readWorkbook', {}],
   ['sendPush', {}],
   ['sendPush', { ...PUSH_REQUEST, title: 't'.repeat(51) }],
   ['sendPush', { ...PUSH_REQUEST, body: 'b'.repeat(151) }],

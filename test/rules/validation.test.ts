@@ -1,6 +1,8 @@
 import { omit, pick } from 'es-toolkit/object';
 
 import { MAX_COUNT, MAX_LENGTH, MAX_OFFER_PERCENT, MAX_PRICE_CENTS } from '@/src/lib/limits';
+import { ALLERGENS } from '@/src/lib/menu/allergens';
+import { HIDDEN } from '@/src/lib/menu/availability';
 import { encodeRecord } from '@/src/lib/records/encoding';
 import {
   buildCategory,
@@ -111,6 +113,8 @@ test.each([
 });
 
 const TEXT_DISCOUNT = { discountType: 'text', discountValue: null };
+const VARIANT = { groupId: 'stout', groupName: 'Stout', label: 'Pint' };
+const SUNDAY_LUNCH = { weekdays: [0], startTime: '12:00', endTime: '16:00' };
 const LAST_DAY = { validUntil: '2030-01-01', endsAt: 1000 };
 
 test.each([
@@ -123,6 +127,22 @@ test.each([
   ['restaurants', { currency: 'EUR' }, { currency: 'euro' }],
   ['restaurants', { happyHourRevision: 1 }, { happyHourRevision: 2 }],
   ['menuCategories', { sortOrder: 0 }, { sortOrder: -1 }],
+  [
+    'menuCategories',
+    { servingHours: SUNDAY_LUNCH },
+    { servingHours: { ...SUNDAY_LUNCH, weekdays: [] } },
+  ],
+  [
+    'menuCategories',
+    { servingHours: SUNDAY_LUNCH },
+    { servingHours: { ...SUNDAY_LUNCH, endTime: '12:00' } },
+  ],
+  ['menuItems', { variant: VARIANT }, { variant: { ...VARIANT, label: '' } }],
+  ['menuItems', { variant: VARIANT }, { variant: { ...VARIANT, plan: 'premium' } }],
+  ['menuItems', { allergens: ALLERGENS }, { allergens: ['kiwi'] }],
+  ['menuItems', { allergens: ['gluten', 'wheat'] }, { allergens: ['wheat'] }],
+  ['menuItems', HIDDEN, { ...HIDDEN, available: true }],
+  ['menuItems', HIDDEN, { ...HIDDEN, availableAt: 1000 }],
   ['menuItems', { priceCents: 0 }, { priceCents: -1 }],
   ['menuItems', { priceCents: MAX_PRICE_CENTS }, { priceCents: MAX_PRICE_CENTS + 1 }],
   ['menuItems', { priceCents: 12 }, { priceCents: 12.5 }],

@@ -7,6 +7,7 @@ import {
   fillField,
   findButton,
   listTexts,
+  pickDateOrTime,
   pressButton,
   pressControl,
 } from '@/test/support/interactions';
@@ -70,10 +71,51 @@ test('deleting a category moves its items to the chosen one', async () => {
   const { account, drinks } = await launchCategories();
 
   await pressButton('Mezze');
-  await pressButton('Delete category');
+  await pressButton('Delete category, keep its items');
   await pressControl('radio', 'Drinks');
   await pressButton('Move and delete');
 
   await expectRecords('menuItems', account, [{ categoryId: drinks.id }]);
   expect(await backend.listRecords('menuCategories', account)).toHaveLength(2);
+});
+
+test('deleting a category can delete its items', async () => {
+  const { account } = await launchCategories();
+
+  await pressButton('Mezze');
+  await pressButton('Delete category and its items');
+  await pressButton('Delete');
+
+  await expectRecords('menuItems', account, []);
+  expect(await backend.listRecords('menuCategories', account)).toHaveLength(2);
+});
+
+describe('serving hours', () => {
+  async function openServingHours() {
+    const { mezze } = await launchCategories();
+    await pressButton('Mezze');
+    await pressControl('switch', 'Served only at certain times');
+    return mezze;
+  }
+
+  test('are saved as a weekly window', async () => {
+    const mezze = await openServingHours();
+
+    await pressButton('Weekend');
+    await pickDateOrTime('End time', '16:00');
+    await pressButton('Save');
+
+    await expectRecord('menuCategories', mezze.id, {
+      servingHours: { weekdays: [0, 6], startTime: '12:00', endTime: '16:00' },
+    });
+  });
+
+  test('with equal start and end times show an inline error', async () => {
+    await openServingHours();
+
+    await pickDateOrTime('End time', '12:00');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/start/i);
+  });
 });

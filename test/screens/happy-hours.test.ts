@@ -81,7 +81,9 @@ test('a special price must be below the normal price', async () => {
   await fillField('Tea special price', '12.50');
   await pressButton('Publish');
 
-  expect(await screen.findByText('Must be above zero and less than $12.50')).toBeVisible();
+  expect(
+    await screen.findByText('Must be above zero and less than $12.50, the price of Tea'),
+  ).toBeVisible();
 });
 
 test('a weekend schedule with a last day is stored with the end of its last window', async () => {

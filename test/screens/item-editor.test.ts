@@ -33,6 +33,7 @@ test('the first item is added with a new category', async () => {
     'New category': 'Mezze',
     Description: 'With bread',
   });
+  await pressButton(/^Allergens and diets/);
   await pressControl('checkbox', 'Vegan');
   await pressButton('Save');
 

@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 
+import { REJECTION_MESSAGES } from '@/src/lib/error-messages';
+import { SOLD_OUT } from '@/src/lib/menu/availability';
 import { launchAppAsOwner } from '@/test/support/app';
 import { expectRecord, expectRecords } from '@/test/support/assertions';
 import { buildHappyHour, buildMenuItem, buildSpecialPriceItem } from '@/test/support/builders';
@@ -9,17 +11,20 @@ import {
   findButton,
   listTexts,
   pressButton,
+  pressControl,
   selectOption,
 } from '@/test/support/interactions';
 import { COMMIT_REQUEST_TEXT, setUpNetworkProxy } from '@/test/support/network-proxy';
 import { backend } from '@/test/support/shared-backend';
+import { buildWorkbook } from '@/test/support/workbook';
 
 const buildSheet = (rowCount) =>
   ['Name,Price', ...range(rowCount).map((index) => `Dish ${index},5`)].join('\n');
 
-async function chooseFile({ fileService }, text, encoding = 'utf8') {
-  const bytes = new Uint8Array(Buffer.from(text, encoding));
+async function chooseFile({ fileService }, content, name = 'menu.csv') {
+  const bytes = new Uint8Array(Buffer.from(content));
   fileService.pickFile.mockResolvedValueOnce({
+    name,
     size: bytes.length,
     arrayBuffer: async () => bytes.buffer,
   });
@@ -46,7 +51,7 @@ test('importing 120 items from the empty Menu tab takes three taps', async () =>
   await chooseFile(app, buildSheet(120));
   await pressButton('Import 120 items');
 
-  expect(await screen.findByRole('switch', { name: 'Dish 0 available' })).toBeVisible();
+  expect(await screen.findByText('120 items imported')).toBeVisible();
   expect(await backend.listRecords('menuItems', app.account)).toHaveLength(120);
 });
 
@@ -110,15 +115,15 @@ test('importing pasted text skips its invalid rows', async () => {
 });
 
 test.each([
-  ['an unknown header', 'Preis;Gericht\n6,50;Suppe', 'Gericht: Suppe', 'Preis: 6,50'],
-  ['no header', 'Suppe\t6,50', 'Column 1: Suppe', 'Column 2: 6,50'],
+  ['an unknown header', 'Hinta;Ruoka\n6,50;Suppe', 'Ruoka', 'Hinta'],
+  ['no header', 'Suppe\t6,50', 'Column 1', 'Column 2'],
 ])(
   'the owner assigns the columns of a sheet with %s',
-  async (_description, text, nameOption, priceOption) => {
+  async (_description, text, nameColumn, priceColumn) => {
     const account = await pasteRows(text);
 
-    await selectOption('Name', nameOption);
-    await selectOption('Price', priceOption);
+    await selectOption(nameColumn, 'Name');
+    await selectOption(priceColumn, 'Price');
     await pressButton('Preview');
     await pressButton('Import 1 item');
 
@@ -127,21 +132,117 @@ test.each([
 );
 
 test.each(['latin1', 'utf16le'])('a file in %s shows the encoding error', async (encoding) => {
-  await chooseFile(await launchAppAsOwner('/menu/import'), 'Name,Price\nCrème,5', encoding);
+  await chooseFile(
+    await launchAppAsOwner('/menu/import'),
+    Buffer.from('Name,Price\nCrème,5', encoding),
+  );
 
   expect(await screen.findByText(/save it as “CSV UTF-8”/)).toBeVisible();
 });
 
-test('items with a price of zero have their own section', async () => {
+test('a row with a warning is listed first and is still imported', async () => {
   await pasteRows('Name,Price\nSoup,6\nOpen Food,0');
   await findButton('Import 2 items');
 
-  expect(listTexts(/^(New.*|Soup|Open Food)$/)).toEqual([
-    'New, with a price of zero',
+  expect(listTexts(/^(Worth checking|New|Soup|Open Food|Its price is zero\.)$/)).toEqual([
+    'Worth checking',
     'Open Food',
+    'Its price is zero.',
     'New',
     'Soup',
   ]);
+});
+
+test('the preview names the ignored columns', async () => {
+  await pasteRows('Name,Price,SKU\nSoup,6,A1');
+
+  expect(await screen.findByText('1 ignored: SKU')).toBeVisible();
+});
+
+test('an ignored column can become the price of a size', async () => {
+  await pasteRows('Name,Price,Sharing\nNachos,8,14');
+
+  await pressButton('Change columns');
+  await selectOption('Sharing', 'Price of this size');
+  await pressButton('Preview');
+
+  await findButton('Import 2 items');
+  expect(listTexts(/^Nachos/)).toEqual(['Nachos (Regular)', 'Nachos (Sharing)']);
+});
+
+test('an item expands to the fields that will be stored', async () => {
+  await pasteRows('Name,Price,Allergens\nSoup,6,dairy');
+
+  await pressButton(/^Soup/);
+
+  expect(await screen.findByText('Allergens: Milk')).toBeVisible();
+});
+
+test('the owner can turn off the copying of categories', async () => {
+  await pasteRows('Name,Price,Category\nIPA,7,Beer\nBrownie,5,');
+  await screen.findByText('Beer · category copied from the row above');
+
+  await pressControl('switch', 'Copy a blank category from the row above');
+
+  expect(await screen.findByText('Dishes')).toBeVisible();
+});
+
+test('availability is imported only after the owner turns it on', async () => {
+  const item = buildMenuItem(SOLD_OUT);
+  await previewFile('Name,Price,Available\nLamb Kofta,12.50,Yes', { menuItems: [item] });
+  await findButton('Nothing to import');
+
+  await pressControl('switch', 'Sold out and hidden (1)');
+  await pressButton('Import 1 item');
+
+  await expectRecord('menuItems', item.id, { available: true });
+});
+
+test('Undo restores the menu from before the import', async () => {
+  const item = buildMenuItem();
+  const account = await previewFile('Category,Name,Price\nGrill,Lamb Kofta,14\nDrinks,Tea,3', {
+    menuItems: [item],
+  });
+  const [category] = await backend.listRecords('menuCategories', account);
+  await pressButton('Import 2 items');
+
+  await pressButton('Undo');
+
+  await screen.findByText('Import undone');
+  await expectRecords('menuItems', account, [
+    { id: item.id, priceCents: 1250, categoryId: category.id },
+  ]);
+  await expectRecords('menuCategories', account, [category]);
+});
+
+test('"See the menu" opens the imported menu', async () => {
+  await pasteRows('Tacos\nCarne asada $12');
+  await pressButton('Import 1 item');
+
+  await pressButton('See the menu');
+
+  expect(await screen.findByRole('switch', { name: 'Carne asada available' })).toBeVisible();
+});
+
+test('the owner chooses one worksheet of a workbook', async () => {
+  const app = await launchAppAsOwner('/menu/import');
+  const header = ['Name', 'Price'];
+  await chooseFile(
+    app,
+    buildWorkbook({ Food: [header, ['Soup', 6.5]], Drinks: [header, ['Tea', 3.2]] }),
+    'Menu.XLSX',
+  );
+
+  await pressControl('radio', 'Drinks');
+  await pressButton('Import 1 item');
+
+  await expectRecords('menuItems', app.account, [{ name: 'Tea', priceCents: 320 }]);
+});
+
+test('a damaged workbook shows an error', async () => {
+  await chooseFile(await launchAppAsOwner('/menu/import'), 'Name,Price', 'menu.xlsx');
+
+  expect(await screen.findByText(REJECTION_MESSAGES['workbook-unreadable'])).toBeVisible();
 });
 
 test('going back with pasted text requires confirmation', async () => {

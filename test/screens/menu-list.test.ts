@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 import * as Haptics from 'expo-haptics';
+import { FlatList } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 
 import { launchAppAsOwner } from '@/test/support/app';
@@ -172,4 +173,14 @@ describe('reordering', () => {
 
     await expectRecord('menuItems', kofta.id, { categoryId: desserts.id });
   });
+});
+
+test('a search starts at the top of its results', async () => {
+  await launchAppAsOwner('/menu', { menuItems: [buildMenuItem()] });
+  await findButton('Lamb Kofta');
+  const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+
+  await fillField('Search the menu', 'lamb');
+
+  expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: false });
 });

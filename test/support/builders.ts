@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { AVAILABLE } from '@/src/lib/menu/availability';
+import { createNameFields } from '@/src/lib/menu/dishes';
+
 export const MINUTE_MS = 60 * 1000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
@@ -46,6 +49,7 @@ export function buildCategory(overrides = {}) {
     id: randomUUID(),
     restaurantId: DEFAULT_RESTAURANT_ID,
     name: 'Mains',
+    servingHours: null,
     sortOrder: 0,
     ...overrides,
   };
@@ -61,13 +65,31 @@ export function buildMenuItem(overrides = {}) {
     priceCents: 1250,
     currency: 'USD',
     imageUrl: null,
+    variant: null,
     dietaryTags: [],
-    available: true,
-    availableAt: null,
+    allergens: null,
+    ...AVAILABLE,
     sortOrder: 0,
     updatedAt: Date.now(),
     ...overrides,
   };
+}
+
+/** Builds the items of a dish, one for each entry of `pricesByLabel`. */
+export function buildSizes(
+  name = 'Stout',
+  pricesByLabel = { Half: 300, Pint: 580 },
+  { sortOrder = 0, ...overrides } = {},
+) {
+  const dish = { id: randomUUID(), name };
+  return Object.entries(pricesByLabel).map(([label, priceCents], index) =>
+    buildMenuItem({
+      ...createNameFields(dish, label),
+      priceCents,
+      sortOrder: sortOrder + index,
+      ...overrides,
+    }),
+  );
 }
 
 export function buildOffer(overrides = {}) {

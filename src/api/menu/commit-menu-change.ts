@@ -1,9 +1,11 @@
 import { uniq, uniqBy } from 'es-toolkit/array';
+import { noop } from 'es-toolkit/function';
 import { where } from 'firebase/firestore';
 
 import type { ApiClient } from '@/src/api/client';
 import { commitRestaurantWrites } from '@/src/api/transactions/commit-writes';
 import type { RecordTransaction } from '@/src/api/transactions/record-transaction';
+import { ConflictError } from '@/src/lib/errors';
 import {
   applyMenuChange,
   assertUniqueCategoryNames,
@@ -11,9 +13,11 @@ import {
   listChangedItemIds,
   listRenamedItems,
 } from '@/src/lib/menu/menu-change';
+import { splitMenuChange } from '@/src/lib/menu/split-menu-change';
 import type { ItemsById } from '@/src/lib/promotions/item-links';
 import { assertSettingsUnchanged } from '@/src/lib/records/conflicts';
-import type { MenuChange, NewMenuItem } from '@/src/types/menu';
+import type { ProgressListener } from '@/src/services/media-store';
+import type { MenuChange, MenuItem, NewMenuItem } from '@/src/types/menu';
 import type { Restaurant } from '@/src/types/restaurant';
 
 import { MAX_DIRECT_READ_COUNT, readMenuItems } from './items';
@@ -43,6 +47,19 @@ async function assertUniqueNames(
   );
 }
 
+async function assertNoAddedSize(
+  transaction: RecordTransaction,
+  change: MenuChange,
+): Promise<void> {
+  if (!change.replacedGroupId) return;
+  const storedSizes = await transaction.query(
+    'menuItems',
+    where('variant.groupId', '==', change.replacedGroupId),
+  );
+  const itemIds = listChangedItemIds(change);
+  if (storedSizes.some(({ id }) => !itemIds.includes(id))) throw new ConflictError();
+}
+
 /** Applies all of `change` or none of it, and keeps the rules that span several records. */
 export function commitMenuChange(client: ApiClient, change: MenuChange): Promise<void> {
   const {
@@ -59,7 +76,10 @@ export function commitMenuChange(client: ApiClient, change: MenuChange): Promise
     restaurant: Restaurant,
   ): Promise<void> {
     for (const { currency } of newItems) assertSettingsUnchanged(restaurant, { currency });
-    const storedItems = await readMenuItems(transaction, itemIds);
+    const [storedItems] = await Promise.all([
+      readMenuItems(transaction, itemIds),
+      assertNoAddedSize(transaction, change),
+    ]);
     const changedItems = applyMenuChange(change, storedItems);
 
     for (const item of changedItems) {
@@ -82,4 +102,18 @@ export function commitMenuChange(client: ApiClient, change: MenuChange): Promise
     stageWrites,
     itemIds.length > MAX_DIRECT_READ_COUNT ? longRequestMs : requestMs,
   );
+}
+
+/** Commits a change of any size. If it needs several commits, a failure keeps the earlier ones. */
+export async function commitLargeMenuChange(
+  client: ApiClient,
+  change: MenuChange,
+  storedItems: MenuItem[],
+  onProgress: ProgressListener = noop,
+): Promise<void> {
+  const partialChanges = splitMenuChange(change, storedItems);
+  for (const [index, partialChange] of partialChanges.entries()) {
+    onProgress(index / partialChanges.length);
+    await commitMenuChange(client, partialChange);
+  }
 }

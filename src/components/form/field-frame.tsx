@@ -16,7 +16,7 @@ import { colors, commonStyles, spacing } from '@/src/theme';
 interface FieldFrameProps extends PropsWithChildren {
   label?: string;
   /** This is rendered at the end of the label's row. */
-  counter?: ReactNode;
+  labelAccessory?: ReactNode;
   hint?: string;
   error?: string;
   /** A field without a text input passes its `ref` here, so that `focus` scrolls it into view. */
@@ -25,7 +25,7 @@ interface FieldFrameProps extends PropsWithChildren {
 
 export function FieldFrame({
   label,
-  counter,
+  labelAccessory,
   hint,
   error,
   focusRef,
@@ -44,7 +44,7 @@ export function FieldFrame({
           <Typography variant="label" style={commonStyles.fill}>
             {label}
           </Typography>
-          {counter}
+          {labelAccessory}
         </View>
       )}
       {children}

@@ -11,28 +11,26 @@ import type { Option } from '@/src/types/display';
 import { FieldFrame } from './field-frame';
 import { PickerButton, pickerStyles } from './picker-button';
 
-interface SelectFieldProps {
-  name: string;
+interface SelectProps {
+  value: string;
+  onChange(value: string): void;
   label: string;
   options: Option[];
-  hint?: string;
+  isInvalid?: boolean;
   isDisabled?: boolean;
 }
 
 /**
  * `Picker` is a dropdown on Android, but a tall wheel on iOS, where it therefore opens in a sheet.
  */
-export function SelectField({
-  name,
+export function Select({
+  value,
+  onChange,
   label,
   options,
-  hint,
+  isInvalid,
   isDisabled,
-}: SelectFieldProps): ReactNode {
-  const {
-    field: { ref, value, onChange },
-    fieldState,
-  } = useController<Record<string, string>>({ name });
+}: SelectProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isWheel = Platform.OS === 'ios';
   const selectedOption = options.find((option) => option.value === value) ?? {
@@ -58,38 +56,55 @@ export function SelectField({
     </Picker>
   );
 
+  if (!isWheel) {
+    return (
+      <View
+        style={[
+          pickerStyles.outline,
+          isInvalid && pickerStyles.invalid,
+          isDisabled && commonStyles.disabled,
+        ]}
+      >
+        {picker}
+      </View>
+    );
+  }
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error?.message} focusRef={ref}>
-      {isWheel ? (
-        <>
-          <PickerButton
-            label={label}
-            valueText={selectedOption.label}
-            icon="chevron-down"
-            isInvalid={fieldState.invalid}
-            isDisabled={isDisabled}
-            onPress={() => setIsSheetOpen(true)}
-          />
-          <BottomSheet
-            title={label}
-            isVisible={isSheetOpen}
-            onDismiss={() => setIsSheetOpen(false)}
-          >
-            {picker}
-            <Button label="Done" onPress={() => setIsSheetOpen(false)} />
-          </BottomSheet>
-        </>
-      ) : (
-        <View
-          style={[
-            pickerStyles.outline,
-            fieldState.invalid && pickerStyles.invalid,
-            isDisabled && commonStyles.disabled,
-          ]}
-        >
-          {picker}
-        </View>
-      )}
+    <>
+      <PickerButton
+        label={label}
+        valueText={selectedOption.label}
+        icon="chevron-down"
+        isInvalid={isInvalid}
+        isDisabled={isDisabled}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <BottomSheet title={label} isVisible={isSheetOpen} onDismiss={() => setIsSheetOpen(false)}>
+        {picker}
+        <Button label="Done" onPress={() => setIsSheetOpen(false)} />
+      </BottomSheet>
+    </>
+  );
+}
+
+interface SelectFieldProps extends Pick<SelectProps, 'label' | 'options' | 'isDisabled'> {
+  name: string;
+  hint?: string;
+}
+
+export function SelectField({ name, hint, ...selectProps }: SelectFieldProps): ReactNode {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController<Record<string, string>>({ name });
+  return (
+    <FieldFrame
+      label={selectProps.label}
+      hint={hint}
+      error={fieldState.error?.message}
+      focusRef={ref}
+    >
+      <Select {...selectProps} value={value} onChange={onChange} isInvalid={fieldState.invalid} />
     </FieldFrame>
   );
 }

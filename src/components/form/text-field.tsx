@@ -15,6 +15,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'label' | 'error' |
   hint?: string;
   /** This shows a character counter and, unlike `maxLength`, does not truncate pasted text. */
   counterLimit?: number;
+  labelAccessory?: ReactNode;
 }
 
 export function TextField({
@@ -23,6 +24,7 @@ export function TextField({
   isLabelHidden,
   hint,
   counterLimit,
+  labelAccessory,
   style,
   onChangeText,
   ...inputProps
@@ -50,7 +52,7 @@ export function TextField({
   return (
     <FieldFrame
       label={isLabelHidden ? undefined : label}
-      counter={counter}
+      labelAccessory={labelAccessory ?? counter}
       hint={hint}
       error={fieldState.error?.message}
     >

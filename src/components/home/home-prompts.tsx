@@ -6,13 +6,15 @@ import { getEditorRoute } from '@/src/components/promotions/routes';
 import { ListRow } from '@/src/components/ui/list-row';
 import { RowGroup } from '@/src/components/ui/row-group';
 import type { Catalog } from '@/src/hooks/queries/catalog';
+import { isSoldOut } from '@/src/lib/menu/availability';
+import { groupDishes } from '@/src/lib/menu/dishes';
 import { formatCount, truncateText } from '@/src/lib/text';
 
 const MAX_NAMES_LENGTH = 70;
 
 export function HomePrompts({ catalog: { menu, promotions } }: { catalog: Catalog }): ReactNode {
   const router = useRouter();
-  const soldOutNames = menu.items.filter(({ available }) => !available).map(({ name }) => name);
+  const soldOutNames = groupDishes(menu.items.filter(isSoldOut)).map(({ name }) => name);
   if (menu.items.length > 0 && promotions.length > 0 && soldOutNames.length === 0) return null;
 
   return (

@@ -7,7 +7,10 @@ import { EmptyState } from '@/src/components/ui/empty-state';
 import { Icon, IconSquare } from '@/src/components/ui/icon';
 import { Typography } from '@/src/components/ui/typography';
 import { listCategoryItems } from '@/src/lib/menu/categories';
+import { groupDishes } from '@/src/lib/menu/dishes';
 import { formatCount } from '@/src/lib/text';
+import { describeWeeklyTimes } from '@/src/lib/time/format';
+import { useClockSettings } from '@/src/providers/restaurant-provider';
 import { useIsOffline } from '@/src/providers/state-provider';
 import { colors, commonStyles, spacing } from '@/src/theme';
 import type { Menu } from '@/src/types/menu';
@@ -16,6 +19,7 @@ import { useCategoryOrder } from './use-category-order';
 
 export function CategoryList({ menu }: { menu: Menu }): ReactNode {
   const router = useRouter();
+  const clockSettings = useClockSettings();
   const isOffline = useIsOffline();
   const { orderedCategories, moveCategory } = useCategoryOrder(menu.categories);
   if (orderedCategories.length === 0) {
@@ -32,7 +36,7 @@ export function CategoryList({ menu }: { menu: Menu }): ReactNode {
       ListHeaderComponent={
         <Typography variant="detail">Hold a category and drag it to change the order.</Typography>
       }
-      renderItem={({ item: { id, name } }) => (
+      renderItem={({ item: { id, name, servingHours } }) => (
         <DraggableTouchable
           onPress={() => router.navigate({ pathname: '/menu/category', params: { id } })}
           onMove={isOffline ? undefined : (offset) => moveCategory(id, offset)}
@@ -42,7 +46,8 @@ export function CategoryList({ menu }: { menu: Menu }): ReactNode {
           <View style={commonStyles.fill}>
             <Typography variant="rowTitle">{name}</Typography>
             <Typography variant="detail">
-              {formatCount(listCategoryItems(menu.items, id).length, 'item')}
+              {formatCount(groupDishes(listCategoryItems(menu.items, id)).length, 'item')}
+              {servingHours && ` · ${describeWeeklyTimes(servingHours, clockSettings)}`}
             </Typography>
           </View>
           <Icon name="chevron-forward" size={16} />

@@ -1,17 +1,22 @@
 import { saveCategory } from '@/src/api/menu/categories';
-import { commitMenuChange } from '@/src/api/menu/commit-menu-change';
+import { commitLargeMenuChange } from '@/src/api/menu/commit-menu-change';
 import { useEditor, type Editor } from '@/src/hooks/forms/use-editor';
 import { useExclusiveMutation } from '@/src/hooks/use-exclusive-mutation';
-import { createCategorySchema, planCategoryMerge } from '@/src/lib/menu/categories';
+import {
+  buildCategoryFields,
+  createCategorySchema,
+  createCategoryValues,
+  type CategoryFormValues,
+} from '@/src/lib/menu/category-form';
 import { getNextSortOrder } from '@/src/lib/menu/ordering';
 import { useApiClient } from '@/src/providers/account-provider';
 import type { Menu, MenuCategory, MenuChange } from '@/src/types/menu';
 
 interface CategoryEditorState {
-  editor: Editor<{ name: string }>;
+  editor: Editor<CategoryFormValues>;
   isDeleting: boolean;
-  /** The category `targetId` receives the items of the deleted one. */
-  deleteCategory(targetId: string | undefined): void;
+  /** Deletes the category together with `itemChange`, which moves or deletes its items. */
+  deleteCategory(itemChange: MenuChange): void;
 }
 
 /** `category` is undefined for a new category. */
@@ -24,7 +29,7 @@ export function useCategoryEditor(
   const editor = useEditor({
     draftKey: `category/${category?.id ?? 'new'}`,
     record: category,
-    createValues: (record) => ({ name: record?.name ?? '' }),
+    createValues: createCategoryValues,
     createSchema: (newRecordId) =>
       createCategorySchema(
         menu.categories.filter(({ id }) => id !== (category?.id ?? newRecordId)),
@@ -33,7 +38,7 @@ export function useCategoryEditor(
     async saveValues({ values, newRecordId, baseRecord, shouldOverwrite }) {
       await saveCategory(client, {
         category: {
-          ...values,
+          ...buildCategoryFields(values),
           id: category?.id ?? newRecordId,
           restaurantId: client.restaurantId,
           sortOrder: getNextSortOrder(menu.categories),
@@ -47,15 +52,14 @@ export function useCategoryEditor(
 
   const deleteMutation = useExclusiveMutation({
     mutationKey: editor.mutationKey,
-    mutationFn: (change: MenuChange) => commitMenuChange(client, change),
+    mutationFn: (itemChange: MenuChange) =>
+      commitLargeMenuChange(
+        client,
+        { ...itemChange, deletedCategoryIds: category && [category.id] },
+        menu.items,
+      ),
     onSuccess: () => editor.closeEditor({ message: 'Category deleted' }),
   });
 
-  function deleteCategory(targetId: string | undefined): void {
-    if (!category) return;
-    const itemUpdates = targetId ? planCategoryMerge(menu.items, category.id, targetId) : [];
-    deleteMutation.mutate({ deletedCategoryIds: [category.id], itemUpdates });
-  }
-
-  return { editor, isDeleting: deleteMutation.isPending, deleteCategory };
+  return { editor, isDeleting: deleteMutation.isPending, deleteCategory: deleteMutation.mutate };
 }

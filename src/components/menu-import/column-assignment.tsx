@@ -1,52 +1,78 @@
 import type { ReactNode } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FlatList } from 'react-native';
 
-import { SelectField } from '@/src/components/form/select-field';
-import { ScrollContent } from '@/src/components/layout/scroll-content';
+import { FieldFrame } from '@/src/components/form/field-frame';
+import { Select } from '@/src/components/form/select-field';
+import { BottomActionBar } from '@/src/components/layout/bottom-action-bar';
 import { Button } from '@/src/components/ui/button';
-import { Card } from '@/src/components/ui/card';
+import { LIST_PROPS } from '@/src/components/ui/list-props';
 import { Notice } from '@/src/components/ui/notice';
-import { useValidatedForm } from '@/src/hooks/forms/use-validated-form';
-import {
-  ASSIGNABLE_COLUMNS,
-  assignColumns,
-  columnFormSchema,
-  createColumnValues,
-  listColumnOptions,
-} from '@/src/lib/menu-csv/column-form';
-import type { Sheet } from '@/src/lib/menu-csv/sheet';
+import { assignRole, type ColumnRole } from '@/src/lib/menu-import/columns';
+import type { SheetColumn } from '@/src/lib/menu-import/parse-menu-csv';
+import { truncateText } from '@/src/lib/text';
+import { commonStyles } from '@/src/theme';
+
+export const ROLE_LABELS: Record<ColumnRole, string> = {
+  ignored: 'Ignore',
+  name: 'Name',
+  price: 'Price',
+  sizePrice: 'Price of this size',
+  size: 'Size',
+  category: 'Category',
+  description: 'Description',
+  allergens: 'Allergens',
+  dietaryTags: 'Dietary tags',
+  available: 'Available or sold out',
+  shown: 'Shown to diners',
+  hidden: 'Hidden from diners',
+  skip: 'Skip the row if Yes',
+};
+const ROLE_OPTIONS = Object.entries(ROLE_LABELS).map(([value, label]) => ({ value, label }));
+const MAX_SAMPLE_LENGTH = 60;
+
+interface ColumnAssignmentProps {
+  columns: SheetColumn[];
+  errorMessage: string | undefined;
+  onChange(roles: ColumnRole[]): void;
+  onDone(): void;
+}
 
 export function ColumnAssignment({
-  sheet,
-  onAssign,
-}: {
-  sheet: Sheet;
-  onAssign(sheet: Sheet): void;
-}): ReactNode {
-  const form = useValidatedForm(() => columnFormSchema, {
-    defaultValues: createColumnValues(sheet),
-  });
-  const options = listColumnOptions(sheet);
-  const showPreview = form.handleSubmit((values) => onAssign(assignColumns(sheet, values)));
+  columns,
+  errorMessage,
+  onChange,
+  onDone,
+}: ColumnAssignmentProps): ReactNode {
+  const roles = columns.map(({ role }) => role);
 
   return (
-    <FormProvider {...form}>
-      <ScrollContent footer={<Button label="Preview" onPress={showPreview} />}>
-        <Card
-          icon="grid-outline"
-          title="Which column is which?"
-          detail="Name and price are required"
-        >
-          {ASSIGNABLE_COLUMNS.map(({ value, label }) => (
-            <SelectField key={value} name={value} label={label} options={options} />
-          ))}
-        </Card>
-        {sheet.layout.headerCells && (
-          <Notice
-            message={`“${sheet.layout.headerCells.filter(Boolean).join(', ')}” is read as the header, not as an item.`}
-          />
+    <>
+      <FlatList
+        {...LIST_PROPS}
+        contentContainerStyle={[LIST_PROPS.contentContainerStyle, commonStyles.stack]}
+        data={columns}
+        renderItem={({ item: { title, sample, role }, index }) => (
+          <FieldFrame
+            label={title}
+            hint={
+              sample
+                ? `For example: ${truncateText(sample, MAX_SAMPLE_LENGTH)}`
+                : 'This column is empty'
+            }
+          >
+            <Select
+              label={title}
+              options={ROLE_OPTIONS}
+              value={role}
+              onChange={(newRole) => onChange(assignRole(roles, index, newRole as ColumnRole))}
+            />
+          </FieldFrame>
         )}
-      </ScrollContent>
-    </FormProvider>
+      />
+      <BottomActionBar>
+        {errorMessage !== undefined && <Notice message={errorMessage} />}
+        <Button label="Preview" isDisabled={errorMessage !== undefined} onPress={onDone} />
+      </BottomActionBar>
+    </>
   );
 }

@@ -1,102 +1,151 @@
-import type { ReactNode } from 'react';
+import { countBy } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
+import { WriteButton } from '@/src/components/form/write-buttons';
 import { BottomActionBar } from '@/src/components/layout/bottom-action-bar';
+import { ScrollContent } from '@/src/components/layout/scroll-content';
 import { PreviewRow } from '@/src/components/menu/preview-row';
 import { Badge } from '@/src/components/ui/badge';
-import { Button } from '@/src/components/ui/button';
+import { Button, ButtonRow } from '@/src/components/ui/button';
+import { EmptyState } from '@/src/components/ui/empty-state';
+import { Icon } from '@/src/components/ui/icon';
 import { LIST_PROPS } from '@/src/components/ui/list-props';
 import { Notice } from '@/src/components/ui/notice';
 import { PriceText } from '@/src/components/ui/price-text';
 import { ProgressBar } from '@/src/components/ui/progress-bar';
 import { SectionHeading } from '@/src/components/ui/section-heading';
-import { Typography } from '@/src/components/ui/typography';
+import { Touchable } from '@/src/components/ui/touchable';
 import type { Catalog } from '@/src/hooks/queries/catalog';
-import type { ImportPlan } from '@/src/lib/menu-csv/import-plan';
-import { buildPreviewSections } from '@/src/lib/menu-csv/preview-sections';
-import type { Sheet } from '@/src/lib/menu-csv/sheet';
+import type { ImportPlan } from '@/src/lib/menu-import/plan/import-plan';
+import {
+  buildPreviewSections,
+  getOutcome,
+  listItemDetails,
+  type PreviewEntry,
+} from '@/src/lib/menu-import/preview-sections';
 import { formatCount } from '@/src/lib/text';
-import { useIsOffline } from '@/src/providers/state-provider';
 import { commonStyles, spacing } from '@/src/theme';
 
+import { ChangeKindToggles, ColumnSummary } from './import-settings';
 import { useMenuImport } from './use-menu-import';
 
-function ImportSummary({ plan }: { plan: ImportPlan }): ReactNode {
-  const { newItems, changedItems, unchangedItems, rowErrors, skippedRowCount } = plan;
-  const duplicateCount = rowErrors.filter(({ isDuplicate }) => isDuplicate).length;
-  const errorCount = rowErrors.length - duplicateCount;
+function countWrittenItems({ plannedItems }: ImportPlan): number {
+  return plannedItems.filter((plannedItem) => getOutcome(plannedItem) !== 'unchanged').length;
+}
+
+function OutcomeBadges({ plan: { plannedItems, rowErrors } }: { plan: ImportPlan }): ReactNode {
+  const counts = countBy(plannedItems, getOutcome);
+  const errorCount = rowErrors.filter(({ isDuplicate }) => !isDuplicate).length;
+
   return (
-    <View style={commonStyles.stack}>
-      <View style={styles.badges}>
-        <Badge tone="success" label={`${newItems.length} new`} />
-        <Badge tone="info" label={`${changedItems.length} changed`} />
-        <Badge tone="neutral" label={`${unchangedItems.length} unchanged`} />
-        {duplicateCount > 0 && <Badge tone="neutral" label={`${duplicateCount} repeated`} />}
-        {errorCount > 0 && <Badge tone="error" label={formatCount(errorCount, 'problem')} />}
-      </View>
-      {skippedRowCount > 0 && (
-        <Typography variant="detail">{`${formatCount(skippedRowCount, 'row')} skipped: modifiers, archived items or repeated headers.`}</Typography>
-      )}
+    <View style={styles.badges}>
+      {counts.new > 0 && <Badge tone="success" label={`${counts.new} new`} />}
+      {counts.changed > 0 && <Badge tone="info" label={`${counts.changed} changed`} />}
+      {counts.unchanged > 0 && <Badge tone="neutral" label={`${counts.unchanged} unchanged`} />}
+      {errorCount > 0 && <Badge tone="error" label={formatCount(errorCount, 'problem')} />}
     </View>
   );
 }
 
-export function ImportPreview({
-  sheet,
-  catalog,
-  onFinish,
-}: {
-  sheet: Sheet;
+function EntryRow({ entry }: { entry: PreviewEntry }): ReactNode {
+  const { item, priceCents, previousPriceCents } = entry;
+  const rowProps = pick(entry, ['title', 'detail', 'errorMessage', 'warningMessage']);
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (!item || priceCents === undefined) return <PreviewRow {...rowProps} />;
+
+  return (
+    <Touchable
+      aria-expanded={isExpanded}
+      accessibilityHint="Shows all that will be stored"
+      onPress={() => setIsExpanded(!isExpanded)}
+    >
+      <PreviewRow {...rowProps} fields={isExpanded ? listItemDetails(item) : []}>
+        <PriceText priceCents={priceCents} previousPriceCents={previousPriceCents} />
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} />
+      </PreviewRow>
+    </Touchable>
+  );
+}
+
+interface ImportPreviewProps extends ComponentProps<typeof ColumnSummary> {
   catalog: Catalog;
   onFinish(): void;
-}): ReactNode {
-  const isOffline = useIsOffline();
-  const { plan, writeCount, progress, isImportRunning, startImport } = useMenuImport(
-    sheet,
-    catalog,
-    onFinish,
-  );
+}
+
+export function ImportPreview({
+  catalog,
+  onFinish,
+  ...summaryProps
+}: ImportPreviewProps): ReactNode {
+  const { parsedMenu } = summaryProps;
+  const { plan, enabledKinds, setEnabledKinds, progress, importMutation, undoMutation } =
+    useMenuImport(parsedMenu, catalog);
+  const writeCount = countWrittenItems(plan);
+
+  if (importMutation.isSuccess) {
+    const importedPlan = importMutation.variables;
+    const footer = (
+      <ButtonRow>
+        <WriteButton
+          label="Undo"
+          variant="secondary"
+          isStretched
+          isLoading={undoMutation.isPending}
+          onPress={() => undoMutation.mutate(importedPlan)}
+        />
+        <Button label="See the menu" isStretched onPress={onFinish} />
+      </ButtonRow>
+    );
+    return (
+      <ScrollContent footer={footer}>
+        <EmptyState
+          icon="checkmark-circle-outline"
+          tone="success"
+          title={`${formatCount(countWrittenItems(importedPlan), 'item')} imported`}
+        >
+          <OutcomeBadges plan={importedPlan} />
+        </EmptyState>
+      </ScrollContent>
+    );
+  }
 
   return (
     <>
       <SectionList
         {...LIST_PROPS}
-        sections={buildPreviewSections(plan, catalog.menu.categories)}
+        sections={buildPreviewSections(plan, parsedMenu.skippedRows, catalog.menu.categories)}
         stickySectionHeadersEnabled={false}
-        ListHeaderComponent={<ImportSummary plan={plan} />}
+        ListHeaderComponent={
+          <View style={commonStyles.stack}>
+            <OutcomeBadges plan={plan} />
+            <ColumnSummary {...summaryProps} />
+            <ChangeKindToggles
+              changeCounts={plan.changeCounts}
+              enabledKinds={enabledKinds}
+              onChange={setEnabledKinds}
+            />
+          </View>
+        }
         renderSectionHeader={({ section }) => (
           <SectionHeading title={section.title} count={section.data.length} isInList />
         )}
-        renderItem={({ item: { title, detail, errorMessage, priceCents, previousPriceCents } }) => (
-          <PreviewRow title={title} detail={detail} errorMessage={errorMessage}>
-            {priceCents !== undefined && (
-              <PriceText priceCents={priceCents} previousPriceCents={previousPriceCents} />
-            )}
-          </PreviewRow>
-        )}
+        renderItem={({ item: entry }) => <EntryRow entry={entry} />}
       />
       <BottomActionBar>
         {plan.limitErrorMessage !== undefined && (
           <Notice tone="error" message={plan.limitErrorMessage} />
         )}
-        {progress ? (
-          <ProgressBar
-            label={`Importing… ${progress.savedCount} of ${progress.totalCount}`}
-            fraction={progress.savedCount / progress.totalCount}
-          />
+        {importMutation.isPending ? (
+          <ProgressBar label="Importing…" fraction={progress} />
         ) : (
-          <Button
+          <WriteButton
             label={
               writeCount > 0 ? `Import ${formatCount(writeCount, 'item')}` : 'Nothing to import'
             }
-            isLoading={isImportRunning}
-            isDisabled={
-              isOffline ||
-              isImportRunning ||
-              writeCount === 0 ||
-              plan.limitErrorMessage !== undefined
-            }
-            onPress={startImport}
+            isDisabled={writeCount === 0 || plan.limitErrorMessage !== undefined}
+            onPress={() => importMutation.mutate(plan)}
           />
         )}
       </BottomActionBar>

@@ -11,7 +11,7 @@ import { MAX_IMPORT_BYTES, MEGABYTE } from '@/src/lib/limits';
 
 import type { SheetSource } from './use-sheet-source';
 
-/** Needs a form with the field `pastedText`. */
+/** This must be rendered inside a `FormProvider` whose form has the field `pastedText`. */
 export function SheetSourceForm({ sheetSource }: { sheetSource: SheetSource }): ReactNode {
   const pastedText: string = useWatch({ name: 'pastedText' });
   const footer = (
@@ -39,17 +39,19 @@ export function SheetSourceForm({ sheetSource }: { sheetSource: SheetSource }): 
       <Card
         icon="document-attach-outline"
         title="From a file"
-        detail={`CSV or TSV, up to ${MAX_IMPORT_BYTES / MEGABYTE} MB`}
+        detail={`Excel or CSV, up to ${MAX_IMPORT_BYTES / MEGABYTE} MB`}
       >
         <Typography>
-          Use an export from Square or Toast, or your own sheet with Name and Price columns.
-          Category and Description are optional.
+          Use an export from Square, Toast, Clover or Loyverse, or your own sheet with names and
+          prices.
         </Typography>
-        <Typography>
-          You see a preview first. Items you already have are updated, and keep their photos.
-        </Typography>
+        <Typography>You see a preview first, and can undo the import afterwards.</Typography>
       </Card>
-      <Card icon="clipboard-outline" title="Or paste rows" detail="Copy them from any spreadsheet">
+      <Card
+        icon="clipboard-outline"
+        title="Or paste it"
+        detail="From a spreadsheet, or a note with one dish a line"
+      >
         <TextField
           name="pastedText"
           label="Pasted rows"
@@ -57,7 +59,7 @@ export function SheetSourceForm({ sheetSource }: { sheetSource: SheetSource }): 
           multiline
           autoCorrect={false}
           autoCapitalize="none"
-          placeholder={'Name, Price\nTomato soup, 6.50'}
+          placeholder={'Starters\nTomato soup 6.50'}
         />
       </Card>
     </ScrollContent>

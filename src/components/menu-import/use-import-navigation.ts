@@ -12,7 +12,7 @@ import type { SheetSource } from './use-sheet-source';
  * function that leaves the screen after a finished import.
  */
 export function useImportNavigation(
-  { sheet, clearSheet }: SheetSource,
+  { sheets, clearSheets }: SheetSource,
   hasPastedText: boolean,
 ): () => void {
   const router = useRouter();
@@ -21,9 +21,9 @@ export function useImportNavigation(
   const [isImportFinished, setIsImportFinished] = useState(false);
 
   usePreventRemove(
-    !isImportFinished && (sheet !== undefined || hasPastedText),
+    !isImportFinished && (sheets !== undefined || hasPastedText),
     async ({ data }) => {
-      if (sheet) clearSheet();
+      if (sheets) clearSheets();
       else if (await requestConfirmation(DISCARD_CONFIRMATION)) navigation.dispatch(data.action);
     },
   );

@@ -1,5 +1,5 @@
 import { useExclusiveMutation } from '@/src/hooks/use-exclusive-mutation';
-import { formatMenuCsv } from '@/src/lib/menu-csv/format-menu-csv';
+import { formatMenuCsv } from '@/src/lib/menu-import/format-menu-csv';
 import { useDisplaySettings } from '@/src/providers/restaurant-provider';
 import { useServices } from '@/src/providers/services-provider';
 import type { Menu } from '@/src/types/menu';

@@ -1,67 +1,71 @@
-import { useIsMutating } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
-import { importMenu } from '@/src/api/menu/import-menu';
+import { commitLargeMenuChange } from '@/src/api/menu/commit-menu-change';
 import { createRecordId } from '@/src/api/references';
 import type { Catalog } from '@/src/hooks/queries/catalog';
 import { useExclusiveMutation } from '@/src/hooks/use-exclusive-mutation';
 import { usePriceContext } from '@/src/hooks/use-price-context';
-import { planImport, type ImportPlan } from '@/src/lib/menu-csv/import-plan';
-import { parseSheet } from '@/src/lib/menu-csv/parse-menu-csv';
-import type { Sheet } from '@/src/lib/menu-csv/sheet';
+import type { ParsedMenu } from '@/src/lib/menu-import/parse-menu-csv';
+import { DEFAULT_CHANGE_KINDS, type ChangeKind } from '@/src/lib/menu-import/plan/change-kinds';
+import { planImportUndo } from '@/src/lib/menu-import/plan/import-change';
+import { planImport, type ImportPlan } from '@/src/lib/menu-import/plan/import-plan';
 import { formatCount } from '@/src/lib/text';
 import { useApiClient } from '@/src/providers/account-provider';
-import { useRestaurant } from '@/src/providers/restaurant-provider';
 import { useFeedback } from '@/src/providers/state-provider';
 
-const IMPORT_MUTATION_KEY = ['menuImport'];
+const MUTATION_KEY = ['menuImport'];
 
 interface MenuImport {
-  /** Also true for an import that continues after its preview was closed. */
-  isImportRunning: boolean;
-  /** Follows the live menu, so after an interruption it holds only what is still missing. */
+  /** This follows the live menu, so after an interruption it has only the missing writes. */
   plan: ImportPlan;
-  writeCount: number;
-  progress: { savedCount: number; totalCount: number } | undefined;
-  startImport(): void;
+  enabledKinds: ChangeKind[];
+  setEnabledKinds(enabledKinds: ChangeKind[]): void;
+  /** This runs from 0 to 1 while `importMutation` is pending. */
+  progress: number;
+  importMutation: UseMutationResult<void, Error, ImportPlan>;
+  undoMutation: UseMutationResult<void, Error, ImportPlan>;
 }
 
-export function useMenuImport(sheet: Sheet, catalog: Catalog, onFinish: () => void): MenuImport {
+export function useMenuImport(parsedMenu: ParsedMenu, catalog: Catalog): MenuImport {
   const { menu } = catalog;
   const client = useApiClient();
   const { showToast } = useFeedback();
-  const isImportRunning = useIsMutating({ mutationKey: IMPORT_MUTATION_KEY }) > 0;
-  const restaurantId = useRestaurant().id;
   const priceContext = usePriceContext(catalog);
   const [importId] = useState(() => createRecordId(client.firestore));
-  const [progress, setProgress] = useState<MenuImport['progress']>();
+  const [enabledKinds, setEnabledKinds] = useState(DEFAULT_CHANGE_KINDS);
+  const [progress, setProgress] = useState(0);
 
-  const parsedMenu = useMemo(
-    () => parseSheet(sheet, priceContext.moneySettings),
-    [sheet, priceContext.moneySettings],
-  );
   const plan = useMemo(
-    () => planImport(parsedMenu, { restaurantId, menu, importId }, priceContext),
-    [parsedMenu, restaurantId, menu, importId, priceContext],
+    () =>
+      planImport(
+        parsedMenu,
+        { restaurantId: client.restaurantId, menu, importId },
+        priceContext,
+        enabledKinds,
+      ),
+    [parsedMenu, client, menu, importId, priceContext, enabledKinds],
   );
-  const writeCount = plan.newItems.length + plan.changedItems.length;
 
   const importMutation = useExclusiveMutation({
-    mutationKey: IMPORT_MUTATION_KEY,
-    async mutationFn() {
-      const reportProgress = (savedCount: number): void =>
-        setProgress({ savedCount, totalCount: writeCount });
-      reportProgress(0);
-      await importMenu(client, plan, reportProgress);
-      showToast(`${formatCount(writeCount, 'item')} imported`);
+    mutationKey: MUTATION_KEY,
+    mutationFn: ({ change }: ImportPlan) =>
+      commitLargeMenuChange(client, change, menu.items, setProgress),
+  });
+
+  const undoMutation = useExclusiveMutation({
+    mutationKey: MUTATION_KEY,
+    async mutationFn(importedPlan: ImportPlan) {
+      const { change, skippedCount } = planImportUndo(importedPlan.change, menu);
+      await commitLargeMenuChange(client, change, menu.items);
+      showToast(
+        skippedCount > 0
+          ? `Import undone, except ${formatCount(skippedCount, 'item')} edited since`
+          : 'Import undone',
+      );
+      importMutation.reset();
     },
   });
 
-  return {
-    isImportRunning,
-    plan,
-    writeCount,
-    progress: importMutation.isPending ? progress : undefined,
-    startImport: () => importMutation.mutate(undefined, { onSuccess: onFinish }),
-  };
+  return { plan, enabledKinds, setEnabledKinds, progress, importMutation, undoMutation };
 }

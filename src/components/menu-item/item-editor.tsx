@@ -1,52 +1,73 @@
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { ChipsField } from '@/src/components/form/chips-field';
-import { ToggleField } from '@/src/components/form/choice-fields';
 import { EditorScreen } from '@/src/components/form/editor-screen';
 import { ImageField } from '@/src/components/form/image-field';
-import { PriceField } from '@/src/components/form/number-fields';
 import { SelectField } from '@/src/components/form/select-field';
 import { TextField } from '@/src/components/form/text-field';
 import { SubmitButton, WriteButton } from '@/src/components/form/write-buttons';
+import { Button, ButtonRow } from '@/src/components/ui/button';
 import { Card } from '@/src/components/ui/card';
-import type { Catalog } from '@/src/hooks/queries/catalog';
 import { MAX_LENGTH } from '@/src/lib/limits';
 import { listCategoryOptions } from '@/src/lib/menu/categories';
-import { DIETARY_TAGS } from '@/src/lib/menu/dietary-tags';
 import { NEW_CATEGORY_ID } from '@/src/lib/menu/item-form';
-import type { MenuItem } from '@/src/types/menu';
 
-import { useItemEditor } from './use-item-editor';
-
-interface ItemEditorProps {
-  catalog: Catalog;
-  item: MenuItem | undefined;
-  initialCategoryId: string | undefined;
-  isDeleted: boolean;
-}
+import { AvailabilityFields } from './availability-fields';
+import { DietaryFields } from './dietary-fields';
+import { PriceFields } from './price-fields';
+import { useItemEditor, type ItemEditorOptions } from './use-item-editor';
 
 export function ItemEditor({
-  catalog,
-  item,
-  initialCategoryId,
   isDeleted,
-}: ItemEditorProps): ReactNode {
-  const { editor, isDeleting, deleteItem } = useItemEditor(catalog, item, initialCategoryId);
+  ...options
+}: ItemEditorOptions & { isDeleted: boolean }): ReactNode {
+  const { dish, catalog } = options;
+  const router = useRouter();
+  const { editor, isDeleting, deleteDish } = useItemEditor(options);
+  const { form } = editor;
   const { categories } = catalog.menu;
-  const isNewCategory =
-    useWatch({ control: editor.form.control, name: 'categoryId' }) === NEW_CATEGORY_ID;
+  const isNewCategory = useWatch({ control: form.control, name: 'categoryId' }) === NEW_CATEGORY_ID;
+
+  const footer = (
+    <ButtonRow>
+      {!dish && (
+        <SubmitButton
+          label="Save and add another"
+          variant="secondary"
+          isLoading={editor.savingIntent === 'addAnother'}
+          onPress={() => editor.submitForm('addAnother')}
+        />
+      )}
+      <SubmitButton
+        label="Save"
+        isLoading={editor.savingIntent === 'save'}
+        onPress={() => editor.submitForm('save')}
+      />
+    </ButtonRow>
+  );
 
   return (
     <EditorScreen
-      title={item ? 'Edit item' : 'New item'}
+      title={dish ? 'Edit item' : 'New item'}
       editor={editor}
       isDeleted={isDeleted}
-      footer={<SubmitButton label="Save" isLoading={editor.isSaving} onPress={editor.submitForm} />}
+      footer={footer}
     >
-      <Card icon="restaurant-outline" title="Dish">
-        <TextField name="name" label="Name" autoCapitalize="words" />
-        <PriceField name="price" label="Price" />
+      {/* A new `key` remounts the fields after "Save and add another", which focuses Name again. */}
+      <Card key={editor.newRecordId}>
+        <TextField
+          name="name"
+          label="Name"
+          autoCapitalize="words"
+          autoFocus={!dish}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() =>
+            form.setFocus(form.getValues('sizes').length > 0 ? 'sizes.0.label' : 'price')
+          }
+        />
+        <PriceFields />
         {(categories.length > 0 || !isNewCategory) && (
           <SelectField
             name="categoryId"
@@ -65,7 +86,7 @@ export function ItemEditor({
             autoCapitalize="words"
           />
         )}
-        <ToggleField name="available" label="Available" />
+        <AvailabilityFields canHide={dish !== undefined} />
       </Card>
       <Card icon="document-text-outline" title="Details" detail="Optional">
         <ImageField name="image" label="Photo" purpose="menuItem" />
@@ -75,15 +96,27 @@ export function ItemEditor({
           multiline
           counterLimit={MAX_LENGTH.itemDescription}
         />
-        <ChipsField name="dietaryTags" label="Dietary tags" options={DIETARY_TAGS} />
+        <DietaryFields />
       </Card>
-      {item && (
-        <WriteButton
-          label="Delete item"
-          variant="destructiveLink"
-          isLoading={isDeleting}
-          onPress={deleteItem}
-        />
+      {dish && (
+        <ButtonRow>
+          <Button
+            label="Duplicate"
+            icon="copy-outline"
+            variant="link"
+            isStretched
+            onPress={() =>
+              router.replace({ pathname: '/menu/item', params: { duplicatedDishId: dish.id } })
+            }
+          />
+          <WriteButton
+            label="Delete item"
+            variant="destructiveLink"
+            isStretched
+            isLoading={isDeleting}
+            onPress={deleteDish}
+          />
+        </ButtonRow>
       )}
     </EditorScreen>
   );

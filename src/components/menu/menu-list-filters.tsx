@@ -10,6 +10,8 @@ import type { MenuCategory } from '@/src/types/menu';
 
 interface FilterChipsProps extends Omit<MenuFilter, 'searchText'> {
   categories: MenuCategory[];
+  hasSoldOutChip?: boolean;
+  hasHiddenChip?: boolean;
   onChange(changes: Partial<MenuFilter>): void;
 }
 
@@ -17,21 +19,35 @@ interface FilterChipsProps extends Omit<MenuFilter, 'searchText'> {
 const FilterChips = memo(function FilterChips({
   categories,
   categoryId,
-  isSoldOutOnly = false,
+  state,
+  hasSoldOutChip,
+  hasHiddenChip,
   onChange,
 }: FilterChipsProps): ReactNode {
+  const toggleState = (chipState: MenuFilter['state']): void =>
+    onChange({ state: chipState === state ? undefined : chipState });
+
   return (
     <ChipScroller>
       <Chip
         label="All"
-        isSelected={!categoryId && !isSoldOutOnly}
-        onPress={() => onChange({ categoryId: undefined, isSoldOutOnly: false })}
+        isSelected={!categoryId && !state}
+        onPress={() => onChange({ categoryId: undefined, state: undefined })}
       />
-      <Chip
-        label="Sold out"
-        isSelected={isSoldOutOnly}
-        onPress={() => onChange({ isSoldOutOnly: !isSoldOutOnly })}
-      />
+      {hasSoldOutChip && (
+        <Chip
+          label="Sold out"
+          isSelected={state === 'soldOut'}
+          onPress={() => toggleState('soldOut')}
+        />
+      )}
+      {(hasHiddenChip || state === 'hidden') && (
+        <Chip
+          label="Hidden"
+          isSelected={state === 'hidden'}
+          onPress={() => toggleState('hidden')}
+        />
+      )}
       {sortRecordsBySortOrder(categories).map(({ id, name }) => (
         <Chip
           key={id}
@@ -45,14 +61,15 @@ const FilterChips = memo(function FilterChips({
 });
 
 export function MenuListFilters({
+  searchLabel,
   searchText,
   ...chipProps
-}: FilterChipsProps & MenuFilter): ReactNode {
+}: FilterChipsProps & MenuFilter & { searchLabel: string }): ReactNode {
   return (
     <>
       <View style={commonStyles.gutter}>
         <SearchField
-          label="Search the menu"
+          label={searchLabel}
           value={searchText}
           onChange={(text) => chipProps.onChange({ searchText: text })}
         />

@@ -9,14 +9,17 @@ import {
   type MenuFilter,
   type MenuRow,
 } from '@/src/lib/menu/sections';
+import { describeWeeklyTimes } from '@/src/lib/time/format';
+import { useDisplaySettings } from '@/src/providers/restaurant-provider';
 import { useIsOffline } from '@/src/providers/state-provider';
 import type { Menu } from '@/src/types/menu';
 
-import { MenuItemRow } from './menu-item-row';
+import { DishRow } from './dish-row';
 import { useMenuRows } from './use-menu-rows';
+import { useScrollReset } from './use-scroll-reset';
 
-function NoMatches({ searchText, isSoldOutOnly }: MenuFilter): ReactNode {
-  if (searchText !== '') {
+function NoMatches({ searchText, state }: MenuFilter): ReactNode {
+  if (searchText !== '')
     return (
       <EmptyState
         icon="search"
@@ -24,12 +27,14 @@ function NoMatches({ searchText, isSoldOutOnly }: MenuFilter): ReactNode {
         message="Check the spelling, or clear the filters."
       />
     );
-  }
-  if (isSoldOutOnly) {
+  if (state)
     return (
-      <EmptyState icon="checkmark-circle-outline" tone="success" title="Nothing is sold out" />
+      <EmptyState
+        icon="checkmark-circle-outline"
+        tone="success"
+        title={state === 'soldOut' ? 'Nothing is sold out' : 'Nothing is hidden'}
+      />
     );
-  }
   return (
     <EmptyState
       icon="restaurant-outline"
@@ -41,25 +46,34 @@ function NoMatches({ searchText, isSoldOutOnly }: MenuFilter): ReactNode {
 
 export function MenuList({ menu, filter }: { menu: Menu; filter: MenuFilter }): ReactNode {
   const { rows, moveItem } = useMenuRows(menu, filter);
+  const displaySettings = useDisplaySettings();
   const isOffline = useIsOffline();
-  // An index in the filtered `rows` does not determine a `sortOrder` among the items that are
-  // filtered out.
-  const canReorder = !isOffline && filter.searchText === '' && !filter.isSoldOutOnly;
+  const listRef = useScrollReset<MenuRow>(filter);
+  // An index in the filtered `rows` does not determine a `sortOrder` among the items that are filtered out.
+  const canReorder = !isOffline && filter.searchText === '' && !filter.state;
 
   const renderRow = useCallback(
-    ({ item: row }: { item: MenuRow }): ReactElement =>
-      isSectionRow(row) ? (
-        <SectionHeading title={row.category.name} count={row.items.length} isInList />
-      ) : (
-        <MenuItemRow item={row} isOffline={isOffline} onMove={canReorder ? moveItem : undefined} />
-      ),
-    [isOffline, canReorder, moveItem],
+    ({ item: row }: { item: MenuRow }): ReactElement => {
+      if (!isSectionRow(row))
+        return (
+          <DishRow dish={row} isOffline={isOffline} onMove={canReorder ? moveItem : undefined} />
+        );
+      const { name, servingHours } = row.category;
+      return (
+        <SectionHeading
+          title={name}
+          count={row.dishes.length}
+          detail={servingHours ? describeWeeklyTimes(servingHours, displaySettings) : undefined}
+          isInList
+        />
+      );
+    },
+    [isOffline, canReorder, moveItem, displaySettings],
   );
 
   return (
     <DraggableList
-      // A new `key` remounts the list, which resets its scroll offset.
-      key={`${filter.categoryId} ${filter.isSoldOutOnly}`}
+      ref={listRef}
       data={rows}
       keyExtractor={getMenuRowKey}
       renderItem={renderRow}

@@ -2,16 +2,26 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/src/components/ui/typography';
-import { colors, commonStyles, spacing } from '@/src/theme';
+import { colors, commonStyles, spacing, tones } from '@/src/theme';
 
 export interface PreviewRowProps extends PropsWithChildren {
   title: string;
   detail?: string;
   errorMessage?: string;
+  warningMessage?: string;
+  /** Each entry is a label and its text. */
+  fields?: [string, string][];
 }
 
 /** `children` is rendered at the end of the title's row. */
-export function PreviewRow({ title, detail, errorMessage, children }: PreviewRowProps): ReactNode {
+export function PreviewRow({
+  title,
+  detail,
+  errorMessage,
+  warningMessage,
+  fields = [],
+  children,
+}: PreviewRowProps): ReactNode {
   return (
     <View style={styles.row}>
       <View style={commonStyles.row}>
@@ -21,6 +31,17 @@ export function PreviewRow({ title, detail, errorMessage, children }: PreviewRow
         {children}
       </View>
       {Boolean(detail) && <Typography variant="detail">{detail}</Typography>}
+      {warningMessage !== undefined && (
+        <Typography variant="detail" color={tones.warning.color}>
+          {warningMessage}
+        </Typography>
+      )}
+      {fields.map(([label, text]) => (
+        <Typography key={label} variant="detail">
+          <Typography variant="caption">{`${label}: `}</Typography>
+          {text}
+        </Typography>
+      ))}
       {errorMessage !== undefined && (
         <Typography variant="detail" color={colors.error}>
           {errorMessage}

@@ -13,10 +13,7 @@ interface MenuFilterState {
 export function useMenuFilter(categories: MenuCategory[] = []): MenuFilterState {
   const router = useRouter();
   const { soldOut } = useLocalSearchParams<{ soldOut?: string }>();
-  const [selectedFilter, setSelectedFilter] = useState<MenuFilter>({
-    searchText: '',
-    isSoldOutOnly: false,
-  });
+  const [selectedFilter, setSelectedFilter] = useState<MenuFilter>({ searchText: '' });
   const changeFilter = useCallback(
     (changes: Partial<MenuFilter>) => setSelectedFilter((current) => ({ ...current, ...changes })),
     [],
@@ -25,7 +22,7 @@ export function useMenuFilter(categories: MenuCategory[] = []): MenuFilterState 
   useFocusEffect(
     useCallback(() => {
       if (!soldOut) return;
-      setSelectedFilter({ searchText: '', isSoldOutOnly: true });
+      setSelectedFilter({ searchText: '', state: 'soldOut' });
       router.setParams({ soldOut: '' });
     }, [soldOut, router]),
   );

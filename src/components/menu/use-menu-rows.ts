@@ -22,7 +22,7 @@ interface MenuRows {
   /**
    * Moves an item by `offset` rows. The function is stable, so that memoized rows do not re-render.
    */
-  moveItem(itemId: string, offset: number): void;
+  moveItem(rowKey: string, offset: number): void;
 }
 
 export function useMenuRows({ categories, items }: Menu, filter: MenuFilter): MenuRows {
@@ -48,8 +48,8 @@ export function useMenuRows({ categories, items }: Menu, filter: MenuFilter): Me
   }, [rows]);
 
   const moveItem = useCallback(
-    (itemId: string, offset: number) => {
-      const fromIndex = latestRows.current.findIndex((row) => getMenuRowKey(row) === itemId);
+    (rowKey: string, offset: number) => {
+      const fromIndex = latestRows.current.findIndex((row) => getMenuRowKey(row) === rowKey);
       const updates = planItemMove(latestRows.current, fromIndex, fromIndex + offset);
       if (updates.length > 0)
         saveUpdates(updates).catch((error) => showToast(getErrorMessage(error)));

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 
 import { DateTimeInput } from '@/src/components/form/date-time-input';
 import { FieldFrame } from '@/src/components/form/field-frame';
@@ -16,13 +16,8 @@ import { Typography } from '@/src/components/ui/typography';
 import type { Catalog } from '@/src/hooks/queries/catalog';
 import { useFinishedEvents } from '@/src/hooks/queries/promotions';
 import { useSummaryContext } from '@/src/hooks/use-summary-context';
-import { isAvailableAt } from '@/src/lib/menu/restock';
-import {
-  buildMenuRows,
-  buildMenuSections,
-  getMenuRowKey,
-  isSectionRow,
-} from '@/src/lib/menu/sections';
+import { ALLERGEN_ADVICE, buildDinerMenu } from '@/src/lib/diner/diner-menu';
+import { isAvailableAt } from '@/src/lib/menu/availability';
 import { isRunning } from '@/src/lib/promotions/agenda';
 import { hasItemsToBuy, indexItemsById } from '@/src/lib/promotions/item-links';
 import { hasEnded } from '@/src/lib/promotions/status';
@@ -31,7 +26,7 @@ import { useRestaurant } from '@/src/providers/restaurant-provider';
 import { colors, commonStyles, radius } from '@/src/theme';
 import type { LocalDateTime } from '@/src/types/time';
 
-import { DinerItemRow } from './diner-item-row';
+import { DinerDishRow } from './diner-dish-row';
 import { DinerPromotionRow } from './diner-promotion-row';
 
 export function DinerPreview({ catalog: { menu, promotions } }: { catalog: Catalog }): ReactNode {
@@ -79,20 +74,20 @@ export function DinerPreview({ catalog: { menu, promotions } }: { catalog: Catal
         summaryContext={{ ...liveContext, now, itemsById }}
         Row={DinerPromotionRow}
       />
+      <Typography variant="detail">{ALLERGEN_ADVICE}</Typography>
     </View>
   );
   return (
-    <FlatList
+    <SectionList
       {...LIST_PROPS}
-      data={buildMenuRows(buildMenuSections({ ...menu, items: availableItems }))}
-      keyExtractor={getMenuRowKey}
-      renderItem={({ item: row }) =>
-        isSectionRow(row) ? (
-          <SectionHeading title={row.category.name} isInList />
-        ) : (
-          <DinerItemRow item={row} runningPromotions={runningPromotions} />
-        )
-      }
+      sections={buildDinerMenu(menu, runningPromotions, now, liveContext.displaySettings).map(
+        (category) => ({ ...category, data: category.dishes }),
+      )}
+      stickySectionHeadersEnabled={false}
+      renderSectionHeader={({ section }) => (
+        <SectionHeading title={section.name} detail={section.servingText} isInList />
+      )}
+      renderItem={({ item: dish }) => <DinerDishRow dish={dish} />}
       ListHeaderComponent={header}
       ListEmptyComponent={<EmptyState icon="restaurant-outline" title="No dishes to show" />}
     />

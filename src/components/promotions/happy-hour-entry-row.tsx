@@ -11,6 +11,7 @@ import { SHOULD_DIRTY } from '@/src/hooks/forms/use-validated-form';
 import { formatPriceInput } from '@/src/lib/money/format-price';
 import {
   previewHappyPrice,
+  resolveEntry,
   type HappyHourEntry,
 } from '@/src/lib/promotions/forms/happy-hour-entry';
 import type { HappyHourFormValues } from '@/src/lib/promotions/forms/happy-hour-form';
@@ -37,9 +38,12 @@ export const HappyHourEntryRow = memo(function HappyHourEntryRow({
 }: HappyHourEntryRowProps): ReactNode {
   const moneySettings = useDisplaySettings();
   const { control, setValue } = useFormContext<HappyHourFormValues>();
-  const sharedPercent = useWatch({ control, name: 'sharedPercent' });
-  const happyPrice =
-    previewHappyPrice(entry, sharedPercent, item, moneySettings) ?? item.priceCents;
+  const [sharedMode, sharedPercent, sharedPrice] = useWatch({
+    control,
+    name: ['sharedMode', 'sharedPercent', 'sharedPrice'],
+  });
+  const resolvedEntry = resolveEntry(entry, { sharedMode, sharedPercent, sharedPrice });
+  const happyPrice = previewHappyPrice(resolvedEntry, item, moneySettings) ?? item.priceCents;
   const valueName = `entries.${index}.value` as const;
 
   function changeMode(mode: HappyHourEntry['mode']): void {

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
+import { SegmentedField } from '@/src/components/form/choice-fields';
 import { FieldFrame } from '@/src/components/form/field-frame';
-import { PercentField } from '@/src/components/form/number-fields';
+import { PercentField, PriceField } from '@/src/components/form/number-fields';
 import { TextField } from '@/src/components/form/text-field';
+import { TimeWindowField } from '@/src/components/form/time-window-field';
+import { WeekdaysField } from '@/src/components/form/weekdays-field';
 import { Card } from '@/src/components/ui/card';
 import { useItemsById } from '@/src/hooks/queries/menu';
 import { MAX_COUNT } from '@/src/lib/limits';
@@ -15,9 +18,13 @@ import type { Menu } from '@/src/types/menu';
 
 import { KIND_ICONS } from './appearance';
 import { HappyHourEntryRow } from './happy-hour-entry-row';
-import { TimeWindowField, ValidityCard } from './happy-hour-schedule-fields';
+import { OpeningHoursWarning, ValidityCard } from './happy-hour-schedule-fields';
 import { ItemPicker } from './item-picker';
-import { WeekdaysField } from './weekdays-field';
+
+const SHARED_MODE_OPTIONS = [
+  { value: 'percent', label: 'Percent off' },
+  { value: 'price', label: 'One price' },
+];
 
 function ItemsCard({ menu }: { menu: Menu }): ReactNode {
   const {
@@ -26,6 +33,7 @@ function ItemsCard({ menu }: { menu: Menu }): ReactNode {
   } = useController<HappyHourFormValues, 'entries'>({ name: 'entries' });
   // `useWatch` follows changes inside an entry, which the `value` of `useController` does not.
   const entries = useWatch<HappyHourFormValues, 'entries'>({ name: 'entries' });
+  const sharedMode = useWatch<HappyHourFormValues, 'sharedMode'>({ name: 'sharedMode' });
   const itemsById = useItemsById();
   const selectedIds = entries.map(({ itemId }) => itemId).filter((itemId) => itemsById.has(itemId));
 
@@ -36,7 +44,11 @@ function ItemsCard({ menu }: { menu: Menu }): ReactNode {
 
   return (
     <Card icon="restaurant-outline" title="Items and prices">
-      <PercentField name="sharedPercent" label="Discount on all items" />
+      <SegmentedField name="sharedMode" options={SHARED_MODE_OPTIONS} />
+      {sharedMode === 'percent' && (
+        <PercentField name="sharedPercent" label="Discount on all items" />
+      )}
+      {sharedMode === 'price' && <PriceField name="sharedPrice" label="Price of each item" />}
       <FieldFrame
         error={fieldState.error?.message ?? fieldState.error?.root?.message}
         focusRef={ref}
@@ -63,6 +75,7 @@ export function HappyHourFields({ menu }: { menu: Menu }): ReactNode {
         <TextField name="title" label="Title" placeholder="After-work drinks" />
         <WeekdaysField />
         <TimeWindowField />
+        <OpeningHoursWarning />
       </Card>
       <ItemsCard menu={menu} />
       <ValidityCard />

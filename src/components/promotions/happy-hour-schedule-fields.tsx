@@ -3,7 +3,6 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { WallClockInput } from '@/src/components/form/date-time-input';
 import { FieldFrame } from '@/src/components/form/field-frame';
-import { FieldRow } from '@/src/components/form/field-row';
 import { Card } from '@/src/components/ui/card';
 import { Notice } from '@/src/components/ui/notice';
 import { Toggle } from '@/src/components/ui/toggle';
@@ -11,62 +10,29 @@ import type { HappyHourFormValues } from '@/src/lib/promotions/forms/happy-hour-
 import { isOpenThroughout } from '@/src/lib/restaurant/opening-hours';
 import { addLocalDays, getLaterDate } from '@/src/lib/time/calendar';
 import { formatWeekdays } from '@/src/lib/time/format';
-import { createWeeklyWindow, isOvernight } from '@/src/lib/time/weekly-window';
+import { createWeeklyWindow } from '@/src/lib/time/weekly-window';
 import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import { useRestaurant } from '@/src/providers/restaurant-provider';
+import type { WeeklySchedule } from '@/src/types/time';
 
 const DEFAULT_VALIDITY_DAYS = 28;
 
-export function TimeWindowField(): ReactNode {
+export function OpeningHoursWarning(): ReactNode {
   const { openingHours } = useRestaurant();
-  const weekdays = useWatch<HappyHourFormValues, 'weekdays'>({ name: 'weekdays' });
-  const { value: startTime, onChange: setStartTime } = useController<
-    HappyHourFormValues,
-    'startTime'
-  >({ name: 'startTime' }).field;
-  const {
-    field: { ref, value: endTime, onChange: setEndTime },
-    fieldState,
-  } = useController<HappyHourFormValues, 'endTime'>({ name: 'endTime' });
+  const [weekdays, startTime, endTime] = useWatch<
+    WeeklySchedule,
+    ['weekdays', 'startTime', 'endTime']
+  >({ name: ['weekdays', 'startTime', 'endTime'] });
   const closedWeekdays = weekdays.filter(
     (weekday) => !isOpenThroughout(openingHours, createWeeklyWindow(weekday, startTime, endTime)),
   );
+  if (closedWeekdays.length === 0) return null;
 
   return (
-    <>
-      <FieldFrame
-        hint={isOvernight(startTime, endTime) ? 'Ends next day' : undefined}
-        error={fieldState.error?.message}
-        focusRef={ref}
-      >
-        <FieldRow minWidths={[96, 96]}>
-          <FieldFrame label="From">
-            <WallClockInput
-              mode="time"
-              label="Start time"
-              value={startTime}
-              onChange={setStartTime}
-              isInvalid={fieldState.invalid}
-            />
-          </FieldFrame>
-          <FieldFrame label="Until">
-            <WallClockInput
-              mode="time"
-              label="End time"
-              value={endTime}
-              onChange={setEndTime}
-              isInvalid={fieldState.invalid}
-            />
-          </FieldFrame>
-        </FieldRow>
-      </FieldFrame>
-      {closedWeekdays.length > 0 && (
-        <Notice
-          tone="warning"
-          message={`This runs outside your opening hours (${formatWeekdays(closedWeekdays)}).`}
-        />
-      )}
-    </>
+    <Notice
+      tone="warning"
+      message={`This runs outside your opening hours (${formatWeekdays(closedWeekdays)}).`}
+    />
   );
 }
 

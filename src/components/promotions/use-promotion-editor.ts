@@ -16,7 +16,7 @@ import { FieldError, OverlapError } from '@/src/lib/errors';
 import type { PromotionFormDefinition } from '@/src/lib/promotions/forms/form-definition';
 import { KIND_NAMES } from '@/src/lib/promotions/kinds';
 import { isPublishedAndUnfinished } from '@/src/lib/promotions/status';
-import { describeWeeklyTimes } from '@/src/lib/promotions/summaries';
+import { describeWeeklyTimes } from '@/src/lib/time/format';
 import { useApiClient } from '@/src/providers/account-provider';
 import { useDisplaySettings, useRestaurant } from '@/src/providers/restaurant-provider';
 import type { PromotionByKind, PromotionKind } from '@/src/types/promotion';

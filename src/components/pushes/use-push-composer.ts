@@ -8,7 +8,7 @@ import { usePushLog, usePushStatus } from '@/src/hooks/queries/pushes';
 import { useSummaryContext } from '@/src/hooks/use-summary-context';
 import { getErrorMessage, REJECTION_MESSAGES } from '@/src/lib/error-messages';
 import { ConflictError } from '@/src/lib/errors';
-import { indexAvailableItems } from '@/src/lib/menu/restock';
+import { indexAvailableItems } from '@/src/lib/menu/availability';
 import { hasItemsToBuy } from '@/src/lib/promotions/item-links';
 import { createDefaultMessage } from '@/src/lib/pushes/default-message';
 import { getPushRejectionReason } from '@/src/lib/pushes/eligibility';

@@ -1,23 +1,35 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing, tones, type Tone } from '@/src/theme';
+import { commonStyles, radius, spacing, tones, type Tone } from '@/src/theme';
 
+import { Icon, type IconName } from './icon';
 import { Typography } from './typography';
 
-export function Badge({ label, tone }: { label: string; tone: Tone }): ReactNode {
+interface BadgeProps {
+  label: string;
+  tone: Tone;
+  /** This is rendered after `label`. */
+  icon?: IconName;
+}
+
+export function Badge({ label, tone, icon }: BadgeProps): ReactNode {
   const { color, backgroundColor } = tones[tone];
   return (
     <View style={[styles.badge, { backgroundColor }]}>
-      <Typography variant="caption" color={color}>
+      <Typography variant="caption" color={color} style={commonStyles.shrink}>
         {label}
       </Typography>
+      {icon && <Icon name={icon} size={12} color={color} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
     alignSelf: 'flex-start',
     maxWidth: '100%',
     borderRadius: radius.control,

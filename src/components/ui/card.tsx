@@ -7,23 +7,26 @@ import { IconSquare, type IconName } from './icon';
 import { Typography } from './typography';
 
 interface CardProps extends PropsWithChildren {
-  icon: IconName;
-  title: string;
+  /** A card without `icon` and `title` has no heading. */
+  icon?: IconName;
+  title?: string;
   detail?: string;
 }
 
 export function Card({ icon, title, detail, children }: CardProps): ReactNode {
   return (
     <View style={styles.card}>
-      <View style={commonStyles.row}>
-        <IconSquare name={icon} size={32} />
-        <View style={commonStyles.fill}>
-          <Typography variant="cardTitle" role="heading">
-            {title}
-          </Typography>
-          {detail !== undefined && <Typography variant="detail">{detail}</Typography>}
+      {icon && (
+        <View style={commonStyles.row}>
+          <IconSquare name={icon} size={32} />
+          <View style={commonStyles.fill}>
+            <Typography variant="cardTitle" role="heading">
+              {title}
+            </Typography>
+            {detail !== undefined && <Typography variant="detail">{detail}</Typography>}
+          </View>
         </View>
-      </View>
+      )}
       {children}
     </View>
   );

@@ -1,5 +1,6 @@
 import * as Haptics from 'expo-haptics';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode, type Ref } from 'react';
+import type { FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, {
   useReorderableDrag,
@@ -22,6 +23,7 @@ interface DraggableListProps<TRow> extends Omit<
   ReorderableListProps<TRow>,
   'onReorder' | 'keyExtractor'
 > {
+  ref?: Ref<FlatList<TRow>>;
   keyExtractor(row: TRow): string;
   onMove(key: string, offset: number): void;
 }

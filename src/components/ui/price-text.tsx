@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatPrice } from '@/src/lib/money/format-price';
 import { useDisplaySettings } from '@/src/providers/restaurant-provider';
@@ -28,7 +28,7 @@ export function PriceText({
       aria-label={`${price} instead of ${previousPrice}`}
       style={commonStyles.wrappingRow}
     >
-      <Typography variant="detail" style={styles.previousPrice}>
+      <Typography variant="detail" style={commonStyles.struckText}>
         {previousPrice}
       </Typography>
       <Typography variant="price" color={colors.onPrimaryContainer}>
@@ -37,7 +37,3 @@ export function PriceText({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  previousPrice: { textDecorationLine: 'line-through' },
-});

@@ -8,17 +8,23 @@ import { Typography } from './typography';
 interface SectionHeadingProps {
   title: string;
   count?: number;
+  detail?: string;
   /** This adds vertical padding, because a virtualized list has no `gap` between its rows. */
   isInList?: boolean;
 }
 
-export function SectionHeading({ title, count, isInList }: SectionHeadingProps): ReactNode {
+export function SectionHeading({ title, count, detail, isInList }: SectionHeadingProps): ReactNode {
   return (
     <View style={[styles.heading, isInList && styles.listHeading]}>
       <Typography variant="heading" role="heading" style={commonStyles.shrink}>
         {title}
       </Typography>
       {count !== undefined && <Typography variant="label">{count}</Typography>}
+      {Boolean(detail) && (
+        <Typography variant="detail" style={styles.detail}>
+          {detail}
+        </Typography>
+      )}
     </View>
   );
 }
@@ -26,9 +32,11 @@ export function SectionHeading({ title, count, isInList }: SectionHeadingProps):
 const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'baseline',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingTop: spacing.sm,
   },
+  detail: { marginLeft: 'auto' },
   listHeading: { paddingTop: spacing.xl, paddingBottom: spacing.xs },
 });

@@ -106,7 +106,7 @@ export function planPriceChanges(
     searchText: '',
     categoryId: adjustment.categoryId,
   });
-  const items = sections.flatMap((section) => section.items);
+  const items = sections.flatMap(({ dishes }) => dishes.flatMap((dish) => dish.items));
   const changes = items.map((item) => {
     const newPriceCents = adjustPrice(item.priceCents);
     return {

@@ -1,25 +1,16 @@
-import { normalizeName } from '@/src/lib/text';
-import type { Option } from '@/src/types/display';
+import { upperFirst } from 'es-toolkit/string';
 
-/** An import can store tags that are not among these. */
-export const DIETARY_TAGS: Option[] = [
-  { value: 'vegetarian', label: 'Vegetarian' },
-  { value: 'vegan', label: 'Vegan' },
-  { value: 'gluten-free', label: 'Gluten-free' },
-  { value: 'dairy-free', label: 'Dairy-free' },
-  { value: 'contains-nuts', label: 'Contains nuts' },
-  { value: 'halal', label: 'Halal' },
-  { value: 'kosher', label: 'Kosher' },
-  { value: 'spicy', label: 'Spicy' },
+/** A stored item can also have `contains-nuts` or a tag from an import. */
+export const DIETARY_TAGS = [
+  'vegetarian',
+  'vegan',
+  'gluten-free',
+  'dairy-free',
+  'halal',
+  'kosher',
+  'spicy',
 ];
 
-/** Reads a list such as "Vegan; gluten free" into stored values. */
-export function parseDietaryTags(text: string): string[] {
-  if (/^(n\/?a|none|\p{Pd}+)$/iu.test(text)) return [];
-  const tags = text.split(/[,;|/]/).map((tag) => normalizeName(tag).replaceAll(' ', '-'));
-  return [...new Set(tags)].filter((tag) => tag !== '');
-}
-
 export function getDietaryTagLabel(tag: string): string {
-  return DIETARY_TAGS.find(({ value }) => value === tag)?.label ?? tag;
+  return tag === 'contains-nuts' ? 'Contains nuts' : upperFirst(tag);
 }

@@ -1,79 +1,99 @@
-import Joi from 'joi';
+import { pick } from 'es-toolkit/object';
 
-import { createImageValue, imageSchema } from '@/src/lib/images';
-import { MAX_COUNT, MAX_LENGTH } from '@/src/lib/limits';
+import { createImageValue } from '@/src/lib/images';
 import { formatPriceInput } from '@/src/lib/money/format-price';
-import { validatePrice, parseValidPrice } from '@/src/lib/money/price-input';
-import { validateNewPrices, type PriceContext } from '@/src/lib/promotions/price-conflicts';
-import { normalizeName } from '@/src/lib/text';
-import { createRule, createTextSchema } from '@/src/lib/validation';
 import type { MoneySettings } from '@/src/types/display';
 import type { ImageValue } from '@/src/types/image';
-import type { MenuCategory, MenuItem, MenuItemFields } from '@/src/types/menu';
+import type { Allergen, Dish, MenuCategory, MenuItem } from '@/src/types/menu';
 
-import {
-  CATEGORY_LIMIT_MESSAGE,
-  categoryNameSchema,
-  findCategoryByName,
-  listCategoryItems,
-} from './categories';
+import { findCategoryByName } from './categories';
 
 /** `categoryId` has this value while the owner is naming a new category. */
 export const NEW_CATEGORY_ID = 'new-category';
 
-export interface ItemFormValues {
-  name: string;
-  description: string;
+export interface SizeValues {
+  /** This is null for a size that has not been stored. */
+  itemId: string | null;
+  label: string;
   price: string;
+  available: boolean;
+}
+
+/** `itemId`, `price` and `available` apply only while `sizes` is empty. */
+export interface ItemFormValues extends Omit<SizeValues, 'label'> {
+  name: string;
+  sizes: SizeValues[];
   categoryId: string;
   newCategoryName: string;
+  description: string;
   image: ImageValue | null;
   dietaryTags: string[];
-  available: boolean;
+  allergens: Allergen[] | null;
+  isBackTomorrow: boolean;
+  isHidden: boolean;
 }
 
 export function createEmptyItemValues(categoryId = NEW_CATEGORY_ID): ItemFormValues {
   return {
     name: '',
-    description: '',
+    itemId: null,
     price: '',
+    available: true,
+    sizes: [],
     categoryId,
     newCategoryName: '',
+    description: '',
     image: null,
     dietaryTags: [],
-    available: true,
+    allergens: null,
+    isBackTomorrow: false,
+    isHidden: false,
   };
 }
 
-export function createItemValues(item: MenuItem, moneySettings: MoneySettings): ItemFormValues {
-  const { name, description, categoryId, dietaryTags, available } = item;
-  const price = formatPriceInput(item.priceCents, moneySettings);
-  const image = createImageValue(item.imageUrl);
-  return {
-    name,
-    description,
-    price,
-    categoryId,
-    newCategoryName: '',
-    image,
-    dietaryTags,
-    available,
-  };
-}
-
-export function buildItemFields(
-  values: ItemFormValues,
+export function createItemValues(
+  { name, items }: Dish,
   moneySettings: MoneySettings,
-): MenuItemFields {
-  const { name, description, categoryId, dietaryTags, available } = values;
-  const priceCents = parseValidPrice(values.price, moneySettings);
-  const imageUrl = values.image?.uri ?? null;
-  return { name, description, priceCents, categoryId, imageUrl, dietaryTags, available };
+): ItemFormValues {
+  const [firstItem] = items;
+  const isHidden = items.every((item) => item.isHidden);
+  // A hidden dish has `available` true in the form, so that showing it again makes it available.
+  const createSizeValues = (item: MenuItem): Omit<SizeValues, 'label'> => ({
+    itemId: item.id,
+    price: formatPriceInput(item.priceCents, moneySettings),
+    available: item.available || isHidden,
+  });
+
+  return {
+    ...createSizeValues(firstItem),
+    ...pick(firstItem, ['categoryId', 'description', 'dietaryTags', 'allergens']),
+    name,
+    sizes: items.flatMap((item) =>
+      item.variant ? { ...createSizeValues(item), label: item.variant.label } : [],
+    ),
+    newCategoryName: '',
+    image: createImageValue(firstItem.imageUrl),
+    isBackTomorrow: items.some(({ availableAt }) => availableAt !== null),
+    isHidden,
+  };
 }
 
-/**
- * A `newCategoryName` that equals the name of one of `categories` resolves to that category's id.
- */
+export function createDuplicateValues(dish: Dish, moneySettings: MoneySettings): ItemFormValues {
+  const values = createItemValues(dish, moneySettings);
+  return {
+    ...values,
+    name: `${dish.name} copy`,
+    itemId: null,
+    sizes: values.sizes.map((size) => ({ ...size, itemId: null })),
+  };
+}
+
+/** A dish without sizes has one entry, whose `label` is empty. */
+export function listSizeValues({ sizes, itemId, price, available }: ItemFormValues): SizeValues[] {
+  return sizes.length > 0 ? sizes : [{ itemId, label: '', price, available }];
+}
+
+/** A `newCategoryName` that equals the name of one of `categories` resolves to that category's id. */
 export function findExistingCategoryId(
   { categoryId, newCategoryName }: ItemFormValues,
   categories: MenuCategory[],
@@ -81,50 +101,4 @@ export function findExistingCategoryId(
   return categoryId === NEW_CATEGORY_ID
     ? findCategoryByName(categories, newCategoryName)?.id
     : categoryId;
-}
-
-export function createItemSchema(
-  itemId: string,
-  categories: MenuCategory[],
-  priceContext: PriceContext,
-): Joi.ObjectSchema<ItemFormValues> {
-  function validateName(name: string, values: ItemFormValues): string | undefined {
-    const categoryId = findExistingCategoryId(values, categories) ?? NEW_CATEGORY_ID;
-    const sameNameIds = listCategoryItems(priceContext.items, categoryId)
-      .filter((item) => normalizeName(item.name) === normalizeName(name))
-      .map(({ id }) => id);
-    const isDuplicateName = sameNameIds.length > 0 && !sameNameIds.includes(itemId);
-    return isDuplicateName ? 'This category already has an item with this name' : undefined;
-  }
-
-  function validateItemPrice(text: string): string | undefined {
-    return validatePrice(text, priceContext.moneySettings, (priceCents) =>
-      validateNewPrices(new Map([[itemId, priceCents]]), priceContext).get(itemId),
-    );
-  }
-
-  function validateNewCategory(name: string): string | undefined {
-    const isAtCategoryLimit = categories.length >= MAX_COUNT.categories;
-    return isAtCategoryLimit && !findCategoryByName(categories, name)
-      ? CATEGORY_LIMIT_MESSAGE
-      : undefined;
-  }
-
-  return Joi.object({
-    name: createTextSchema(MAX_LENGTH.itemName, 'Enter a name').custom(createRule(validateName)),
-    price: Joi.custom(createRule(validateItemPrice)),
-    description: createTextSchema(MAX_LENGTH.itemDescription),
-    categoryId: Joi.valid(NEW_CATEGORY_ID, ...categories.map(({ id }) => id)).messages({
-      'any.only': 'Choose a category',
-    }),
-    newCategoryName: Joi.when('categoryId', {
-      is: NEW_CATEGORY_ID,
-      then: categoryNameSchema.custom(createRule(validateNewCategory)),
-    }),
-    image: imageSchema,
-    dietaryTags: Joi.array()
-      .max(MAX_COUNT.tags)
-      .messages({ 'array.max': 'Choose up to {#limit} tags' }),
-    available: Joi.boolean(),
-  });
 }

@@ -1,13 +1,14 @@
-import { countBy } from 'es-toolkit/array';
+import { countBy, uniqBy } from 'es-toolkit/array';
 import { omit } from 'es-toolkit/object';
 
-import { RecordDeletedError, UserError } from '@/src/lib/errors';
+import { ConflictError, RecordDeletedError, UserError } from '@/src/lib/errors';
 import type { ItemsById } from '@/src/lib/promotions/item-links';
 import { assertNoConflict } from '@/src/lib/records/conflicts';
 import { normalizeName } from '@/src/lib/text';
 import type { MenuCategory, MenuChange, NewMenuItem } from '@/src/types/menu';
 
 import { findCategoryByName } from './categories';
+import { getDishId, getDishName } from './dishes';
 
 export function listChangedItemIds({
   newItems = [],
@@ -31,14 +32,14 @@ export function applyMenuChange(
 
   const updatedItems = itemUpdates.map(({ id, changes, baseItem }) => {
     const storedItem = storedItems.get(id);
-    if (!storedItem) throw new RecordDeletedError();
+    if (!storedItem) throw baseItem ? new ConflictError() : new RecordDeletedError();
     if (baseItem && !shouldOverwrite) assertNoConflict(storedItem, baseItem, changes);
     return { ...storedItem, ...changes };
   });
   return [...newItems, ...updatedItems];
 }
 
-function getItemNameKey({ categoryId, name }: NewMenuItem): string {
+function getNameKey({ categoryId }: NewMenuItem, name: string): string {
   return `${categoryId}/${normalizeName(name)}`;
 }
 
@@ -49,16 +50,28 @@ export function listRenamedItems(
 ): NewMenuItem[] {
   return changedItems.filter((item) => {
     const storedItem = storedItems.get(item.id);
-    return !storedItem || getItemNameKey(storedItem) !== getItemNameKey(item);
+    return (
+      !storedItem || storedItem.categoryId !== item.categoryId || storedItem.name !== item.name
+    );
   });
 }
 
 /** An import finds an item by its category and name, so the pair has to be unique in `allItems`. */
 export function assertUniqueItemNames(renamedItems: NewMenuItem[], allItems: NewMenuItem[]): void {
-  const countsByKey = countBy(allItems, getItemNameKey);
-  const duplicateItem = renamedItems.find((item) => (countsByKey[getItemNameKey(item)] ?? 0) > 1);
-  if (duplicateItem)
-    throw new UserError(`That category already has an item called “${duplicateItem.name}”.`);
+  const itemCounts = countBy(allItems, (item) => getNameKey(item, item.name));
+  const dishCounts = countBy(uniqBy(allItems, getDishId), (item) =>
+    getNameKey(item, getDishName(item)),
+  );
+  const duplicateItem = renamedItems.find(
+    (item) =>
+      itemCounts[getNameKey(item, item.name)] !== 1 ||
+      dishCounts[getNameKey(item, getDishName(item))] !== 1,
+  );
+  if (duplicateItem) {
+    throw new UserError(
+      `That category would have “${getDishName(duplicateItem)}” twice, so nothing was changed.`,
+    );
+  }
 }
 
 export function assertUniqueCategoryNames(

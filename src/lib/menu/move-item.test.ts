@@ -1,7 +1,8 @@
 import { applyUpdates } from '@/src/lib/records/updates';
-import { buildCategory, buildMenuItem } from '@/test/support/builders';
+import { buildCategory, buildMenuItem, buildSizes } from '@/test/support/builders';
 
 import { planItemMove } from './move-item';
+import { sortRecordsBySortOrder } from './ordering';
 import { buildMenuRows, buildMenuSections } from './sections';
 
 const categories = [
@@ -24,7 +25,7 @@ function moveRow(fromIndex, toIndex, sortOrders = [0, 5, 9]) {
   );
   const sections = buildMenuSections({ categories, items: applyUpdates(items, updates) });
   return {
-    order: sections.map((section) => section.items.map(({ id }) => id).join('')),
+    order: sections.map((section) => section.dishes.map(({ id }) => id).join('')),
     writtenIds: updates.map(({ id }) => id).sort(),
   };
 }
@@ -47,4 +48,16 @@ test('only the items whose order changed are written', () => {
 
 test('items with equal sortOrder values can be reordered', () => {
   expect(moveRow(1, 2, [0, 0, 0]).order).toEqual(['bac', 'd']);
+});
+
+test('all sizes of a dish move together and stay adjacent', () => {
+  const sizes = buildSizes('Stout', undefined, { categoryId: 'first' });
+  const items = [...sizes, buildMenuItem({ name: 'Cider', categoryId: 'second' })];
+  const updates = planItemMove(buildMenuRows(buildMenuSections({ categories, items })), 1, 2);
+
+  expect(sortRecordsBySortOrder(applyUpdates(items, updates))).toMatchObject([
+    { name: 'Stout (Half)', categoryId: 'second' },
+    { name: 'Stout (Pint)', categoryId: 'second' },
+    { name: 'Cider' },
+  ]);
 });

@@ -1,32 +1,41 @@
-import type { MenuItemUpdate } from '@/src/types/menu';
+import { uniqBy } from 'es-toolkit/array';
+
+import { applyUpdates } from '@/src/lib/records/updates';
+import type { MenuItem, MenuItemUpdate } from '@/src/types/menu';
 
 import { getNextSortOrder, moveElement, planReorder } from './ordering';
 import { isSectionRow, type MenuRow } from './sections';
 
-/** Plans a drag in the flat list. An item dropped under another header joins that category. */
+/** Plans a drag in the flat list. A dish dropped under another header moves to that category. */
 export function planItemMove(
   rows: MenuRow[],
   fromIndex: number,
   toIndex: number,
 ): MenuItemUpdate[] {
-  const item = rows[fromIndex];
+  const dish = rows[fromIndex];
   // `targetIndex` is at least 1, because `rows[0]` is always a section header.
   const targetIndex = Math.min(Math.max(toIndex, 1), rows.length - 1);
   const rowsAbove = moveElement(rows, fromIndex, targetIndex).slice(0, targetIndex);
   const section = rowsAbove.filter(isSectionRow).at(-1);
-  if (!item || isSectionRow(item) || !section) return [];
+  if (!dish || isSectionRow(dish) || !section) return [];
 
   const indexInSection = targetIndex - rowsAbove.indexOf(section) - 1;
-  const { items, category } = section;
-  if (items.includes(item)) {
-    return planReorder(moveElement(items, items.indexOf(item), indexInSection));
-  }
+  const { dishes, category } = section;
+  const itemLists: MenuItem[][] = dishes.map(({ items }) => items);
+  if (dishes.includes(dish))
+    return planReorder(moveElement(itemLists, dishes.indexOf(dish), indexInSection).flat());
 
-  const appendedItem = { ...item, sortOrder: getNextSortOrder(items) };
-  const updates = planReorder(moveElement([...items, appendedItem], items.length, indexInSection));
-  const { sortOrder } = updates.find(({ id }) => id === item.id)?.changes ?? appendedItem;
-  return [
-    { id: item.id, changes: { categoryId: category.id, sortOrder } },
-    ...updates.filter(({ id }) => id !== item.id),
-  ];
+  const firstSortOrder = getNextSortOrder(itemLists.flat());
+  const appendedItems = dish.items.map((item, index) => ({
+    ...item,
+    sortOrder: firstSortOrder + index,
+  }));
+  const orderUpdates = planReorder(
+    moveElement([...itemLists, appendedItems], dishes.length, indexInSection).flat(),
+  );
+  const moves = applyUpdates(appendedItems, orderUpdates).map(({ id, sortOrder }) => ({
+    id,
+    changes: { categoryId: category.id, sortOrder },
+  }));
+  return uniqBy<MenuItemUpdate, string>([...moves, ...orderUpdates], ({ id }) => id);
 }

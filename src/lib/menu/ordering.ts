@@ -41,3 +41,12 @@ export function moveElement<TElement>(
   reordered.splice(Math.max(0, toIndex), 0, ...reordered.splice(fromIndex, 1));
   return reordered;
 }
+
+/** Raises each `sortOrder` that is not above the previous one, so that `records` are in order. */
+export function ensureAscendingOrder<TRecord extends OrderedRecord>(records: TRecord[]): TRecord[] {
+  let sortOrder = -1;
+  return records.map((record) => {
+    sortOrder = Math.max(record.sortOrder, sortOrder + 1);
+    return sortOrder === record.sortOrder ? record : { ...record, sortOrder };
+  });
+}

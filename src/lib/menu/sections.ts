@@ -1,66 +1,83 @@
 import { groupBy } from 'es-toolkit/array';
 
 import { normalizeSearchText } from '@/src/lib/text';
-import type { Menu, MenuCategory, MenuItem } from '@/src/types/menu';
+import type { Dish, Menu, MenuCategory } from '@/src/types/menu';
 
+import { isSoldOut } from './availability';
+import { groupDishes } from './dishes';
 import { sortRecordsBySortOrder } from './ordering';
 
 export interface MenuSection {
-  category: Pick<MenuCategory, 'id' | 'name'>;
-  items: MenuItem[];
+  category: Pick<MenuCategory, 'id' | 'name' | 'servingHours'>;
+  dishes: Dish[];
 }
 
-export type MenuRow = MenuSection | MenuItem;
+export type MenuRow = MenuSection | Dish;
 
 export interface MenuFilter {
   searchText: string;
   categoryId?: string;
-  isSoldOutOnly?: boolean;
+  state?: 'soldOut' | 'hidden';
 }
 
 /** This groups items whose `categoryId` refers to a category that another device has deleted. */
-const FALLBACK_CATEGORY = { id: 'no-category', name: 'No category' };
+const FALLBACK_CATEGORY = { id: 'no-category', name: 'No category', servingHours: null };
 
-export function buildMenuSections({ categories, items }: Menu): MenuSection[] {
+export function buildMenuSections(
+  { categories, items }: Menu,
+  createDishes = groupDishes,
+): MenuSection[] {
   const categoryIds = new Set(categories.map(({ id }) => id));
   const itemsByCategory = groupBy(items, ({ categoryId }) =>
     categoryIds.has(categoryId) ? categoryId : FALLBACK_CATEGORY.id,
   );
   return [...sortRecordsBySortOrder(categories), FALLBACK_CATEGORY]
-    .map((category) => ({
-      category,
-      items: sortRecordsBySortOrder(itemsByCategory[category.id] ?? []),
-    }))
-    .filter((section) => section.items.length > 0);
+    .map((category) => ({ category, dishes: createDishes(itemsByCategory[category.id] ?? []) }))
+    .filter((section) => section.dishes.length > 0);
 }
 
-// This caches `normalizeSearchText(item.name)` by item reference, because each keystroke checks
-// every item.
-const searchNames = new WeakMap<MenuItem, string>();
+// This caches the normalized item names by dish reference, because each keystroke checks every dish.
+const searchNames = new WeakMap<Dish, string>();
 
-function getSearchName(item: MenuItem): string {
-  const cachedName = searchNames.get(item);
-  if (cachedName !== undefined) return cachedName;
-  const searchName = normalizeSearchText(item.name);
-  searchNames.set(item, searchName);
+function getSearchName(dish: Dish): string {
+  const searchName =
+    searchNames.get(dish) ?? normalizeSearchText(dish.items.map(({ name }) => name).join(' '));
+  searchNames.set(dish, searchName);
   return searchName;
 }
 
-/** An item matches the search if its name contains every word, ignoring case and accents. */
-export function filterMenuSections(sections: MenuSection[], filter: MenuFilter): MenuSection[] {
-  const words = normalizeSearchText(filter.searchText).split(' ').filter(Boolean);
-  const isMatch = (item: MenuItem): boolean =>
-    !(filter.isSoldOutOnly && item.available) &&
-    words.every((word) => getSearchName(item).includes(word));
+function hasState({ items }: Dish, state: MenuFilter['state']): boolean {
+  if (state === 'soldOut') return items.some(isSoldOut);
+  return state !== 'hidden' || items.some(({ isHidden }) => isHidden);
+}
+
+/** A dish matches `searchText` if each word is in its name or in the name of its category. */
+export function filterMenuSections(
+  sections: MenuSection[],
+  { searchText, categoryId, state }: MenuFilter,
+): MenuSection[] {
+  const words = normalizeSearchText(searchText).split(' ').filter(Boolean);
+
+  function filterDishes({ category, dishes }: MenuSection): MenuSection {
+    const categoryName = normalizeSearchText(category.name);
+    const dishWords = words.filter((word) => !categoryName.includes(word));
+    return {
+      category,
+      dishes: dishes.filter(
+        (dish) =>
+          hasState(dish, state) && dishWords.every((word) => getSearchName(dish).includes(word)),
+      ),
+    };
+  }
 
   return sections
-    .filter(({ category }) => !filter.categoryId || category.id === filter.categoryId)
-    .map(({ category, items }) => ({ category, items: items.filter(isMatch) }))
-    .filter((section) => section.items.length > 0);
+    .filter(({ category }) => !categoryId || category.id === categoryId)
+    .map(filterDishes)
+    .filter((section) => section.dishes.length > 0);
 }
 
 export function buildMenuRows(sections: MenuSection[]): MenuRow[] {
-  return sections.flatMap((section) => [section, ...section.items]);
+  return sections.flatMap((section) => [section, ...section.dishes]);
 }
 
 export function isSectionRow(row: MenuRow): row is MenuSection {
@@ -68,5 +85,5 @@ export function isSectionRow(row: MenuRow): row is MenuSection {
 }
 
 export function getMenuRowKey(row: MenuRow): string {
-  return isSectionRow(row) ? `section-${row.category.id}` : row.id;
+  return isSectionRow(row) ? `section-${row.category.id}` : row.items[0].id;
 }

@@ -3,8 +3,8 @@ import { daysInWeek } from 'date-fns/constants';
 import { addLocalDays, getLaterDate, getWeekday } from '@/src/lib/time/calendar';
 import {
   areWindowsOverlapping,
-  createWeeklyWindow,
   isOvernight,
+  listWeeklyWindows,
   type WeeklyWindow,
 } from '@/src/lib/time/weekly-window';
 import { convertToInstant, convertToLocalDateTime } from '@/src/lib/time/zoned-time';
@@ -66,10 +66,6 @@ export function calculateEndsAt(schedule: HappyHourSchedule, timeZone: string): 
     listStartDates(schedule, addLocalDays(validUntil, -daysInWeek)).at(-1) ?? validUntil;
   const endDate = addLocalDays(lastStartDate, isOvernight(startTime, endTime) ? 1 : 0);
   return convertToInstant({ date: endDate, time: endTime }, timeZone, 'last');
-}
-
-function listWeeklyWindows({ weekdays, startTime, endTime }: HappyHourSchedule): WeeklyWindow[] {
-  return weekdays.map((weekday) => createWeeklyWindow(weekday, startTime, endTime));
 }
 
 /** Only active records conflict. Items and validity dates are ignored. */

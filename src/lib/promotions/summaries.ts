@@ -3,14 +3,13 @@ import { upperFirst } from 'es-toolkit/string';
 import { formatPrice } from '@/src/lib/money/format-price';
 import { formatNames } from '@/src/lib/text';
 import {
+  describeWeeklyTimes,
   formatInstant,
   formatRelativeDate,
   formatTime,
-  formatTimeRange,
-  formatWeekdays,
 } from '@/src/lib/time/format';
 import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
-import type { ClockSettings, DisplaySettings } from '@/src/types/display';
+import type { DisplaySettings } from '@/src/types/display';
 import type { MenuItem } from '@/src/types/menu';
 import type { HappyHour, Offer, Promotion } from '@/src/types/promotion';
 import type { InstantRange } from '@/src/types/time';
@@ -55,12 +54,6 @@ export function describeBenefit(promotion: Promotion, summaryContext: SummaryCon
   if (isHappyHour(promotion)) return describeHappyHour(promotion, summaryContext);
   const categoryName = promotion.category === 'other' ? 'Event' : upperFirst(promotion.category);
   return `${categoryName} at ${promotion.venue}`;
-}
-
-/** For example "Mon–Fri 15:00–17:00". */
-export function describeWeeklyTimes(happyHour: HappyHour, clockSettings: ClockSettings): string {
-  const { weekdays, startTime, endTime } = happyHour;
-  return `${formatWeekdays(weekdays)} ${formatTimeRange(startTime, endTime, clockSettings)}`;
 }
 
 function describeRange(

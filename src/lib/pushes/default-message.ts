@@ -1,11 +1,7 @@
 import { MAX_LENGTH } from '@/src/lib/limits';
-import {
-  describeBenefit,
-  describeWeeklyTimes,
-  type SummaryContext,
-} from '@/src/lib/promotions/summaries';
+import { describeBenefit, type SummaryContext } from '@/src/lib/promotions/summaries';
 import { truncateText } from '@/src/lib/text';
-import { formatAbsoluteDate, formatTime } from '@/src/lib/time/format';
+import { describeWeeklyTimes, formatAbsoluteDate, formatTime } from '@/src/lib/time/format';
 import { convertToLocalDateTime, convertToLocalRange } from '@/src/lib/time/zoned-time';
 import type { Promotion } from '@/src/types/promotion';
 import type { PushMessage } from '@/src/types/push';

@@ -13,7 +13,7 @@ import type { CollectionName, RecordByCollection } from '@/src/types/records';
 import type { Owner, Restaurant } from '@/src/types/restaurant';
 
 import { decodeInstants, type DocumentFields } from './encoding';
-import { isHappyHourItem, isOpeningPeriod } from './value-guards';
+import { hasValidVariant, isHappyHourItem, isOpeningPeriod } from './value-guards';
 
 function decodeOwner(fields: DocumentFields): Owner {
   return decodeInstants({ isBeingDeleted: false, ...fields });
@@ -31,12 +31,21 @@ function decodeRestaurant(fields: DocumentFields): Restaurant {
 }
 
 function decodeCategory(fields: DocumentFields): MenuCategory {
-  return decodeInstants(fields);
+  return decodeInstants({ servingHours: null, ...fields });
 }
 
 function decodeMenuItem(fields: DocumentFields): MenuItem {
-  const item = decodeInstants<MenuItem>(fields);
-  return { ...item, dietaryTags: item.dietaryTags.filter(isString) };
+  const item = decodeInstants<MenuItem>({
+    variant: null,
+    allergens: null,
+    isHidden: false,
+    ...fields,
+  });
+  return {
+    ...item,
+    variant: hasValidVariant(item) ? item.variant : null,
+    dietaryTags: item.dietaryTags.filter(isString),
+  };
 }
 
 /** A format 1 draft without items may have lost its only item, so its scope is unknown. */

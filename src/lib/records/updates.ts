@@ -34,3 +34,10 @@ export function areUpdatesApplied(records: { id: string }[], updates: RecordUpda
       ),
     );
 }
+
+/** Compares the elements by reference. */
+export function hasSameElements(first: unknown[], second: unknown[] = []): boolean {
+  return (
+    first.length === second.length && first.every((element, index) => element === second[index])
+  );
+}

@@ -1,6 +1,8 @@
 // The security rules check only the size of a list, so the decoders check its entries with these.
 
+import { formatItemName } from '@/src/lib/menu/dishes';
 import { WEEKDAYS } from '@/src/lib/time/calendar';
+import type { MenuItem } from '@/src/types/menu';
 import type { HappyHourItem } from '@/src/types/promotion';
 import type { OpeningPeriod } from '@/src/types/restaurant';
 
@@ -23,4 +25,9 @@ export function isHappyHourItem(entry: HappyHourItem | null): boolean {
   return discountPercent === null
     ? Number.isInteger(specialPriceCents)
     : Number.isInteger(discountPercent) && specialPriceCents === null;
+}
+
+/** Version 1.0.0 can rename a size without changing its `variant`, which makes it a dish of its own. */
+export function hasValidVariant({ name, variant }: MenuItem): boolean {
+  return variant !== null && name === formatItemName(variant.groupName, variant.label);
 }

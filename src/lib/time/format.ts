@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { ClockSettings, DisplaySettings } from '@/src/types/display';
-import type { Instant, LocalDate, LocalTime } from '@/src/types/time';
+import type { Instant, LocalDate, LocalTime, WeeklySchedule } from '@/src/types/time';
 
 import { countDaysBetween, WEEKDAYS } from './calendar';
 import { convertToLocalDateTime } from './zoned-time';
@@ -51,6 +51,14 @@ export function formatTimeRange(
   clockSettings: ClockSettings,
 ): string {
   return `${formatTime(start, clockSettings)}–${formatTime(end, clockSettings)}`;
+}
+
+/** For example "Mon–Fri 15:00–17:00". */
+export function describeWeeklyTimes(
+  { weekdays, startTime, endTime }: WeeklySchedule,
+  clockSettings: ClockSettings,
+): string {
+  return `${formatWeekdays(weekdays)} ${formatTimeRange(startTime, endTime, clockSettings)}`;
 }
 
 export function formatFullDate(date: LocalDate): string {

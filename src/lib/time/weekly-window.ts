@@ -1,6 +1,6 @@
 import { daysInWeek, minutesInDay } from 'date-fns/constants';
 
-import type { LocalDateTime, LocalTime } from '@/src/types/time';
+import type { LocalDateTime, LocalTime, WeeklySchedule } from '@/src/types/time';
 
 import { getMinuteOfDay, getWeekday } from './calendar';
 
@@ -44,4 +44,18 @@ export function containsMinute(window: WeeklyWindow, minuteOfWeek: number): bool
 
 export function areWindowsOverlapping(first: WeeklyWindow, second: WeeklyWindow): boolean {
   return containsMinute(first, second.startMinute) || containsMinute(second, first.startMinute);
+}
+
+export function listWeeklyWindows({
+  weekdays,
+  startTime,
+  endTime,
+}: WeeklySchedule): WeeklyWindow[] {
+  return weekdays.map((weekday) => createWeeklyWindow(weekday, startTime, endTime));
+}
+
+export function isWithinSchedule(schedule: WeeklySchedule, localNow: LocalDateTime): boolean {
+  return listWeeklyWindows(schedule).some((window) =>
+    containsMinute(window, getMinuteOfWeek(localNow)),
+  );
 }

@@ -39,7 +39,14 @@ export default function MenuRoute(): ReactNode {
       {menu?.items.length === 0 && <EmptyMenu />}
       {menu && menu.items.length > 0 && (
         <>
-          <MenuListFilters {...filter} categories={menu.categories} onChange={changeFilter} />
+          <MenuListFilters
+            {...filter}
+            searchLabel="Search the menu"
+            categories={menu.categories}
+            hasSoldOutChip
+            hasHiddenChip={menu.items.some(({ isHidden }) => isHidden)}
+            onChange={changeFilter}
+          />
           <MenuList menu={menu} filter={filter} />
         </>
       )}

@@ -17,7 +17,7 @@ export default function CategoryRoute(): ReactNode {
       liveRecord={categories && (categories.find((category) => category.id === id) ?? null)}
     >
       {({ record, isDeleted, catalog }) => (
-        <CategoryEditor menu={catalog.menu} category={record} isDeleted={isDeleted} />
+        <CategoryEditor catalog={catalog} category={record} isDeleted={isDeleted} />
       )}
     </RecordLoader>
   );

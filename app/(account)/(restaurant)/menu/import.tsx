@@ -13,11 +13,11 @@ export default function ImportRoute(): ReactNode {
   const form = useForm({ defaultValues: { pastedText: '' } });
   const finishImport = useImportNavigation(sheetSource, form.formState.isDirty);
 
-  if (sheetSource.sheet) {
+  if (sheetSource.sheets) {
     return (
       <SheetReview
-        initialSheet={sheetSource.sheet}
-        onBack={sheetSource.clearSheet}
+        sheets={sheetSource.sheets}
+        onBack={sheetSource.clearSheets}
         onFinish={finishImport}
       />
     );

@@ -4,9 +4,14 @@ import type { ReactNode } from 'react';
 import { RecordLoader } from '@/src/components/layout/record-loader';
 import { ItemEditor } from '@/src/components/menu-item/item-editor';
 import { useMenuItems } from '@/src/hooks/queries/menu';
+import { findDish } from '@/src/lib/menu/dishes';
 
 export default function ItemRoute(): ReactNode {
-  const { id, categoryId } = useLocalSearchParams<{ id?: string; categoryId?: string }>();
+  const { id, categoryId, duplicatedDishId } = useLocalSearchParams<{
+    id?: string;
+    categoryId?: string;
+    duplicatedDishId?: string;
+  }>();
   const items = useMenuItems();
 
   return (
@@ -14,13 +19,14 @@ export default function ItemRoute(): ReactNode {
       title="Menu item"
       recordName="item"
       id={id}
-      liveRecord={items && (items.find((item) => item.id === id) ?? null)}
+      liveRecord={items && (findDish(items, id) ?? null)}
     >
       {({ record, isDeleted, catalog }) => (
         <ItemEditor
           catalog={catalog}
-          item={record}
+          dish={record}
           initialCategoryId={categoryId}
+          duplicatedDishId={duplicatedDishId}
           isDeleted={isDeleted}
         />
       )}

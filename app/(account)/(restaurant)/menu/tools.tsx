@@ -19,9 +19,16 @@ export default function MenuToolsRoute(): ReactNode {
       <ScrollContent>
         <RowGroup>
           <ListRow
+            icon="checkbox-outline"
+            title="Select several"
+            detail="Mark sold out, hide, move or delete"
+            isDisabled={isEmpty}
+            onPress={() => router.navigate('/menu/select')}
+          />
+          <ListRow
             icon="albums-outline"
             title="Categories"
-            detail="Add, rename, reorder or delete"
+            detail="Names, order and serving hours"
             onPress={() => router.navigate('/menu/categories')}
           />
           <ListRow
@@ -42,7 +49,7 @@ export default function MenuToolsRoute(): ReactNode {
           <ListRow
             icon="download-outline"
             title="Import a spreadsheet"
-            detail="From Square, Toast or your own sheet"
+            detail="From your till, Excel or a note"
             onPress={() => router.navigate('/menu/import')}
           />
           <ListRow

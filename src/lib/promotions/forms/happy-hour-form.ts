@@ -1,4 +1,5 @@
 import { partition } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
 import Joi from 'joi';
 
 import { FieldError } from '@/src/lib/errors';
@@ -9,58 +10,62 @@ import {
   type HappyHourSchedule,
 } from '@/src/lib/promotions/happy-hour-schedule';
 import { hasEnded } from '@/src/lib/promotions/status';
+import { weeklyScheduleSchemaKeys } from '@/src/lib/time/weekly-schedule-schema';
 import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import { createRule } from '@/src/lib/validation';
 import type { HappyHour, PromotionFields } from '@/src/types/promotion';
-import type { LocalDate, LocalTime } from '@/src/types/time';
+import type { LocalDate } from '@/src/types/time';
 
 import { titleSchema } from './dated-form';
 import type { PromotionFormContext, PromotionFormDefinition } from './form-definition';
 import {
   buildHappyHourItem,
-  createEntry,
+  createEntryValues,
+  DEFAULT_SHARED_DISCOUNT,
+  resolveEntry,
   validateEntry,
-  validatePercent,
-  findSharedPercent,
   type HappyHourEntry,
+  type SharedDiscount,
 } from './happy-hour-entry';
 
-export interface HappyHourFormValues extends HappyHourSchedule {
+export interface HappyHourFormValues extends HappyHourSchedule, SharedDiscount {
   title: string;
-  sharedPercent: string;
   entries: HappyHourEntry[];
 }
-
-const DEFAULT_PERCENT = '20';
 
 function createEmptyValues(
   { displaySettings }: PromotionFormContext,
   now: Date,
 ): HappyHourFormValues {
   return {
+    ...DEFAULT_SHARED_DISCOUNT,
     title: '',
     weekdays: [1, 2, 3, 4, 5],
     startTime: '15:00',
     endTime: '17:00',
     validFrom: convertToLocalDateTime(now, displaySettings.timeZone).date,
     validUntil: null,
-    sharedPercent: DEFAULT_PERCENT,
     entries: [],
   };
 }
+
+const UNCONVERTED_FIELD_NAMES = [
+  'title',
+  'weekdays',
+  'startTime',
+  'endTime',
+  'validFrom',
+  'validUntil',
+] as const;
 
 function createValues(
   happyHour: HappyHour,
   { displaySettings }: PromotionFormContext,
 ): HappyHourFormValues {
-  const { title, weekdays, startTime, endTime, validFrom, validUntil, items } = happyHour;
-  const sharedPercent = findSharedPercent(items) || DEFAULT_PERCENT;
-  const entries = items.map((item) => createEntry(item, sharedPercent, displaySettings));
-  return { title, weekdays, startTime, endTime, validFrom, validUntil, sharedPercent, entries };
-}
-
-function validateEndTime(endTime: LocalTime, values: HappyHourFormValues): string | undefined {
-  return endTime === values.startTime ? 'The end must differ from the start' : undefined;
+  return {
+    ...pick(happyHour, UNCONVERTED_FIELD_NAMES),
+    ...createEntryValues(happyHour.items, displaySettings),
+  };
 }
 
 function validateValidUntil(
@@ -72,32 +77,39 @@ function validateValidUntil(
   return 'None of the chosen days falls between these dates';
 }
 
-function validateSharedPercent(text: string, { entries }: HappyHourFormValues): string | undefined {
-  return entries.some(({ mode }) => mode === 'shared') ? validatePercent(text) : undefined;
-}
-
 function createSchema({
   displaySettings,
   itemsById,
 }: PromotionFormContext): Joi.ObjectSchema<HappyHourFormValues> {
-  function validateValue(_value: string, entry: HappyHourEntry): string | undefined {
+  function validateLinkedEntry(entry: HappyHourEntry): string | undefined {
     const item = itemsById.get(entry.itemId);
     return item && validateEntry(entry, item, displaySettings);
   }
 
+  function validateSharedDiscount(_text: string, values: HappyHourFormValues): string | undefined {
+    return values.entries
+      .filter(({ mode }) => mode === 'shared')
+      .map((entry) => validateLinkedEntry(resolveEntry(entry, values)))
+      .find(Boolean);
+  }
+
+  const sharedDiscountSchema = Joi.custom(createRule(validateSharedDiscount));
   const entrySchema = Joi.object<HappyHourEntry>({
     itemId: Joi.string(),
     mode: Joi.string(),
-    value: Joi.custom(createRule(validateValue)),
+    value: Joi.custom(
+      createRule((_value: string, entry: HappyHourEntry) => validateLinkedEntry(entry)),
+    ),
   });
+
   return Joi.object({
+    ...weeklyScheduleSchemaKeys,
     title: titleSchema,
-    weekdays: Joi.array().min(1).messages({ 'array.min': 'Choose at least one day' }),
-    startTime: Joi.string(),
-    endTime: Joi.string().custom(createRule(validateEndTime)),
     validFrom: Joi.string(),
     validUntil: Joi.string().allow(null).custom(createRule(validateValidUntil)),
-    sharedPercent: Joi.custom(createRule(validateSharedPercent)),
+    sharedMode: Joi.string(),
+    sharedPercent: Joi.when('sharedMode', { is: 'percent', then: sharedDiscountSchema }),
+    sharedPrice: Joi.when('sharedMode', { is: 'price', then: sharedDiscountSchema }),
     entries: Joi.array()
       .items(entrySchema)
       .max(MAX_COUNT.promotionItems)
@@ -106,17 +118,17 @@ function createSchema({
 }
 
 function buildFields(
-  { sharedPercent, entries, ...values }: HappyHourFormValues,
+  values: HappyHourFormValues,
   { displaySettings, itemsById }: PromotionFormContext,
 ): PromotionFields<'happyHour'> {
-  // Shared entries come first, because `findSharedPercent` resolves a tie by the stored order.
-  const sortedEntries = partition(entries, ({ mode }) => mode === 'shared').flat();
+  // Shared entries come first, because `createEntryValues` resolves a tie by the stored order.
+  const sortedEntries = partition(values.entries, ({ mode }) => mode === 'shared').flat();
   return {
-    ...values,
+    ...pick(values, UNCONVERTED_FIELD_NAMES),
     kind: 'happyHour',
     items: sortedEntries
       .filter(({ itemId }) => itemsById.has(itemId))
-      .map((entry) => buildHappyHourItem(entry, sharedPercent, displaySettings)),
+      .map((entry) => buildHappyHourItem(resolveEntry(entry, values), displaySettings)),
     endsAt: calculateEndsAt(values, displaySettings.timeZone),
   };
 }
