@@ -98,6 +98,15 @@ service cloud.firestore {
         && schedule.startTime != schedule.endTime;
     }
 
+    function isRecurrence(value) {
+      return value == null
+        || (hasKeys(value, ['frequency', 'startTime', 'endTime', 'untilDate'], [])
+          && value.frequency == 'weekly'
+          && isLocalTime(value.startTime)
+          && isLocalTime(value.endTime)
+          && (value.untilDate == null || isLocalDate(value.untilDate)));
+    }
+
     function isSortOrder(value) {
       return value is int && value >= 0;
     }
@@ -118,7 +127,8 @@ service cloud.firestore {
         && isOptionalUrl(promotion.imageUrl)
         && promotion.startsAt is timestamp
         && promotion.endsAt is timestamp
-        && promotion.endsAt > promotion.startsAt;
+        && promotion.endsAt > promotion.startsAt
+        && isRecurrence(promotion.get('recurrence', null));
     }
 
     // Collections
@@ -155,7 +165,7 @@ service cloud.firestore {
             'id', 'ownerId', 'name', 'cuisineTags', 'phone', 'address', 'lat', 'lng', 'placeId',
             'logoUrl', 'coverUrl', 'openingHours', 'status', 'timeZone', 'currency',
             'happyHourRevision', 'updatedAt'
-          ], ['revision'])
+          ], ['revision', 'specialHours'])
           && restaurant.get('revision', 0) is int
           && restaurant.id == id
           && restaurant.ownerId == id
@@ -167,6 +177,7 @@ service cloud.firestore {
           && isOptionalUrl(restaurant.logoUrl)
           && isOptionalUrl(restaurant.coverUrl)
           && isList(restaurant.openingHours, 21)
+          && isList(restaurant.get('specialHours', []), 50)
           && isText(restaurant.timeZone, 1, 64)
           && restaurant.currency.matches('[A-Z]{3}')
           && restaurant.updatedAt is timestamp
@@ -261,6 +272,13 @@ service cloud.firestore {
               || (offer.discountType == 'amount' && isInteger(offer.discountValue, 1, 9999999999)));
       }
 
+      function isDraftWithoutDiscount(offer) {
+        return offer.status == 'draft'
+          && offer.discountType in ['percent', 'amount', 'text']
+          && offer.discountValue == null
+          && offer.discountText == null;
+      }
+
       // Apps written for format 1 take empty `itemIds` to mean the whole menu.
       function hasValidScope(offer) {
         return !('scope' in offer)
@@ -274,9 +292,9 @@ service cloud.firestore {
             'id', 'restaurantId', 'title', 'description', 'imageUrl', 'discountType',
             'discountValue', 'discountText', 'itemIds', 'startsAt', 'endsAt', 'terms', 'status',
             'pushedAt'
-          ], ['scope'])
+          ], ['scope', 'recurrence'])
           && isValidDatedPromotion(offer)
-          && hasValidDiscount(offer)
+          && (isDraftWithoutDiscount(offer) || hasValidDiscount(offer))
           && isTextList(offer.itemIds, 200, 128)
           && hasValidScope(offer)
           && isText(offer.terms, 0, 300)
@@ -295,7 +313,7 @@ service cloud.firestore {
         return hasKeys(event, [
             'id', 'restaurantId', 'title', 'category', 'description', 'imageUrl', 'startsAt',
             'endsAt', 'venue', 'capacity', 'status', 'pushedAt'
-          ], [])
+          ], ['recurrence'])
           && isValidDatedPromotion(event)
           && event.category in ['sale', 'opening', 'workshop', 'gathering', 'other']
           && isText(event.venue, 1, 200)
@@ -377,6 +395,10 @@ service cloud.firestore {
         && (resource == null || isOwnFollower(resource.data))
         && isValidFollower(request.resource.data)
         && isPublished(request.resource.data.restaurantId);
+    }
+
+    match /scheduledPushes/{id} {
+      allow read: if ownsStoredRecord();
     }
 
     match /pushLogs/{id} {

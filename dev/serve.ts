@@ -6,8 +6,10 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { deleteUnusedImages } from '@/functions/src/images/delete-images';
+import { sendScheduledPushes } from '@/functions/src/pushes/send-scheduled-pushes';
 import { runStatusJob } from '@/functions/src/status-job';
 
+import { loggingPushSender } from './functions/logging-push-sender';
 import { seedDemoRestaurant } from './seed/seed';
 import { DEMO_LOGIN, DEMO_PROJECT_ID } from './settings';
 
@@ -16,18 +18,23 @@ import { DEMO_LOGIN, DEMO_PROJECT_ID } from './settings';
 // Neither the Admin SDK nor Expo needs an account or the internet here.
 Object.assign(process.env, { METADATA_SERVER_DETECTION: 'none', EXPO_OFFLINE: '1' });
 
+/** The Functions emulator does not run scheduled functions, so this process runs them on timers. */
+function scheduleJob(runJob: (now: Date) => Promise<void>, intervalMs: number): void {
+  setInterval(() => runJob(new Date()).catch(console.error), intervalMs);
+}
+
 /** `hostType` is the value of `expo start --host`: `localhost` or `lan`. */
 async function serveApp(hostType = 'localhost'): Promise<void> {
   const app = initializeApp({ projectId: DEMO_PROJECT_ID });
   const admin = { db: getFirestore(app), auth: getAuth(app) };
   await seedDemoRestaurant(admin, new Date());
 
-  // The Functions emulator does not run scheduled functions.
-  setInterval(() => runStatusJob(admin, new Date()).catch(console.error), millisecondsInMinute);
-  setInterval(
-    () => deleteUnusedImages(admin.db, new Date()).catch(console.error),
-    millisecondsInDay,
+  scheduleJob((now) => runStatusJob(admin, now), millisecondsInMinute);
+  scheduleJob(
+    (now) => sendScheduledPushes({ db: admin.db, pushSender: loggingPushSender }, now),
+    millisecondsInMinute,
   );
+  scheduleJob((now) => deleteUnusedImages(admin.db, now), millisecondsInDay);
 
   console.log(`\nTest login: ${DEMO_LOGIN.email} / ${DEMO_LOGIN.password}`);
   console.log('Browser preview: http://localhost:8081\n');

@@ -10,7 +10,7 @@ import { Button } from '@/src/components/ui/button';
 import { IconButton } from '@/src/components/ui/icon-button';
 import { ProgressBar } from '@/src/components/ui/progress-bar';
 import { useAndroidBack } from '@/src/hooks/use-android-back';
-import { PROFILE_SECTIONS } from '@/src/lib/restaurant/profile-sections';
+import { SETUP_PAGES } from '@/src/lib/restaurant/profile-sections';
 import { commonStyles, spacing } from '@/src/theme';
 
 export default function SetupRoute(): ReactNode {
@@ -37,8 +37,8 @@ export default function SetupRoute(): ReactNode {
       toolbar={
         <View style={styles.progress}>
           <ProgressBar
-            label={`Step ${stepNumber} of ${PROFILE_SECTIONS.length} · ${PROFILE_SECTIONS[stepIndex]?.title}`}
-            fraction={stepNumber / PROFILE_SECTIONS.length}
+            label={`Step ${stepNumber} of ${SETUP_PAGES.length} · ${SETUP_PAGES[stepIndex]?.title}`}
+            fraction={stepNumber / SETUP_PAGES.length}
           />
         </View>
       }
@@ -50,7 +50,7 @@ export default function SetupRoute(): ReactNode {
         )
       }
     >
-      <ProfileSections sectionIndex={stepIndex} />
+      <ProfileSections page={SETUP_PAGES[stepIndex]} />
     </EditorScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { subDays } from 'date-fns/subDays';
 import { kebabCase } from 'es-toolkit/string';
 
 import { calculateEndsAt } from '@/src/lib/promotions/happy-hour-schedule';
@@ -42,17 +43,22 @@ export function buildDemoOffers(restaurant: Restaurant, now: Date): Offer[] {
     scope: fields.itemIds ? 'items' : 'menu',
     itemIds: [],
     ...getRange([startDay, '12:00'], [endDay, '22:00']),
+    recurrence: null,
     terms: 'Dine-in only.',
     status: 'active',
     pushedAt: null,
     ...fields,
   });
   return [
-    buildOffer('Mezze week', -2, 4, { itemIds: ['hummus', 'falafel', 'tabbouleh', 'muhammara'] }),
+    buildOffer('Mezze week', -2, 4, {
+      itemIds: ['hummus', 'falafel', 'tabbouleh', 'muhammara'],
+      pushedAt: subDays(now, 2).getTime(),
+    }),
     buildOffer('Grill night', 3, 3, {
       status: 'scheduled',
       discountType: 'amount',
       discountValue: 300,
+      recurrence: { frequency: 'weekly', startTime: '12:00', endTime: '22:00', untilDate: null },
       itemIds: ['lamb-kofta', 'shish-taouk'],
     }),
     buildOffer('Birthday baklava', 7, 37, {
@@ -81,6 +87,7 @@ export function buildDemoEvents(restaurant: Restaurant, now: Date): RestaurantEv
     description: '',
     imageUrl: null,
     ...getRange([day, '19:00'], [day, '22:00']),
+    recurrence: null,
     venue: restaurant.address,
     capacity: null,
     status: 'upcoming',
@@ -94,7 +101,9 @@ export function buildDemoEvents(restaurant: Restaurant, now: Date): RestaurantEv
       ...getRange([-1, '12:00'], [1, '18:00']),
     }),
     buildEvent('Flatbread workshop', 5, { category: 'workshop', capacity: 12 }),
-    buildEvent('Live oud night', 12, {}),
+    buildEvent('Live oud night', 6, {
+      recurrence: { frequency: 'weekly', startTime: '19:00', endTime: '22:00', untilDate: null },
+    }),
     buildEvent('Terrace opening', 40, { status: 'draft', category: 'opening' }),
     buildEvent('Wine tasting', -9, { status: 'ended', capacity: 24 }),
     buildEvent('Backgammon evening', -3, { status: 'cancelled' }),

@@ -1,22 +1,24 @@
 import { subDays } from 'date-fns/subDays';
 
-import { DEMO_LOGIN, INVALID_TOKEN_PREFIX } from '@/dev/settings';
+import { DEMO_LOGIN } from '@/dev/settings';
 import type { AdminServices } from '@/functions/src/admin';
-import type { PushLog } from '@/src/types/push';
+import { addLocalDays } from '@/src/lib/time/calendar';
+import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import type { Owner, Restaurant } from '@/src/types/restaurant';
 
 import { drawCover, drawLogo } from './images';
 import { buildDemoMenu } from './menu';
 import { buildDemoEvents, buildDemoHappyHours, buildDemoOffers } from './promotions';
+import { buildDemoPushRecords } from './pushes';
 import { writeRecords } from './write-records';
 
 const DEMO_UID = 'demo-owner';
-const FOLLOWER_COUNT = 248;
-const INVALID_TOKEN_COUNT = 3;
+const TIME_ZONE = 'Europe/London';
 /** The index is the weekday, and 0 is Sunday. */
 const CLOSING_TIMES = ['21:00', '22:30', '22:30', '22:30', '22:30', '01:00', '01:00'];
 
 function buildDemoRestaurant(now: Date): Restaurant {
+  const today = convertToLocalDateTime(now, TIME_ZONE).date;
   return {
     id: DEMO_UID,
     ownerId: DEMO_UID,
@@ -35,8 +37,22 @@ function buildDemoRestaurant(now: Date): Restaurant {
       close,
       closed: false,
     })),
+    specialHours: [
+      {
+        startDate: addLocalDays(today, 9),
+        endDate: addLocalDays(today, 9),
+        periods: [{ open: '12:00', close: '17:00' }],
+        note: 'Private party in the evening',
+      },
+      {
+        startDate: addLocalDays(today, 22),
+        endDate: addLocalDays(today, 23),
+        periods: [],
+        note: 'Kitchen refit',
+      },
+    ],
     status: 'published',
-    timeZone: 'Europe/London',
+    timeZone: TIME_ZONE,
     currency: 'GBP',
     revision: 0,
     happyHourRevision: 0,
@@ -56,26 +72,6 @@ export async function seedDemoRestaurant({ db, auth }: AdminServices, now: Date)
     createdAt,
     restaurantId: DEMO_UID,
   };
-  const followers = Array.from({ length: FOLLOWER_COUNT }, (_, index) => ({
-    id: `${DEMO_UID}_diner-${index}`,
-    restaurantId: DEMO_UID,
-    pushToken: `${index < INVALID_TOKEN_COUNT ? INVALID_TOKEN_PREFIX : ''}token-${index}`,
-    createdAt,
-  }));
-  const pushLog: PushLog = {
-    id: `${DEMO_UID}_mezze-week`,
-    restaurantId: DEMO_UID,
-    sourceType: 'offer',
-    sourceId: 'mezze-week',
-    title: 'Mezze week is here',
-    body: '20% off our favourite small plates, all week.',
-    status: 'sent',
-    sentCount: 239,
-    failedCount: 2,
-    unconfirmedCount: 0,
-    sentAt: subDays(now, 2).getTime(),
-  };
-
   await auth.createUser({ uid: DEMO_UID, ...DEMO_LOGIN });
   await writeRecords(db, {
     owners: [owner],
@@ -85,7 +81,6 @@ export async function seedDemoRestaurant({ db, auth }: AdminServices, now: Date)
     offers: buildDemoOffers(restaurant, now),
     events: buildDemoEvents(restaurant, now),
     happyHours: buildDemoHappyHours(restaurant, now),
-    followers,
-    pushLogs: [pushLog],
+    ...buildDemoPushRecords(restaurant, now),
   });
 }

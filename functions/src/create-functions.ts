@@ -21,7 +21,9 @@ import { handleGetImage } from './images/get-image';
 import { handleUploadImage } from './images/upload-image';
 import type { PushSender } from './pushes/push-sender';
 import { getPushStatus } from './pushes/push-status';
+import { cancelScheduledPush, schedulePush, scheduleRequestSchema } from './pushes/schedule-push';
 import { pushRequestSchema, sendPush } from './pushes/send-push';
+import { sendScheduledPushes } from './pushes/send-scheduled-pushes';
 import { readWorkbook, workbookRequestSchema } from './read-workbook';
 import { runStatusJob } from './status-job';
 import { coordinatesSchema, findTimeZone } from './time-zone';
@@ -34,7 +36,12 @@ interface FunctionDependencies {
 }
 
 type FunctionName =
-  keyof Callables | 'uploadImage' | 'getImage' | 'runStatusJob' | 'deleteUnusedImages';
+  | keyof Callables
+  | 'uploadImage'
+  | 'getImage'
+  | 'runStatusJob'
+  | 'sendScheduledPushes'
+  | 'deleteUnusedImages';
 
 const LONG_RUNNING_OPTIONS = { memory: '512MiB', timeoutSeconds: 540 } as const;
 
@@ -80,6 +87,29 @@ export function createFunctions({
       schema: pushRequestSchema,
       handleRequest: ({ uid }, request) => sendPush({ db, pushSender }, uid, request, new Date()),
     }),
+    schedulePush: createCallable<'schedulePush'>({
+      schema: scheduleRequestSchema,
+      handleRequest: ({ uid }, request) =>
+        schedulePush({ db, pushSender }, uid, request, new Date()),
+    }),
+
+    cancelScheduledPush: createCallable<'cancelScheduledPush'>({
+      schema: Joi.object({ requestId: documentIdSchema }),
+      handleRequest: ({ uid }, { requestId }) => cancelScheduledPush(db, uid, requestId),
+    }),
+
+    // Cloud Scheduler starts no run while one is in progress, so `timeoutSeconds` is 240 to keep
+    // the delay of any push within 5 minutes.
+    sendScheduledPushes: onSchedule(
+      {
+        schedule: 'every 1 minutes',
+        memory: '1GiB',
+        timeoutSeconds: 240,
+        secrets: pushSecretNames,
+      },
+      () => sendScheduledPushes({ db, pushSender }, new Date()),
+    ),
+
     // `concurrency` is limited because each call holds up to `MAX_IMAGE_BYTES` in memory.
     uploadImage: onRequest({ memory: '512MiB', concurrency: 10 }, (request, response) =>
       handleUploadImage(admin, request, response),

@@ -23,8 +23,9 @@ function unzipXmlFiles(bytes: Uint8Array): Unzipped {
     filter({ name, originalSize }) {
       if (!/\.(xml|rels)$/.test(name)) return false;
       byteCount += originalSize;
-      if (byteCount > MAX_UNCOMPRESSED_WORKBOOK_BYTES)
+      if (byteCount > MAX_UNCOMPRESSED_WORKBOOK_BYTES) {
         throw createRejectionError('workbook-too-large');
+      }
       return true;
     },
   });
@@ -59,8 +60,9 @@ function formatCell(value: unknown): string {
 export async function readWorkbook(bytes: Uint8Array): Promise<Worksheet[]> {
   try {
     const xmlFiles = unzipXmlFiles(bytes);
-    if (sumBy(Object.values(xmlFiles), countGridCells) > MAX_CELL_COUNT)
+    if (sumBy(Object.values(xmlFiles), countGridCells) > MAX_CELL_COUNT) {
       throw createRejectionError('workbook-too-large');
+    }
     const sheets = await readExcelFile(Buffer.from(zipSync(xmlFiles, { level: 0 })));
     return sheets.map(({ sheet, data }) => ({
       name: sheet,

@@ -12,6 +12,11 @@ const ERROR_CODES: Record<RejectionReason, FunctionsErrorCode> = {
   'push-limit-reached': 'resource-exhausted',
   'no-followers': 'failed-precondition',
   'gateway-not-configured': 'failed-precondition',
+  'send-time-invalid': 'invalid-argument',
+  'send-time-missed': 'failed-precondition',
+  'schedule-full': 'resource-exhausted',
+  'push-already-sent': 'failed-precondition',
+  'push-changed': 'aborted',
   'workbook-too-large': 'invalid-argument',
   'workbook-unreadable': 'invalid-argument',
   'image-too-large': 'invalid-argument',
@@ -21,4 +26,11 @@ const ERROR_CODES: Record<RejectionReason, FunctionsErrorCode> = {
 
 export function createRejectionError(reason: RejectionReason): HttpsError {
   return new HttpsError(ERROR_CODES[reason], `Request rejected: reason="${reason}".`, { reason });
+}
+
+/** Returns undefined unless `error` comes from `createRejectionError`. */
+export function getRejectionReason(error: unknown): RejectionReason | undefined {
+  return error instanceof HttpsError
+    ? (error.details as { reason?: RejectionReason } | undefined)?.reason
+    : undefined;
 }

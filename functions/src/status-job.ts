@@ -7,6 +7,7 @@ import { decodeRecord } from '@/src/lib/records/decoders';
 import { finishInterruptedDeletions } from './accounts/delete-account';
 import { streamDocuments, type AdminServices } from './admin';
 import { finishInterruptedPushes } from './pushes/finish-push';
+import { repeatEndedPromotions } from './repeat-promotions';
 
 /** A record with `status` is due once the instant in `dueField` has passed. */
 const STATUS_TRANSITIONS = [
@@ -66,6 +67,7 @@ export async function updateDueRecords(db: Firestore, now: Date): Promise<void> 
 }
 
 export async function runStatusJob(admin: AdminServices, now: Date): Promise<void> {
+  await repeatEndedPromotions(admin.db, now).catch(logger.error);
   await updateDueRecords(admin.db, now);
   await finishInterruptedPushes(admin.db, now);
   await finishInterruptedDeletions(admin, now);

@@ -29,8 +29,9 @@ export function subscribeToRecords<TName extends CollectionName>(
     (snapshot) => {
       for (const { type, doc, oldIndex, newIndex } of snapshot.docChanges()) {
         if (type !== 'added') records.splice(oldIndex, 1);
-        if (type !== 'removed')
+        if (type !== 'removed') {
           records.splice(newIndex, 0, decodeRecord(collectionName, doc.data()));
+        }
       }
       if (!snapshot.metadata.fromCache) onData([...records]);
     },

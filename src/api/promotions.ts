@@ -1,6 +1,6 @@
 import { limit, orderBy, where, type Unsubscribe } from 'firebase/firestore';
 
-import { OverlapError, RecordDeletedError, UserError } from '@/src/lib/errors';
+import { ConflictError, OverlapError, RecordDeletedError, UserError } from '@/src/lib/errors';
 import { applyPromotionEdit, type PromotionEdit } from '@/src/lib/promotions/apply-edit';
 import { findOverlappingHappyHour } from '@/src/lib/promotions/happy-hour-schedule';
 import {
@@ -14,6 +14,7 @@ import {
   PROMOTION_COLLECTIONS,
   UNFINISHED_STATUSES,
 } from '@/src/lib/promotions/kinds';
+import { createSuccessor, isRepeating } from '@/src/lib/promotions/recurrence';
 import { hasEnded, isPublishedAndUnfinished } from '@/src/lib/promotions/status';
 import { assertSettingsUnchanged } from '@/src/lib/records/conflicts';
 import type { HappyHour, Offer, Promotion, PromotionKind } from '@/src/types/promotion';
@@ -114,9 +115,9 @@ export function savePromotion(
       await assertNoOverlap(transaction, promotion, now);
     }
 
-    if (storedPromotion)
+    if (storedPromotion) {
       transaction.updateChangedFields(collectionName, storedPromotion, promotion);
-    else transaction.set(collectionName, promotion);
+    } else transaction.set(collectionName, promotion);
     if (promotion.kind === 'happyHour') {
       transaction.update('restaurants', restaurant.id, {
         happyHourRevision: restaurant.happyHourRevision + 1,
@@ -131,15 +132,35 @@ export function saveDuplicate(client: ApiClient, duplicate: Promotion): Promise<
   );
 }
 
-/** Archives an offer, cancels an event or pauses a happy hour. */
-export function withdrawPromotion(client: ApiClient, { kind, id }: Promotion): Promise<void> {
-  const collectionName = PROMOTION_COLLECTIONS[kind];
-  return commitRestaurantWrites(client, async (transaction) => {
-    const storedPromotion = await transaction.get(collectionName, id);
+/**
+ * Archives an offer, cancels an event or pauses a happy hour. A repeating record continues next
+ * week under `successorId` if that is given, and otherwise stops repeating.
+ */
+export function withdrawPromotion(
+  client: ApiClient,
+  promotion: Promotion,
+  successorId?: string,
+): Promise<void> {
+  const collectionName = PROMOTION_COLLECTIONS[promotion.kind];
+  return commitRestaurantWrites(client, async (transaction, { timeZone }) => {
+    const storedPromotion = await transaction.get(collectionName, promotion.id);
     if (!storedPromotion) throw new RecordDeletedError();
+    // The owner's choice about later weeks is void if `recurrence` has been added or has moved on.
+    if (isRepeating(storedPromotion) !== isRepeating(promotion)) throw new ConflictError();
     transaction.updateChangedFields(collectionName, storedPromotion, {
-      status: WITHDRAWN_STATUSES[kind],
+      status: WITHDRAWN_STATUSES[promotion.kind],
     });
+    if (storedPromotion.kind === 'happyHour' || !storedPromotion.recurrence) return;
+
+    transaction.update(collectionName, promotion.id, { recurrence: null });
+    const successor =
+      successorId && createSuccessor(storedPromotion, successorId, new Date(), timeZone);
+    if (successor) {
+      transaction.set(
+        collectionName,
+        isItemPromotion(successor) ? await checkLinkedItems(transaction, successor) : successor,
+      );
+    }
   });
 }
 

@@ -5,6 +5,11 @@ import { applyCurrentStatus } from '@/src/lib/promotions/status';
 import { areFieldsEqual, assertNoConflict } from '@/src/lib/records/conflicts';
 import { describeLockedCurrency, hasStoredAmounts } from '@/src/lib/restaurant/currency-lock';
 import { listMissingRequirements } from '@/src/lib/restaurant/publishing';
+import {
+  applySpecialHoursChange,
+  type SpecialHoursChange,
+} from '@/src/lib/restaurant/special-hours';
+import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import type { Coordinates, ProfileFields, Restaurant } from '@/src/types/restaurant';
 
 import { callFunction } from './callables';
@@ -37,13 +42,15 @@ export async function resolveTimeZone(
 export function createRestaurant(client: ApiClient, fields: ZonedProfileFields): Promise<void> {
   const id = client.restaurantId;
   return commitWrites(client, async (transaction) => {
-    if (await transaction.get('restaurants', id))
+    if (await transaction.get('restaurants', id)) {
       throw new UserError('Your restaurant is already set up.');
+    }
     transaction.set('restaurants', {
       ...fields,
       id,
       ownerId: id,
       status: getRestaurantStatus(fields),
+      specialHours: [],
       revision: 0,
       happyHourRevision: 0,
     });
@@ -68,8 +75,9 @@ export function updateRestaurant(
         transaction.query('menuItems'),
         readUnfinishedPromotions(transaction, ['offer']),
       ]);
-      if (hasStoredAmounts(items, offers))
+      if (hasStoredAmounts(items, offers)) {
         throw new FieldError('currency', describeLockedCurrency(restaurant.currency));
+      }
     }
 
     if (areFieldsEqual(restaurant, fields, ['address', 'timeZone'])) return;
@@ -85,5 +93,14 @@ export function updateRestaurant(
         relocatedPromotion,
       );
     }
+  });
+}
+
+export function updateSpecialHours(client: ApiClient, change: SpecialHoursChange): Promise<void> {
+  return commitRestaurantWrites(client, async (transaction, restaurant) => {
+    const today = convertToLocalDateTime(new Date(), restaurant.timeZone).date;
+    transaction.update('restaurants', restaurant.id, {
+      specialHours: applySpecialHoursChange(restaurant.specialHours, change, today),
+    });
   });
 }

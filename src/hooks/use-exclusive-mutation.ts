@@ -18,8 +18,9 @@ export function useExclusiveMutation<TData, TVariables = void>(
   return {
     ...mutation,
     mutate(...mutateArguments) {
-      if (queryClient.isMutating({ mutationKey: options.mutationKey }) === 0)
+      if (queryClient.isMutating({ mutationKey: options.mutationKey }) === 0) {
         mutation.mutate(...mutateArguments);
+      }
     },
   };
 }

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@/test/support/builders';
+import { DAY_MS } from '@/test/support/time';
 
 import { getRestorableValues } from './drafts';
 

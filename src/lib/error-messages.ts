@@ -26,10 +26,15 @@ export const REJECTION_MESSAGES: Record<RejectionReason, string> = {
   'restaurant-not-published': 'Publish your restaurant before you send a push.',
   'promotion-not-found': 'This promotion has been deleted.',
   'promotion-not-pushable': 'Only active, scheduled or upcoming promotions can be pushed.',
-  'push-limit-reached': `You have sent ${MAX_COUNT.pushesPerDay} pushes in the last 24 hours.`,
+  'push-limit-reached': `The limit is ${MAX_COUNT.pushesPerDay} pushes in any 24 hours.`,
   'no-followers': 'Nobody follows your restaurant yet, so there is no one to send this to.',
   'gateway-not-configured':
     'Push delivery is not switched on yet. Diners can still see your promotion.',
+  'send-time-invalid': 'Choose a time in the future, up to a year from now.',
+  'send-time-missed': 'It could not go out within an hour of its time.',
+  'schedule-full': `You can have up to ${MAX_COUNT.scheduledPushes} scheduled pushes.`,
+  'push-already-sent': 'It is too late to change this push. Its result is in your push history.',
+  'push-changed': 'This push has been changed or cancelled on another device.',
   'workbook-too-large': `This workbook is too large. The limits are ${MAX_UNCOMPRESSED_WORKBOOK_BYTES / MEGABYTE} MB unpacked and ${formatCount(MAX_COUNT.workbookCells, 'cell')}. Copy your menu into a new one.`,
   'workbook-unreadable':
     'This workbook can’t be read. Remove its password if it has one, or save it as “CSV UTF-8”.',

@@ -11,6 +11,7 @@ export const MAX_LENGTH = {
   tag: 30,
   phone: 30,
   address: 200,
+  specialHoursNote: 80,
   categoryName: 40,
   itemName: 80,
   sizeLabel: 30,
@@ -27,6 +28,7 @@ export const MAX_LENGTH = {
 export const MAX_COUNT = {
   tags: 10,
   periodsPerWeekday: 3,
+  specialHours: 50,
   menuItems: 2000,
   categories: 100,
   sizes: 8,
@@ -36,6 +38,7 @@ export const MAX_COUNT = {
   promotionItems: 200,
   eventCapacity: 100_000,
   pushesPerDay: 3,
+  scheduledPushes: 30,
 } as const;
 
 export const MAX_PRICE_CENTS = 9_999_999_999;

@@ -1,5 +1,5 @@
 import type { Worksheet } from './menu';
-import type { PushRequest, PushResult, PushStatus } from './push';
+import type { PushRequest, PushResult, PushStatus, ScheduleRequest } from './push';
 import type { Coordinates } from './restaurant';
 
 /** Every callable acts on the restaurant whose id is the caller's uid. */
@@ -10,6 +10,8 @@ export interface Callables {
   readWorkbook: { request: { base64: string }; response: Worksheet[] };
   getPushStatus: { request: null; response: PushStatus };
   sendPush: { request: PushRequest; response: PushResult };
+  schedulePush: { request: ScheduleRequest; response: unknown };
+  cancelScheduledPush: { request: { requestId: string }; response: unknown };
   startAccountDeletion: { request: null; response: unknown };
   deleteAccountImages: { request: { restaurantId: string }; response: unknown };
   deleteAccount: { request: null; response: unknown };
@@ -26,6 +28,11 @@ export type RejectionReason =
   | 'push-limit-reached'
   | 'no-followers'
   | 'gateway-not-configured'
+  | 'send-time-invalid'
+  | 'send-time-missed'
+  | 'schedule-full'
+  | 'push-already-sent'
+  | 'push-changed'
   | 'workbook-too-large'
   | 'workbook-unreadable'
   | 'image-too-large'

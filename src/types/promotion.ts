@@ -1,5 +1,15 @@
 import type { Instant, LocalDate, LocalTime } from './time';
 
+/** Only the latest week of a repeating offer or event has a recurrence. */
+export interface Recurrence {
+  frequency: 'weekly';
+  /** The local times are stored, so that a DST gap shifts one week and not the following ones. */
+  startTime: LocalTime;
+  endTime: LocalTime;
+  /** No week starts after this date. */
+  untilDate: LocalDate | null;
+}
+
 export type DiscountType = 'percent' | 'amount' | 'text';
 export type OfferStatus = 'draft' | 'scheduled' | 'active' | 'expired' | 'archived';
 
@@ -14,7 +24,7 @@ export interface Offer {
   description: string;
   imageUrl: string | null;
   discountType: DiscountType;
-  /** This is a percent, an amount in minor units, or null if `discountType` is `text`. */
+  /** This is a percent or an amount in minor units. It is null for `text`, and can be in a draft. */
   discountValue: number | null;
   /** This is null unless `discountType` is `text`. */
   discountText: string | null;
@@ -24,6 +34,7 @@ export interface Offer {
   itemIds: string[];
   startsAt: Instant;
   endsAt: Instant;
+  recurrence: Recurrence | null;
   terms: string;
   status: OfferStatus;
   pushedAt: Instant | null;
@@ -42,6 +53,7 @@ export interface RestaurantEvent {
   imageUrl: string | null;
   startsAt: Instant;
   endsAt: Instant;
+  recurrence: Recurrence | null;
   venue: string;
   capacity: number | null;
   status: EventStatus;
@@ -83,6 +95,7 @@ export interface PromotionByKind {
 
 export type PromotionKind = keyof PromotionByKind;
 export type Promotion = PromotionByKind[PromotionKind];
+export type DatedPromotion = Offer | RestaurantEvent;
 export type PromotionStatus = Promotion['status'];
 
 type ManagedFieldName = 'id' | 'restaurantId' | 'status' | 'pushedAt';

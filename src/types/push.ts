@@ -1,3 +1,4 @@
+import type { RejectionReason } from './callables';
 import type { PromotionKind } from './promotion';
 import type { Instant } from './time';
 
@@ -29,6 +30,26 @@ export interface PushRequest extends PushMessage {
   requestId: string;
   sourceType: PromotionKind;
   sourceId: string;
+}
+
+export type PushSource = Pick<PushLog, 'restaurantId' | 'sourceType' | 'sourceId'>;
+
+/** The commit that creates the log of this push also deletes this record. Both have the same `id`. */
+export interface ScheduledPush extends PushRequest {
+  id: string;
+  restaurantId: string;
+  sendAt: Instant;
+  status: 'scheduled' | 'failed';
+  /** This is null unless `status` is `failed`. */
+  failureReason: RejectionReason | null;
+}
+
+export type ScheduledPushFields = Pick<ScheduledPush, 'title' | 'body' | 'sendAt'>;
+
+export interface ScheduleRequest extends PushRequest {
+  sendAt: Instant;
+  /** These are the stored fields that an edit started from, or null for a new push. */
+  baseFields: ScheduledPushFields | null;
 }
 
 export interface PushResult {

@@ -1,6 +1,6 @@
 import type { MenuCategory, MenuItem } from './menu';
 import type { HappyHour, Offer, RestaurantEvent } from './promotion';
-import type { PushLog } from './push';
+import type { PushLog, ScheduledPush } from './push';
 import type { Owner, Restaurant } from './restaurant';
 
 /** Every document also stores its own id in the `id` field. */
@@ -13,6 +13,7 @@ export interface RecordByCollection {
   events: RestaurantEvent;
   happyHours: HappyHour;
   pushLogs: PushLog;
+  scheduledPushes: ScheduledPush;
 }
 
 export type CollectionName = keyof RecordByCollection;

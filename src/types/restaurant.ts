@@ -1,4 +1,4 @@
-import type { Instant, LocalTime } from './time';
+import type { Instant, LocalDate, LocalTime } from './time';
 
 export interface Coordinates {
   lat: number;
@@ -15,13 +15,24 @@ export interface Owner {
   isBeingDeleted: boolean;
 }
 
-/** A period with `close` before `open` runs past midnight and belongs to the starting weekday. */
-export interface OpeningPeriod {
-  /** 0 is Sunday. */
-  weekday: number;
+/** A period whose `close` is not after `open` ends on the next day, and belongs to its starting day. */
+export interface TimePeriod {
   open: LocalTime;
   close: LocalTime;
+}
+
+export interface OpeningPeriod extends TimePeriod {
+  /** 0 is Sunday. */
+  weekday: number;
   closed: boolean;
+}
+
+/** `periods` replace those that start from `startDate` to `endDate` inclusive. None means closed. */
+export interface SpecialHours {
+  startDate: LocalDate;
+  endDate: LocalDate;
+  periods: TimePeriod[];
+  note: string;
 }
 
 export interface Restaurant {
@@ -39,6 +50,8 @@ export interface Restaurant {
   logoUrl: string | null;
   coverUrl: string | null;
   openingHours: OpeningPeriod[];
+  /** The entries are in date order and do not overlap. */
+  specialHours: SpecialHours[];
   status: 'draft' | 'published';
   /** This is an IANA name, such as `Europe/London`. */
   timeZone: string;
@@ -50,6 +63,8 @@ export interface Restaurant {
   happyHourRevision: number;
   updatedAt: Instant;
 }
+
+export type RestaurantCalendar = Pick<Restaurant, 'openingHours' | 'specialHours' | 'timeZone'>;
 
 export type ProfileFields = Pick<
   Restaurant,

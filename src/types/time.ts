@@ -29,3 +29,9 @@ export interface WeeklySchedule {
   startTime: LocalTime;
   endTime: LocalTime;
 }
+
+/** This half-open range counts wall-clock minutes from the midnight that starts a date. */
+export interface MinuteRange {
+  startMinute: number;
+  endMinute: number;
+}

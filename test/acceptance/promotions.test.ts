@@ -1,14 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchAppAsOwner } from '@/test/support/app';
-import {
-  buildEvent,
-  buildFollower,
-  buildHappyHour,
-  buildMenuItem,
-  buildOffer,
-  buildPushLog,
-} from '@/test/support/builders';
+import { buildEvent, buildHappyHour, buildMenuItem, buildOffer } from '@/test/support/builders';
 import {
   chooseItems,
   fillField,
@@ -19,6 +12,7 @@ import {
   pressButton,
   pressControl,
 } from '@/test/support/interactions';
+import { buildFollower, buildPushLog } from '@/test/support/push-builders';
 import { backend } from '@/test/support/shared-backend';
 
 test('4. an offer that ends before it starts is not saved', async () => {

@@ -2,8 +2,9 @@ import { signInAnonymously } from 'firebase/auth';
 import { httpsCallable } from 'firebase/functions';
 
 import { createCredentials } from '@/test/support/backend';
-import { buildFollower, buildOffer } from '@/test/support/builders';
+import { buildOffer } from '@/test/support/builders';
 import { connectClient, disconnectClients } from '@/test/support/client';
+import { buildFollower } from '@/test/support/push-builders';
 import { backend } from '@/test/support/shared-backend';
 
 const PUSH_REQUEST = {
@@ -27,6 +28,8 @@ test.each([
   'readWorkbook',
   'getPushStatus',
   'sendPush',
+  'schedulePush',
+  'cancelScheduledPush',
   'deleteAccountImages',
   'deleteAccount',
 ])('%s rejects a missing sign-in', async (name) => {
@@ -49,6 +52,8 @@ test.each([
   ['sendPush', { ...PUSH_REQUEST, sourceType: 'menuItem' }],
   ['sendPush', { ...PUSH_REQUEST, sourceId: 'a/b/c' }],
   ['sendPush', { ...PUSH_REQUEST, restaurantId: 'other-owner' }],
+  ['schedulePush', { ...PUSH_REQUEST, sendAt: 'tomorrow', baseFields: null }],
+  ['cancelScheduledPush', { requestId: '../other' }],
   ['deleteAccountImages', {}],
   ['deleteAccount', { uid: 'other-owner' }],
 ])('%s rejects the payload %j', async (name, payload) => {

@@ -9,8 +9,10 @@ import {
 } from '@/functions/src/accounts/delete-account';
 import { saveImage } from '@/functions/src/images/image-storage';
 import { runStatusJob } from '@/functions/src/status-job';
-import { buildFollower, buildRecordsOfEveryKind, MINUTE_MS } from '@/test/support/builders';
+import { buildRecordsOfEveryKind } from '@/test/support/builders';
 import { backend } from '@/test/support/isolated-backend';
+import { buildFollower } from '@/test/support/push-builders';
+import { MINUTE_MS } from '@/test/support/time';
 
 const now = new Date();
 const IMAGE = { contentType: 'image/jpeg', bytes: Buffer.from('image') };

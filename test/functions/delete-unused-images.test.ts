@@ -1,7 +1,8 @@
 import { deleteUnusedImages } from '@/functions/src/images/delete-images';
 import { loadImage, saveImage } from '@/functions/src/images/image-storage';
-import { buildEvent, buildMenuItem, buildOffer, DAY_MS } from '@/test/support/builders';
+import { buildEvent, buildMenuItem, buildOffer } from '@/test/support/builders';
 import { backend } from '@/test/support/isolated-backend';
+import { DAY_MS } from '@/test/support/time';
 
 async function seedImage(ageDays, accountOptions) {
   const account = await backend.seedAccount(accountOptions);

@@ -5,19 +5,12 @@ import { TOKENS_PER_BATCH } from '@/functions/src/pushes/deliver-push';
 import { PushRejectedError } from '@/functions/src/pushes/push-sender';
 import { getPushStatus } from '@/functions/src/pushes/push-status';
 import { sendPush } from '@/functions/src/pushes/send-push';
-import {
-  buildEvent,
-  buildFollower,
-  buildHappyHour,
-  buildOffer,
-  buildPushLog,
-  DAY_MS,
-  HOUR_MS,
-  MINUTE_MS,
-} from '@/test/support/builders';
+import { buildEvent, buildHappyHour, buildOffer } from '@/test/support/builders';
 import { createDeferred } from '@/test/support/deferred';
 import { createFakePushSender } from '@/test/support/fake-push-sender';
 import { backend } from '@/test/support/isolated-backend';
+import { buildFollower, buildPushLog } from '@/test/support/push-builders';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/test/support/time';
 
 jest.mock('firebase-functions/logger');
 

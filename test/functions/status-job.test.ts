@@ -3,15 +3,10 @@ import { Query } from 'firebase-admin/firestore';
 import { finishInterruptedPushes } from '@/functions/src/pushes/finish-push';
 import { updateDueRecords } from '@/functions/src/status-job';
 import { PROMOTION_COLLECTIONS } from '@/src/lib/promotions/kinds';
-import {
-  buildEvent,
-  buildHappyHour,
-  buildMenuItem,
-  buildOffer,
-  buildPushLog,
-  MINUTE_MS,
-} from '@/test/support/builders';
+import { buildEvent, buildHappyHour, buildMenuItem, buildOffer } from '@/test/support/builders';
 import { backend } from '@/test/support/isolated-backend';
+import { buildPushLog } from '@/test/support/push-builders';
+import { MINUTE_MS } from '@/test/support/time';
 
 jest.mock('firebase-functions/logger');
 

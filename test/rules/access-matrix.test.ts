@@ -3,14 +3,13 @@ import { collection, deleteDoc, doc, getDoc, getDocs, query, where } from 'fireb
 import {
   buildCategory,
   buildEvent,
-  buildFollower,
   buildHappyHour,
   buildMenuItem,
   buildOffer,
   buildOwner,
-  buildPushLog,
   buildRestaurant,
 } from '@/test/support/builders';
+import { buildFollower, buildPushLog, buildScheduledPush } from '@/test/support/push-builders';
 import {
   backend,
   DINER,
@@ -74,6 +73,11 @@ const MATRIX = [
     access: { get: [DINER], create: [DINER], update: [DINER], delete: [DINER] },
   },
   { name: 'pushLogs', record: buildPushLog(), access: { get: [OWNER], list: [OWNER] } },
+  {
+    name: 'scheduledPushes',
+    record: buildScheduledPush(),
+    access: { get: [OWNER], list: [OWNER] },
+  },
   { name: 'images', record: SERVER_RECORD, access: {} },
   { name: 'imageChunks', record: SERVER_RECORD, access: {} },
   { name: 'accountDeletions', record: { ...SERVER_RECORD, id: OWNER }, access: {} },

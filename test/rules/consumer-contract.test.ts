@@ -14,11 +14,11 @@ import {
 import {
   buildCategory,
   buildEvent,
-  buildFollower,
   buildHappyHour,
   buildMenuItem,
   buildOffer,
 } from '@/test/support/builders';
+import { buildFollower } from '@/test/support/push-builders';
 import {
   backend,
   DINER,

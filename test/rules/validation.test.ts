@@ -11,7 +11,9 @@ import {
   buildHappyHourItem,
   buildMenuItem,
   buildOffer,
+  buildRecurrence,
   buildRestaurant,
+  buildSpecialHours,
 } from '@/test/support/builders';
 import { buildFormat1Records } from '@/test/support/format-1';
 import { isAllowed, OWNER, setRecordAs } from '@/test/support/rules-environment';
@@ -91,6 +93,7 @@ test.each([
     7 * MAX_COUNT.periodsPerWeekday,
     RECORDS.restaurants.openingHours[0],
   ],
+  ['restaurants', 'specialHours', MAX_COUNT.specialHours, buildSpecialHours('2027-12-25')],
   ['menuItems', 'dietaryTags', MAX_COUNT.tags, 'vegan'],
   ['offers', 'itemIds', MAX_COUNT.promotionItems, 'item-1'],
   ['happyHours', 'items', MAX_COUNT.promotionItems, buildHappyHourItem({ id: 'item-1' })],
@@ -163,6 +166,17 @@ test.each([
   ['offers', { startsAt: 1, endsAt: 2 }, { startsAt: 2, endsAt: 2 }],
   ['offers', { status: 'archived' }, { status: 'featured' }],
   ['events', { capacity: MAX_COUNT.eventCapacity }, { capacity: 0 }],
+  ['offers', { discountValue: null, status: 'draft' }, { discountValue: null }],
+  [
+    'offers',
+    { recurrence: buildRecurrence() },
+    { recurrence: buildRecurrence({ frequency: 'daily' }) },
+  ],
+  [
+    'events',
+    { recurrence: buildRecurrence({ untilDate: '2030-01-01' }) },
+    { recurrence: buildRecurrence({ startTime: '7pm' }) },
+  ],
   ['events', { category: 'sale' }, { category: 'party' }],
   ['happyHours', { weekdays: [0, 6] }, { weekdays: [7] }],
   ['happyHours', { endTime: '00:00' }, { endTime: '24:00' }],

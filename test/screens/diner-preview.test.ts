@@ -7,9 +7,9 @@ import {
   buildMenuItem,
   buildOffer,
   buildSpecialPriceItem,
-  DAY_MS,
 } from '@/test/support/builders';
 import { listTexts, pickDateOrTime } from '@/test/support/interactions';
+import { DAY_MS } from '@/test/support/time';
 
 beforeEach(async () => {
   const stew = buildMenuItem({ name: 'Stew', available: false });

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchAppAsOwner } from '@/test/support/app';
 import { expectRecords } from '@/test/support/assertions';
-import { buildEvent, HOUR_MS } from '@/test/support/builders';
+import { buildEvent } from '@/test/support/builders';
 import {
   fillFields,
   findButton,
@@ -10,6 +10,7 @@ import {
   pressButton,
   selectOption,
 } from '@/test/support/interactions';
+import { HOUR_MS } from '@/test/support/time';
 
 test('an event is published at the address of the restaurant', async () => {
   const { account } = await launchAppAsOwner('/promotions/event');

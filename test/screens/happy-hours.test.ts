@@ -145,9 +145,7 @@ test('the week timeline shows active happy hours over the opening hours', async 
   await launchAppAsOwner('/promotions?kind=happyHour', { happyHours });
 
   expect(
-    await screen.findByLabelText('Monday. Opening hours: 11:00–23:00. Happy hours: 15:00–17:00.'),
+    await screen.findByLabelText('Monday: 11:00–23:00. Happy hours: 15:00–17:00.'),
   ).toBeVisible();
-  expect(
-    screen.getByLabelText('Sunday. Opening hours: 11:00–23:00. Happy hours: none.'),
-  ).toBeVisible();
+  expect(screen.getByLabelText('Sunday: 11:00–23:00. Happy hours: none.')).toBeVisible();
 });

@@ -1,13 +1,14 @@
 import { AVAILABLE, HIDDEN, SOLD_OUT } from '@/src/lib/menu/availability';
 import { launchAppAsOwner } from '@/test/support/app';
 import { expectRecord } from '@/test/support/assertions';
-import { buildMenuItem, DAY_MS } from '@/test/support/builders';
+import { buildMenuItem } from '@/test/support/builders';
 import {
   expectTextRemoval,
   listTexts,
   pressButton,
   pressControl,
 } from '@/test/support/interactions';
+import { DAY_MS } from '@/test/support/time';
 
 async function openMenu(availability) {
   const item = buildMenuItem({ name: 'Kofta', ...availability });

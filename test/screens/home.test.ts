@@ -1,14 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchAppAsOwner } from '@/test/support/app';
-import {
-  buildEvent,
-  buildHappyHour,
-  buildMenuItem,
-  buildOffer,
-  buildPushLog,
-} from '@/test/support/builders';
+import { buildEvent, buildHappyHour, buildMenuItem, buildOffer } from '@/test/support/builders';
 import { listTexts, pressButton } from '@/test/support/interactions';
+import { buildPushLog } from '@/test/support/push-builders';
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 const buildPushLogs = () => [

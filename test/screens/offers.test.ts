@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { launchAppAsOwner } from '@/test/support/app';
 import { expectRecords } from '@/test/support/assertions';
-import { buildMenuItem, buildOffer, DAY_MS, MINUTE_MS } from '@/test/support/builders';
+import { buildMenuItem, buildOffer } from '@/test/support/builders';
 import {
   chooseItems,
   fillField,
@@ -14,6 +14,7 @@ import {
   selectOption,
 } from '@/test/support/interactions';
 import { backend } from '@/test/support/shared-backend';
+import { DAY_MS, MINUTE_MS } from '@/test/support/time';
 
 async function startOffer(records) {
   const { account } = await launchAppAsOwner('/promotions', records);

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { killApp, launchApp, launchAppAsOwner } from '@/test/support/app';
 import { expectRecords } from '@/test/support/assertions';
-import { buildMenuItem, buildOffer, DAY_MS } from '@/test/support/builders';
+import { buildMenuItem, buildOffer } from '@/test/support/builders';
 import { createTestTimeouts } from '@/test/support/client';
 import {
   expectText,
@@ -16,6 +16,7 @@ import {
 } from '@/test/support/interactions';
 import { setUpNetworkProxy } from '@/test/support/network-proxy';
 import { backend } from '@/test/support/shared-backend';
+import { DAY_MS } from '@/test/support/time';
 
 /** A request on a stalled connection fails only at its timeout. */
 const SHORT_TIMEOUTS = { requestMs: 300, probeMs: 300 };

@@ -44,8 +44,9 @@ test('an edited name appears on the tab', async () => {
 });
 
 test('a day takes two periods, one of them past midnight', async () => {
-  const { account } = await launchAppAsOwner('/profile/edit?section=photos');
+  const { account } = await launchAppAsOwner('/profile/edit?section=hours');
 
+  await pressButton('Monday');
   await pickDateOrTime('Monday opens', '11:30');
   await pickDateOrTime('Monday closes', '14:30');
   await pressButton('Add hours on Monday');
@@ -62,13 +63,24 @@ test.each([
   ['an open day', 5, { open: '09:00', closed: false }],
   ['no closed day', 0, { open: '11:00', closed: true }],
 ])('one tap copies the hours of Monday to %s', async (_description, weekday, expected) => {
-  const { account } = await launchAppAsOwner('/profile/edit?section=photos');
-  await pressControl('switch', 'Sunday');
+  const { account } = await launchAppAsOwner('/profile/edit?section=hours');
+  await pressButton('Sunday');
+  await pressControl('switch', 'Open on Sundays');
+  await pressButton('Monday');
   await pickDateOrTime('Monday opens', '09:00');
 
   await pressButton('Copy Monday to all open days');
 
   expect(await saveAndListPeriods(account, weekday)).toMatchObject([expected]);
+});
+
+test('a day can be open 24 hours', async () => {
+  const { account } = await launchAppAsOwner('/profile/edit?section=hours');
+
+  await pressButton('Friday');
+  await pressButton('24 hours on Friday');
+
+  expect(await saveAndListPeriods(account, 5)).toMatchObject([{ open: '00:00', close: '00:00' }]);
 });
 
 test('a time zone change requires confirmation', async () => {

@@ -3,13 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { INVALID_TOKEN_PREFIX, REJECTED_TOKEN } from '@/dev/settings';
 import { launchAppAsOwner } from '@/test/support/app';
 import { expectRecords } from '@/test/support/assertions';
-import {
-  buildFollower,
-  buildMenuItem,
-  buildOffer,
-  buildPushLog,
-  findZoneAtHour,
-} from '@/test/support/builders';
+import { buildMenuItem, buildOffer } from '@/test/support/builders';
 import {
   fillField,
   fillFields,
@@ -17,7 +11,9 @@ import {
   pressButton,
   pressControl,
 } from '@/test/support/interactions';
+import { buildFollower, buildPushLog } from '@/test/support/push-builders';
 import { backend } from '@/test/support/shared-backend';
+import { findZoneAtHour } from '@/test/support/time';
 
 async function openComposer({ offer = buildOffer(), localHour = 14, ...records } = {}) {
   const { account } = await launchAppAsOwner(`/pushes/new?kind=offer&id=${offer.id}`, {

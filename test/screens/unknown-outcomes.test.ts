@@ -2,10 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { launchApp, launchAppAsOwner } from '@/test/support/app';
 import { expectRecord, expectRecords } from '@/test/support/assertions';
-import { buildFollower, buildMenuItem, buildOffer, findZoneAtHour } from '@/test/support/builders';
+import { buildMenuItem, buildOffer } from '@/test/support/builders';
 import { fillField, fillFields, pressButton } from '@/test/support/interactions';
 import { COMMIT_REQUEST_TEXT, setUpNetworkProxy } from '@/test/support/network-proxy';
+import { buildFollower } from '@/test/support/push-builders';
 import { backend } from '@/test/support/shared-backend';
+import { findZoneAtHour } from '@/test/support/time';
 
 const proxy = setUpNetworkProxy();
 

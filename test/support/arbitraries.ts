@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { buildHappyHour, DAY_MS, MINUTE_MS } from './builders';
+import { buildHappyHour } from './builders';
+import { DAY_MS, MINUTE_MS } from './time';
 
 fc.configureGlobal({ seed: 20270108, numRuns: 200 });
 

@@ -9,6 +9,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { writeRecords } from '@/dev/seed/write-records';
 import { DEMO_PROJECT_ID } from '@/dev/settings';
 import { queryByRestaurant } from '@/functions/src/admin';
+import { getPushLogId } from '@/src/lib/pushes/push-log';
 import { decodeInstants, encodeRecord } from '@/src/lib/records/encoding';
 
 import { buildCategory, buildOwner, buildRestaurant, DEFAULT_CATEGORY_ID } from './builders';
@@ -51,7 +52,11 @@ export function connectBackend(projectId = DEMO_PROJECT_ID) {
 
   async function addRecords({ uid }, recordsByCollection) {
     const ownedRecords = mapValues(addDefaultCategory(recordsByCollection), (records) =>
-      records.map((record) => ({ ...record, restaurantId: uid })),
+      records.map((record) => ({
+        ...record,
+        ...(record.requestId && { id: getPushLogId(uid, record.requestId) }),
+        restaurantId: uid,
+      })),
     );
     await writeRecords(db, ownedRecords);
   }

@@ -3,11 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { AVAILABLE } from '@/src/lib/menu/availability';
 import { createNameFields } from '@/src/lib/menu/dishes';
 
-export const MINUTE_MS = 60 * 1000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+import {
+  buildFollower,
+  buildPushLog,
+  buildScheduledPush,
+  DEFAULT_RESTAURANT_ID,
+} from './push-builders';
+import { DAY_MS, HOUR_MS } from './time';
 
-const DEFAULT_RESTAURANT_ID = 'restaurant-1';
 export const DEFAULT_CATEGORY_ID = 'category-1';
 
 export function buildOwner({ id = DEFAULT_RESTAURANT_ID, ...overrides } = {}) {
@@ -34,6 +37,7 @@ export function buildRestaurant({ id = DEFAULT_RESTAURANT_ID, ...overrides } = {
       close: '23:00',
       closed: false,
     })),
+    specialHours: [],
     status: 'published',
     timeZone: 'Europe/London',
     currency: 'USD',
@@ -107,6 +111,7 @@ export function buildOffer(overrides = {}) {
     itemIds: [],
     startsAt: Date.now() - HOUR_MS,
     endsAt: Date.now() + DAY_MS,
+    recurrence: null,
     terms: '',
     status: 'active',
     pushedAt: null,
@@ -125,6 +130,7 @@ export function buildEvent(overrides = {}) {
     imageUrl: null,
     startsAt: Date.now() + DAY_MS,
     endsAt: Date.now() + DAY_MS + 2 * HOUR_MS,
+    recurrence: null,
     venue: '12 Market Street, London',
     capacity: null,
     status: 'upcoming',
@@ -152,32 +158,6 @@ export function buildHappyHour(overrides = {}) {
   };
 }
 
-export function buildPushLog(overrides = {}) {
-  return {
-    id: randomUUID(),
-    restaurantId: DEFAULT_RESTAURANT_ID,
-    sourceType: 'offer',
-    sourceId: 'offer-1',
-    title: 'Lunch deal',
-    body: '20% off until Friday',
-    status: 'sent',
-    sentCount: 10,
-    failedCount: 0,
-    unconfirmedCount: 0,
-    sentAt: Date.now() - HOUR_MS,
-    ...overrides,
-  };
-}
-
-export function buildFollower({
-  restaurantId = DEFAULT_RESTAURANT_ID,
-  dinerId = randomUUID(),
-  ...overrides
-} = {}) {
-  const id = `${restaurantId}_${dinerId}`;
-  return { id, restaurantId, pushToken: `token-${dinerId}`, createdAt: Date.now(), ...overrides };
-}
-
 export function buildHappyHourItem({ id }, overrides = {}) {
   return { itemId: id, discountPercent: 20, specialPriceCents: null, ...overrides };
 }
@@ -196,6 +176,7 @@ export function buildRecordsOfEveryKind() {
     happyHours: [buildHappyHour()],
     followers: [buildFollower()],
     pushLogs: [buildPushLog()],
+    scheduledPushes: [buildScheduledPush()],
   };
 }
 
@@ -208,11 +189,20 @@ export function buildPriceContext(items, promotions = []) {
   };
 }
 
-/** Returns a fixed-offset zone in which the current hour is `localHour`. */
-export function findZoneAtHour(localHour) {
-  const hoursEast = ((localHour - new Date().getUTCHours() + 36) % 24) - 12;
-  // The sign in an `Etc/GMT` name is the opposite of the zone's offset.
-  return `Etc/GMT${hoursEast > 0 ? '-' : '+'}${Math.abs(hoursEast)}`;
+export function buildRecurrence(overrides = {}) {
+  return {
+    frequency: 'weekly',
+    startTime: '19:00',
+    endTime: '22:00',
+    untilDate: null,
+    ...overrides,
+  };
+}
+
+/** Each of `periodTexts` has the form "12:00-15:00". Without any, the entry is a closure. */
+export function buildSpecialHours(startDate, endDate = startDate, ...periodTexts) {
+  const periods = periodTexts.map((text) => ({ open: text.slice(0, 5), close: text.slice(6) }));
+  return { startDate, endDate, periods, note: '' };
 }
 
 export const DISPLAY_SETTINGS = {

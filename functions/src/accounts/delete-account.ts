@@ -24,6 +24,7 @@ const RESTAURANT_COLLECTIONS = [
   'happyHours',
   'followers',
   'pushLogs',
+  'scheduledPushes',
 ];
 
 const READS_PER_BATCH = 1000;

@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit/object';
 import { Semaphore } from 'es-toolkit/promise';
 import { FieldPath, type Query } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
@@ -38,12 +39,13 @@ export async function deliverPush(
 ): Promise<PushLog> {
   const semaphore = new Semaphore(MAX_CONCURRENT_BATCHES);
   const counts: DeliveryCounts = { sentCount: 0, failedCount: 0, unconfirmedCount: 0 };
+  const source = pick(log, ['restaurantId', 'sourceType', 'sourceId']);
   let rejectedBatchCount = 0;
 
   async function sendBatch(tokens: string[]): Promise<void> {
     await semaphore.acquire();
     try {
-      const { sent, failed } = await pushSender.send(tokens, log.title, log.body);
+      const { sent, failed } = await pushSender.send(tokens, log.title, log.body, source);
       counts.sentCount += sent;
       counts.failedCount += failed;
     } catch (error) {

@@ -21,8 +21,9 @@ export async function finishPush(db: Firestore, log: PushLog): Promise<void> {
   }
   for (const result of await Promise.allSettled(updates)) {
     // NOT_FOUND means that the owner has deleted the promotion or the account during the delivery.
-    if (result.status === 'rejected' && result.reason.code !== GrpcStatus.NOT_FOUND)
+    if (result.status === 'rejected' && result.reason.code !== GrpcStatus.NOT_FOUND) {
       throw result.reason;
+    }
   }
 }
 

@@ -17,7 +17,12 @@ async function startGateway(handleRequest, timeoutMs) {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${server.address().port}/push`;
   const pushSender = createGatewayPushSender({ url, getSecret: () => 'secret', timeoutMs });
-  return () => pushSender.send(['a', 'b'], 'Title', 'Body');
+  return () =>
+    pushSender.send(['a', 'b'], 'Title', 'Body', {
+      restaurantId: 'r',
+      sourceType: 'offer',
+      sourceId: 'o',
+    });
 }
 
 test('posts the message with the bearer secret', async () => {
@@ -36,7 +41,12 @@ test('posts the message with the bearer secret', async () => {
   expect(received).toEqual({
     method: 'POST',
     authorization: 'Bearer secret',
-    body: { tokens: ['a', 'b'], title: 'Title', body: 'Body' },
+    body: {
+      tokens: ['a', 'b'],
+      title: 'Title',
+      body: 'Body',
+      source: { restaurantId: 'r', sourceType: 'offer', sourceId: 'o' },
+    },
   });
 });
 

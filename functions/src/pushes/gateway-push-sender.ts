@@ -28,11 +28,11 @@ export function createGatewayPushSender({
   timeoutMs = DEFAULT_TIMEOUT_MS,
 }: GatewayOptions): PushSender {
   return {
-    async send(tokens, title, body) {
+    async send(tokens, title, body, source) {
       const response = await fetch(url, {
         method: 'POST',
         headers: { Authorization: `Bearer ${getSecret()}`, 'Content-Type': 'application/json' },
-        body: JSON.stringify({ tokens, title, body }),
+        body: JSON.stringify({ tokens, title, body, source }),
         // Following a redirect would forward `tokens` to another address.
         redirect: 'error',
         signal: AbortSignal.timeout(timeoutMs),

@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { PushResult } from '@/src/types/push';
+import type { PushResult, PushSource } from '@/src/types/push';
 
 /** The gateway has certainly not delivered any message of the batch. */
 export class PushRejectedError extends Error {
@@ -9,7 +9,7 @@ export class PushRejectedError extends Error {
 
 export interface PushSender {
   /** After any error other than `PushRejectedError`, the messages may have been delivered. */
-  send(tokens: string[], title: string, body: string): Promise<PushResult>;
+  send(tokens: string[], title: string, body: string, source: PushSource): Promise<PushResult>;
 }
 
 export interface PushServices {

@@ -1,4 +1,6 @@
 import { throttle } from 'es-toolkit/function';
+import { pick } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import type { Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import Joi from 'joi';
@@ -9,12 +11,19 @@ import { createRejectionError } from '@/functions/src/rejection-error';
 import { PROMOTION_KINDS } from '@/src/lib/promotions/kinds';
 import { pushMessageSchema } from '@/src/lib/pushes/message-schema';
 import { getPushLogId } from '@/src/lib/pushes/push-log';
-import type { DeliveryCounts, PushLog, PushRequest, PushResult } from '@/src/types/push';
+import { encodeRecord } from '@/src/lib/records/encoding';
+import type {
+  DeliveryCounts,
+  PushLog,
+  PushRequest,
+  PushResult,
+  ScheduledPush,
+} from '@/src/types/push';
 
 import { deliverPush } from './deliver-push';
 import { finishPush } from './finish-push';
+import { checkPushEligibility, runWithPushContext } from './push-context';
 import type { PushSender, PushServices } from './push-sender';
-import { reserveQuota } from './reserve-quota';
 
 export const pushRequestSchema = pushMessageSchema.append({
   requestId: documentIdSchema,
@@ -46,16 +55,40 @@ async function runDelivery(db: Firestore, pushSender: PushSender, log: PushLog):
   return finalLog;
 }
 
+/** Takes a quota slot by storing `log`, unless a log with its id exists, which is then returned. */
+function reserveQuota(
+  db: Firestore,
+  log: PushLog,
+  duePush: ScheduledPush | undefined,
+): Promise<PushLog | undefined> {
+  return runWithPushContext(
+    db,
+    log.restaurantId,
+    log.id,
+    async ({ batch, existingLog, scheduledPush }) => {
+      if (existingLog) return existingLog;
+      if (duePush && !isEqual(duePush, scheduledPush)) throw createRejectionError('push-changed');
+      await checkPushEligibility(db, log, new Date(log.sentAt));
+
+      if (scheduledPush) batch.delete(db.collection('scheduledPushes').doc(log.id));
+      await batch.create(db.collection('pushLogs').doc(log.id), encodeRecord(log)).commit();
+      return undefined;
+    },
+  );
+}
+
+/** If `duePush` is given, nothing is sent once the owner has edited or cancelled that record. */
 export async function sendPush(
   { db, pushSender }: PushServices,
   restaurantId: string,
-  { requestId, ...push }: PushRequest,
+  request: PushRequest,
   now: Date,
+  duePush?: ScheduledPush,
 ): Promise<PushResult> {
   if (!pushSender) throw createRejectionError('gateway-not-configured');
   const log: PushLog = {
-    ...push,
-    id: getPushLogId(restaurantId, requestId),
+    ...pick(request, ['sourceType', 'sourceId', 'title', 'body']),
+    id: getPushLogId(restaurantId, request.requestId),
     restaurantId,
     status: 'sending',
     sentCount: 0,
@@ -63,10 +96,7 @@ export async function sendPush(
     unconfirmedCount: 0,
     sentAt: now.getTime(),
   };
-  const reservation = await reserveQuota(db, log, now);
-  const { sentCount, failedCount } =
-    reservation.status === 'duplicate'
-      ? reservation.existingLog
-      : await runDelivery(db, pushSender, log);
+  const existingLog = await reserveQuota(db, log, duePush);
+  const { sentCount, failedCount } = existingLog ?? (await runDelivery(db, pushSender, log));
   return { sent: sentCount, failed: failedCount };
 }

@@ -30,8 +30,9 @@ async function assertUniqueNames(
   storedItems: ItemsById,
 ): Promise<void> {
   const { newCategories = [], deletedItemIds = [] } = change;
-  if (newCategories.length > 0)
+  if (newCategories.length > 0) {
     assertUniqueCategoryNames(newCategories, await transaction.query('menuCategories'));
+  }
 
   const renamedItems = listRenamedItems(changedItems, storedItems);
   if (renamedItems.length === 0) return;

@@ -24,8 +24,9 @@ export async function readMenuItems(
   transaction: RecordTransaction,
   itemIds: string[],
 ): Promise<ItemsById> {
-  if (itemIds.length > MAX_DIRECT_READ_COUNT)
+  if (itemIds.length > MAX_DIRECT_READ_COUNT) {
     return indexItemsById(await transaction.query('menuItems'));
+  }
   const items = await Promise.all(itemIds.map((itemId) => transaction.get('menuItems', itemId)));
   return indexItemsById(compact(items));
 }

@@ -49,10 +49,11 @@ export async function reconcilePromotions(
   });
   for (const { id, name } of reducedItems) {
     const conflict = conflicts.get(id);
-    if (conflict)
+    if (conflict) {
       throw new UserError(
         `That price of ${name} is too low for “${conflict.promotion.title}”, so nothing was saved.`,
       );
+    }
   }
 
   for (const promotion of listLinkedPromotions(promotions, deletedItemIds, now)) {

@@ -45,8 +45,9 @@ export async function assertCommitApplied(
         currentRecord,
       );
       // This update sets `updatedAt`, so the commit fails its precondition if it is still in transit.
-      if (writeOutcome === 'not-applied' && verifiedRecord)
+      if (writeOutcome === 'not-applied' && verifiedRecord) {
         transaction.update(verifiedPath.collectionName, verifiedPath.id, {});
+      }
       return writeOutcome;
     },
     client.timeouts.requestMs,

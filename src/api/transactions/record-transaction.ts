@@ -126,8 +126,9 @@ export class RecordTransaction {
     for (const { collectionName, id, operation, fields } of this.listWrites()) {
       const reference = getReference(this.client.firestore, collectionName, id);
       const documentFields = encodeRecord(fields);
-      if (COLLECTIONS_WITH_UPDATED_AT.includes(collectionName))
+      if (COLLECTIONS_WITH_UPDATED_AT.includes(collectionName)) {
         documentFields.updatedAt = serverTimestamp();
+      }
 
       if (operation === 'set') this.transaction.set(reference, documentFields);
       else if (operation === 'update') this.transaction.update(reference, documentFields);

@@ -28,8 +28,9 @@ export function runRecordTransaction<TResult>(
     const transaction = new RecordTransaction(client, sdkTransaction);
     const result = await stageWrites(transaction);
     // A stalled read can resume after `runRequest` has rejected, and must not lead to a commit.
-    if (Date.now() >= deadline)
+    if (Date.now() >= deadline) {
       throw new ConnectionError(`stageWrites exceeded timeoutMs=${timeoutMs}.`);
+    }
     transaction.applyWrites();
     return result;
   }

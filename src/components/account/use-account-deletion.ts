@@ -50,8 +50,9 @@ export function useAccountDeletion(): AccountDeletion {
     },
     onSuccess: () => showToast(ACCOUNT_DELETED_MESSAGE),
     onError(error) {
-      if (error instanceof RejectionError && error.reason === 'recent-sign-in-required')
+      if (error instanceof RejectionError && error.reason === 'recent-sign-in-required') {
         setIsReauthenticationRequired(true);
+      }
     },
   });
 

@@ -54,8 +54,9 @@ export function useImageUpload(name: string, purpose: ImagePurpose): ImageUpload
         });
       // The field no longer holds `localUri` if the owner removed or replaced the photo during the
       // upload.
-      if (getValues(name)?.uri === localUri)
+      if (getValues(name)?.uri === localUri) {
         setValue(name, { uri: url, isUploaded: true }, SHOULD_DIRTY);
+      }
     },
     onError: (error) => {
       if (error instanceof PhotoMissingError) resetField(name);

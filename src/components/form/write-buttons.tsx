@@ -26,8 +26,9 @@ export function SubmitButton({ onPress, ...buttonProps }: ButtonProps): ReactNod
     onPress();
   }
 
-  if (!isPickingPhoto && !hasPendingUpload)
+  if (!isPickingPhoto && !hasPendingUpload) {
     return <WriteButton isStretched onPress={submitForm} {...buttonProps} />;
+  }
   // The wrapper receives taps on the disabled button, so that validation can show the reason.
   return (
     <Pressable accessible={false} onPress={submitForm} style={styles.blockedButton}>

@@ -6,6 +6,7 @@ import { SectionHeading } from '@/src/components/ui/section-heading';
 import { isRunning, listUpcomingPromotions } from '@/src/lib/promotions/agenda';
 import { describeEnd, type SummaryContext } from '@/src/lib/promotions/summaries';
 import { formatInstant } from '@/src/lib/time/format';
+import { useRestaurant } from '@/src/providers/restaurant-provider';
 import type { Promotion } from '@/src/types/promotion';
 
 interface AgendaProps {
@@ -23,10 +24,11 @@ export function Agenda({
   Row = PromotionRow,
 }: AgendaProps): ReactNode {
   const { now, displaySettings } = summaryContext;
+  const restaurant = useRestaurant();
   const runningRows = promotions
-    .filter((promotion) => isRunning(promotion, now, displaySettings.timeZone))
+    .filter((promotion) => isRunning(promotion, now, restaurant))
     .map((promotion) => ({ promotion, scheduleLabel: describeEnd(promotion, summaryContext) }));
-  const upcomingRows = listUpcomingPromotions(promotions, now, displaySettings.timeZone)
+  const upcomingRows = listUpcomingPromotions(promotions, now, restaurant)
     .slice(0, maxUpcomingCount)
     .map(({ promotion, startsAt }) => ({
       promotion,

@@ -5,15 +5,18 @@ import { StyleSheet, View } from 'react-native';
 import { DraftRestaurantNotice } from '@/src/components/profile/draft-restaurant-notice';
 import { KIND_ICONS } from '@/src/components/promotions/appearance';
 import { PushLogRow } from '@/src/components/pushes/push-log-row';
+import { ScheduledPushRow } from '@/src/components/pushes/scheduled-push-row';
 import { CountTile, CountTileRow } from '@/src/components/ui/count-tile';
 import { ListRow } from '@/src/components/ui/list-row';
 import { RowGroup } from '@/src/components/ui/row-group';
 import { SectionHeading } from '@/src/components/ui/section-heading';
 import type { Catalog } from '@/src/hooks/queries/catalog';
-import { useLastPush } from '@/src/hooks/queries/pushes';
+import { useLastPush, useScheduledPushes } from '@/src/hooks/queries/pushes';
 import { useSummaryContext } from '@/src/hooks/use-summary-context';
 import { countCurrentPromotions } from '@/src/lib/promotions/agenda';
 import { PROMOTION_KINDS } from '@/src/lib/promotions/kinds';
+import { listNotablePushes } from '@/src/lib/pushes/scheduling';
+import { useRestaurant } from '@/src/providers/restaurant-provider';
 import { commonStyles, spacing } from '@/src/theme';
 
 import { Agenda } from './agenda';
@@ -32,11 +35,7 @@ const MAX_UPCOMING_COUNT = 2;
 export function HomeContent({ catalog }: { catalog: Catalog }): ReactNode {
   const router = useRouter();
   const summaryContext = useSummaryContext(catalog.promotions);
-  const counts = countCurrentPromotions(
-    catalog.promotions,
-    summaryContext.now,
-    summaryContext.displaySettings.timeZone,
-  );
+  const counts = countCurrentPromotions(catalog.promotions, summaryContext.now, useRestaurant());
   const lastPush = useLastPush();
 
   return (
@@ -65,6 +64,9 @@ export function HomeContent({ catalog }: { catalog: Catalog }): ReactNode {
 
       <SectionHeading title="Last push" />
       <RowGroup>
+        {listNotablePushes(useScheduledPushes() ?? [], summaryContext.now).map((push) => (
+          <ScheduledPushRow key={push.id} push={push} now={summaryContext.now} />
+        ))}
         {lastPush ? (
           <PushLogRow log={lastPush} now={summaryContext.now} />
         ) : (

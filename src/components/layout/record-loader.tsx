@@ -35,8 +35,9 @@ export function RecordLoader<TRecord>({
   const record = useLastDefined(liveRecord ?? undefined);
   const isRecordAbsent = Boolean(id) && record === undefined;
 
-  if (!catalog || (isRecordAbsent && liveRecord === undefined))
+  if (!catalog || (isRecordAbsent && liveRecord === undefined)) {
     return <LoadingScreen title={title} />;
+  }
   if (isRecordAbsent) {
     return (
       <Screen title="Not found">

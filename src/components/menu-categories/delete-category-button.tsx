@@ -32,8 +32,9 @@ export function DeleteCategoryButton({
 
   async function deleteWithItems(): Promise<void> {
     const title = `Delete ${category.name}${dishes.length > 0 ? ` and its ${formatCount(dishes.length, 'item')}` : ''}?`;
-    if (await requestConfirmation({ ...createDeletionConfirmation(dishes, catalog), title }))
+    if (await requestConfirmation({ ...createDeletionConfirmation(dishes, catalog), title })) {
       onDelete({ deletedItemIds: listItemIds(dishes) });
+    }
   }
 
   return (

@@ -23,8 +23,9 @@ export function useCategoryOrder(categories: MenuCategory[]): CategoryOrder {
   function moveCategory(categoryId: string, offset: number): void {
     const fromIndex = orderedCategories.findIndex(({ id }) => id === categoryId);
     const updates = planReorder(moveElement(orderedCategories, fromIndex, fromIndex + offset));
-    if (updates.length > 0)
+    if (updates.length > 0) {
       saveUpdates(updates).catch((error) => showToast(getErrorMessage(error)));
+    }
   }
 
   return { orderedCategories, moveCategory };

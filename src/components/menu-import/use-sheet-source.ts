@@ -26,8 +26,9 @@ export function useSheetSource(): SheetSource {
     if (!file) return undefined;
     assertImportSize(file.size);
     const bytes = new Uint8Array(await file.arrayBuffer());
-    if (/\.xls[xm]$/i.test(file.name))
+    if (/\.xls[xm]$/i.test(file.name)) {
       return convertWorksheets(await fetchWorksheets(client, bytes));
+    }
     return [{ name: '', text: new TextDecoder().decode(bytes) }];
   }
 

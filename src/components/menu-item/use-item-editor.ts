@@ -109,8 +109,9 @@ export function useItemEditor({
   });
 
   async function deleteDish(): Promise<void> {
-    if (dish && (await requestConfirmation(createDeletionConfirmation([dish], catalog))))
+    if (dish && (await requestConfirmation(createDeletionConfirmation([dish], catalog)))) {
       deleteMutation.mutate(dish);
+    }
   }
 
   return { editor, isDeleting: deleteMutation.isPending, deleteDish };

@@ -65,20 +65,23 @@ function ChecklistRow({
 }
 
 function DishState({ dish: { items } }: { dish: Dish }): ReactNode {
-  if (items.every(({ isHidden }) => isHidden))
+  if (items.every(({ isHidden }) => isHidden)) {
     return (
       <View>
         <Badge label="Hidden" tone="neutral" />
       </View>
     );
-  if (items.every(isSoldOut))
+  }
+  if (items.every(isSoldOut)) {
     return (
       <View>
         <Badge label="Sold out" tone="warning" />
       </View>
     );
-  if (items.length > 1)
+  }
+  if (items.length > 1) {
     return <Typography variant="detail">{formatCount(items.length, 'size')}</Typography>;
+  }
   return <PriceText priceCents={items[0].priceCents} />;
 }
 

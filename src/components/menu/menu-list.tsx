@@ -19,7 +19,7 @@ import { useMenuRows } from './use-menu-rows';
 import { useScrollReset } from './use-scroll-reset';
 
 function NoMatches({ searchText, state }: MenuFilter): ReactNode {
-  if (searchText !== '')
+  if (searchText !== '') {
     return (
       <EmptyState
         icon="search"
@@ -27,7 +27,8 @@ function NoMatches({ searchText, state }: MenuFilter): ReactNode {
         message="Check the spelling, or clear the filters."
       />
     );
-  if (state)
+  }
+  if (state) {
     return (
       <EmptyState
         icon="checkmark-circle-outline"
@@ -35,6 +36,7 @@ function NoMatches({ searchText, state }: MenuFilter): ReactNode {
         title={state === 'soldOut' ? 'Nothing is sold out' : 'Nothing is hidden'}
       />
     );
+  }
   return (
     <EmptyState
       icon="restaurant-outline"
@@ -54,10 +56,11 @@ export function MenuList({ menu, filter }: { menu: Menu; filter: MenuFilter }): 
 
   const renderRow = useCallback(
     ({ item: row }: { item: MenuRow }): ReactElement => {
-      if (!isSectionRow(row))
+      if (!isSectionRow(row)) {
         return (
           <DishRow dish={row} isOffline={isOffline} onMove={canReorder ? moveItem : undefined} />
         );
+      }
       const { name, servingHours } = row.category;
       return (
         <SectionHeading

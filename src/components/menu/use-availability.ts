@@ -55,11 +55,12 @@ export function useAvailability(dish: Dish): DishAvailability {
     void Haptics.selectionAsync();
     saveAvailability(switchedItems, available ? AVAILABLE : SOLD_OUT);
     if (available) showToast(`${name} is available`);
-    else
+    else {
       showToast(`${name} is sold out`, {
         label: 'Back tomorrow',
         onPress: () => scheduleRestock(switchedItems),
       });
+    }
   }
 
   async function chooseRestock(): Promise<void> {

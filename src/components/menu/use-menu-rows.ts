@@ -51,8 +51,9 @@ export function useMenuRows({ categories, items }: Menu, filter: MenuFilter): Me
     (rowKey: string, offset: number) => {
       const fromIndex = latestRows.current.findIndex((row) => getMenuRowKey(row) === rowKey);
       const updates = planItemMove(latestRows.current, fromIndex, fromIndex + offset);
-      if (updates.length > 0)
+      if (updates.length > 0) {
         saveUpdates(updates).catch((error) => showToast(getErrorMessage(error)));
+      }
     },
     [saveUpdates, showToast],
   );

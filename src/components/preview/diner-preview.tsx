@@ -30,13 +30,14 @@ import { DinerDishRow } from './diner-dish-row';
 import { DinerPromotionRow } from './diner-promotion-row';
 
 export function DinerPreview({ catalog: { menu, promotions } }: { catalog: Catalog }): ReactNode {
-  const { timeZone, coverUrl, cuisineTags, address, phone } = useRestaurant();
+  const restaurant = useRestaurant();
+  const { timeZone, coverUrl, cuisineTags, address, phone } = restaurant;
   const liveContext = useSummaryContext(promotions);
   const [selectedDateTime, setSelectedDateTime] = useState<LocalDateTime>();
   const now = selectedDateTime
     ? new Date(convertToInstant(selectedDateTime, timeZone))
     : liveContext.now;
-  const runningPromotions = promotions.filter((promotion) => isRunning(promotion, now, timeZone));
+  const runningPromotions = promotions.filter((promotion) => isRunning(promotion, now, restaurant));
   const availableItems = menu.items.filter((item) => isAvailableAt(item, now));
 
   const itemsById = indexItemsById(availableItems);

@@ -2,36 +2,43 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ImageField } from '@/src/components/form/image-field';
+import { OpeningHoursField } from '@/src/components/hours/opening-hours-field';
 import { Card } from '@/src/components/ui/card';
+import { SectionHeading } from '@/src/components/ui/section-heading';
+import { Typography } from '@/src/components/ui/typography';
+import type { ProfilePage, ProfileSectionId } from '@/src/lib/restaurant/profile-sections';
 import { commonStyles } from '@/src/theme';
 
 import { DetailsFields } from './details-fields';
 import { LocationFields } from './location-fields';
-import { OpeningHoursField } from './opening-hours-field';
 
 interface ProfileSectionsProps {
-  /** This is an index of `PROFILE_SECTIONS`. */
-  sectionIndex: number;
+  page: ProfilePage | undefined;
   lockedCurrency?: string;
 }
 
 /** Hidden sections stay mounted, so that an upload keeps its progress. */
-export function ProfileSections({ sectionIndex, lockedCurrency }: ProfileSectionsProps): ReactNode {
-  const getSectionStyle = (index: number): object =>
-    index === sectionIndex ? commonStyles.stack : commonStyles.hidden;
+export function ProfileSections({ page, lockedCurrency }: ProfileSectionsProps): ReactNode {
+  const getSectionStyle = (sectionId: ProfileSectionId): object =>
+    page?.sectionIds.includes(sectionId) ? commonStyles.stack : commonStyles.hidden;
+
   return (
     <>
-      <View style={getSectionStyle(0)}>
+      <View style={getSectionStyle('details')}>
         <DetailsFields lockedCurrency={lockedCurrency} />
       </View>
-      <View style={getSectionStyle(1)}>
+      <View style={getSectionStyle('location')}>
         <LocationFields />
       </View>
-      <View style={getSectionStyle(2)}>
-        <Card icon="images-outline" title="Photos" detail="You need at least one to publish">
+      <View style={getSectionStyle('photos')}>
+        <Card>
           <ImageField name="logo" label="Logo" purpose="logo" />
           <ImageField name="cover" label="Cover photo" purpose="cover" />
+          <Typography variant="detail">You need at least one of them to publish.</Typography>
         </Card>
+      </View>
+      <View style={getSectionStyle('hours')}>
+        <SectionHeading title="Opening hours" detail="Tap a day to change it" />
         <OpeningHoursField />
       </View>
     </>

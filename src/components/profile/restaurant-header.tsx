@@ -1,10 +1,12 @@
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/src/components/ui/badge';
 import { Thumbnail } from '@/src/components/ui/thumbnail';
+import { Touchable } from '@/src/components/ui/touchable';
 import { Typography } from '@/src/components/ui/typography';
-import { describeOpeningState } from '@/src/lib/restaurant/opening-hours';
+import { describeOpeningState } from '@/src/lib/restaurant/opening-state';
 import { useDisplaySettings, useRestaurant } from '@/src/providers/restaurant-provider';
 import { colors, commonStyles, radius, spacing } from '@/src/theme';
 
@@ -15,8 +17,10 @@ interface RestaurantHeaderProps {
 }
 
 export function RestaurantHeader({ now, isOnHeader }: RestaurantHeaderProps): ReactNode {
-  const { name, logoUrl, coverUrl, openingHours } = useRestaurant();
-  const { isOpen, text } = describeOpeningState(openingHours, now, useDisplaySettings());
+  const router = useRouter();
+  const restaurant = useRestaurant();
+  const { name, logoUrl, coverUrl } = restaurant;
+  const { isOpen, text } = describeOpeningState(restaurant, now, useDisplaySettings());
   return (
     <View style={[commonStyles.row, !isOnHeader && styles.card]}>
       <Thumbnail uri={logoUrl ?? coverUrl} placeholderIcon="storefront-outline" />
@@ -29,7 +33,14 @@ export function RestaurantHeader({ now, isOnHeader }: RestaurantHeaderProps): Re
         >
           {name}
         </Typography>
-        <Badge label={text} tone={isOpen ? 'success' : 'neutral'} />
+        <Touchable
+          aria-label={text}
+          accessibilityHint="Opens closures and special hours"
+          onPress={() => router.navigate('/hours')}
+          style={styles.badgeButton}
+        >
+          <Badge label={text} tone={isOpen ? 'success' : 'neutral'} icon="chevron-forward" />
+        </Touchable>
       </View>
     </View>
   );
@@ -42,4 +53,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primaryContainer,
   },
   text: { flex: 1, gap: 2 },
+  // The negative margin gives the badge a full touch target without adding to its height.
+  badgeButton: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingVertical: spacing.md,
+    marginVertical: -spacing.md,
+  },
 });

@@ -17,7 +17,7 @@ import {
   createProfileValues,
   type ProfileFormValues,
 } from '@/src/lib/restaurant/profile-form';
-import { findFirstInvalidSection } from '@/src/lib/restaurant/profile-sections';
+import { EDITOR_PAGES, findFirstInvalidPage } from '@/src/lib/restaurant/profile-sections';
 import { formatNames } from '@/src/lib/text';
 import { formatTimeZone } from '@/src/lib/time/format';
 import { useApiClient } from '@/src/providers/account-provider';
@@ -29,16 +29,16 @@ interface ProfileEditorState {
   editor: Editor<ProfileFormValues>;
   /** This is the restaurant's currency while any amount is stored in it. */
   lockedCurrency: string | undefined;
-  sectionIndex: number;
-  setSectionIndex(sectionIndex: number): void;
+  pageIndex: number;
+  setPageIndex(pageIndex: number): void;
 }
 
-export function useProfileEditor(initialSectionIndex: number): ProfileEditorState {
+export function useProfileEditor(initialPageIndex: number): ProfileEditorState {
   const client = useApiClient();
   const restaurant = useRestaurant();
   const catalog = useCatalog();
   const { requestChoice } = useFeedback();
-  const [sectionIndex, setSectionIndex] = useState(initialSectionIndex);
+  const [pageIndex, setPageIndex] = useState(initialPageIndex);
   const lockedCurrency =
     !catalog || hasStoredAmounts(catalog.menu.items, catalog.promotions)
       ? restaurant.currency
@@ -104,8 +104,8 @@ export function useProfileEditor(initialSectionIndex: number): ProfileEditorStat
     createValues: (record = restaurant) => createProfileValues(record),
     createSchema: () => createProfileSchema(restaurant.status === 'published', lockedCurrency),
     saveValues,
-    onInvalid: (fieldNames) => setSectionIndex(findFirstInvalidSection(fieldNames)),
+    onInvalid: (fieldNames) => setPageIndex(findFirstInvalidPage(EDITOR_PAGES, fieldNames)),
   });
 
-  return { editor, lockedCurrency, sectionIndex, setSectionIndex };
+  return { editor, lockedCurrency, pageIndex, setPageIndex };
 }

@@ -16,7 +16,11 @@ import {
   createProfileSchema,
   type ProfileFormValues,
 } from '@/src/lib/restaurant/profile-form';
-import { findFirstInvalidSection, PROFILE_SECTIONS } from '@/src/lib/restaurant/profile-sections';
+import {
+  findFirstInvalidPage,
+  listPageFieldNames,
+  SETUP_PAGES,
+} from '@/src/lib/restaurant/profile-sections';
 import { useApiClient } from '@/src/providers/account-provider';
 import { useIsOffline } from '@/src/providers/state-provider';
 
@@ -57,7 +61,7 @@ export function useProfileSetup(): ProfileSetup {
     }),
     createSchema: () =>
       createProfileSchema(false).append<SetupFormValues>({ stepIndex: Joi.number() }),
-    onInvalid: (fieldNames) => showStep(findFirstInvalidSection(fieldNames)),
+    onInvalid: (fieldNames) => showStep(findFirstInvalidPage(SETUP_PAGES, fieldNames)),
     async saveValues({ values }) {
       if (!owner) await createOwner(client);
       const coordinates = parseCoordinates(values.coordinates);
@@ -82,10 +86,10 @@ export function useProfileSetup(): ProfileSetup {
   return {
     editor,
     stepIndex,
-    isLastStep: stepIndex === PROFILE_SECTIONS.length - 1,
+    isLastStep: stepIndex === SETUP_PAGES.length - 1,
     showPreviousStep: () => showStep(stepIndex - 1),
     async showNextStep() {
-      const isValid = await editor.form.trigger(PROFILE_SECTIONS[stepIndex]?.fieldNames, {
+      const isValid = await editor.form.trigger(listPageFieldNames(SETUP_PAGES[stepIndex]), {
         shouldFocus: true,
       });
       if (isValid) showStep(stepIndex + 1);

@@ -21,8 +21,9 @@ import type { Promotion } from '@/src/types/promotion';
 
 import { STATUS_TONES } from './appearance';
 import { getComposerRoute } from './routes';
-import { useDeleteAction, useDuplicateAction, useWithdrawAction } from './use-promotion-actions';
+import { useDeleteAction, useDuplicateAction } from './use-promotion-actions';
 import type { PromotionEditorState } from './use-promotion-editor';
+import { useWithdrawAction } from './use-withdraw-action';
 
 const WITHDRAW_LABELS = { offer: 'Archive', event: 'Cancel event', happyHour: 'Pause' };
 const BUTTON_STYLE = { variant: 'secondary', isCompact: true, isStretched: true } as const;

@@ -5,6 +5,7 @@ import type { FieldValues } from 'react-hook-form';
 import { EditorScreen } from '@/src/components/form/editor-screen';
 import { RecordLoader } from '@/src/components/layout/record-loader';
 import { DraftRestaurantNotice } from '@/src/components/profile/draft-restaurant-notice';
+import { PromotionPushes } from '@/src/components/pushes/promotion-pushes';
 import { Notice } from '@/src/components/ui/notice';
 import { RowGroup } from '@/src/components/ui/row-group';
 import { usePromotion } from '@/src/hooks/queries/promotions';
@@ -51,12 +52,7 @@ function PromotionForm<TKind extends PromotionKind, TValues extends FieldValues>
       isDeleted={isDeleted}
       footer={
         status !== 'cancelled' && (
-          <PublishBar
-            kind={formDefinition.kind}
-            status={status}
-            savingIntent={editor.savingIntent}
-            onSubmit={editor.submitForm}
-          />
+          <PublishBar editor={editor} status={status} summaryContext={summaryContext} />
         )
       }
     >
@@ -74,6 +70,7 @@ function PromotionForm<TKind extends PromotionKind, TValues extends FieldValues>
       ) : (
         <Fields menu={menu} />
       )}
+      {promotion && <PromotionPushes promotionId={promotion.id} now={summaryContext.now} />}
       {promotion && <DeletePromotionButton editor={editor} promotion={promotion} />}
     </EditorScreen>
   );

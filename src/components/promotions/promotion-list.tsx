@@ -55,8 +55,9 @@ export function PromotionList({ kind }: { kind: PromotionKind }): ReactNode {
     ({ id }) => id,
   );
   const summaryContext = useSummaryContext(promotions);
-  if (!unfinishedPromotions || (promotions.length === 0 && !finishedPromotions))
+  if (!unfinishedPromotions || (promotions.length === 0 && !finishedPromotions)) {
     return <LoadingState />;
+  }
 
   const groups = groupPromotionsByStatus(kind, promotions, summaryContext.now);
   const happyHours = promotions.filter(isHappyHour);
@@ -80,6 +81,7 @@ export function PromotionList({ kind }: { kind: PromotionKind }): ReactNode {
       ListHeaderComponent={
         happyHours.length > 0 ? (
           <WeekTimeline
+            now={summaryContext.now}
             happyHours={happyHours.filter((happyHour) =>
               isPublishedAndUnfinished(happyHour, summaryContext.now),
             )}

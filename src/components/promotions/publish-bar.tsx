@@ -1,17 +1,16 @@
 import { useState, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useWatch, type FieldValues } from 'react-hook-form';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { SubmitButton } from '@/src/components/form/write-buttons';
 import { ButtonRow } from '@/src/components/ui/button';
 import { Toggle } from '@/src/components/ui/toggle';
-import { useNow } from '@/src/hooks/use-now';
-import type { DatedFormValues } from '@/src/lib/promotions/forms/dated-form';
-import { convertToInstant } from '@/src/lib/time/zoned-time';
+import { Typography } from '@/src/components/ui/typography';
+import { describePublication, type SummaryContext } from '@/src/lib/promotions/summaries';
 import { useRestaurant } from '@/src/providers/restaurant-provider';
-import type { PromotionKind, PromotionStatus } from '@/src/types/promotion';
+import type { PromotionStatus } from '@/src/types/promotion';
 
-import type { PromotionIntent } from './use-promotion-editor';
+import type { PromotionEditorState } from './use-promotion-editor';
 
 const BUTTON_LABELS: Record<PromotionStatus, { saveLabel?: string; publishLabel?: string }> = {
   draft: { saveLabel: 'Save draft', publishLabel: 'Publish' },
@@ -26,20 +25,23 @@ const BUTTON_LABELS: Record<PromotionStatus, { saveLabel?: string; publishLabel?
   cancelled: {},
 };
 
-interface PublishBarProps {
-  kind: PromotionKind;
+interface PublishBarProps<TValues extends FieldValues> {
+  editor: PromotionEditorState<TValues>;
   status: PromotionStatus;
-  savingIntent: PromotionIntent | undefined;
-  onSubmit(intent: PromotionIntent): void;
+  summaryContext: SummaryContext;
 }
 
-export function PublishBar({ kind, status, savingIntent, onSubmit }: PublishBarProps): ReactNode {
+export function PublishBar<TValues extends FieldValues>({
+  editor,
+  status,
+  summaryContext,
+}: PublishBarProps<TValues>): ReactNode {
+  const { savingIntent, submitForm } = editor;
   const restaurant = useRestaurant();
   const isRestaurantPublished = restaurant.status === 'published';
-  const now = useNow();
-  const start = useWatch<DatedFormValues, 'start'>({ name: 'start' });
+  const preview = editor.createPreview(useWatch() as TValues);
   const hasEventStarted =
-    kind === 'event' && convertToInstant(start, restaurant.timeZone) <= now.getTime();
+    preview?.kind === 'event' && preview.startsAt <= summaryContext.now.getTime();
   const canPush = isRestaurantPublished && !hasEventStarted;
   // The toggle is hidden while `isKeyboardVisible`, because a small phone needs its height for the
   // form.
@@ -49,6 +51,11 @@ export function PublishBar({ kind, status, savingIntent, onSubmit }: PublishBarP
 
   return (
     <>
+      {publishLabel && preview && !isKeyboardVisible && (
+        <Typography variant="detail" numberOfLines={2}>
+          {describePublication(preview, summaryContext)}
+        </Typography>
+      )}
       {publishLabel && canPush && !isKeyboardVisible && (
         <Toggle label="Send push to followers" value={shouldPush} onChange={setShouldPush} />
       )}
@@ -58,7 +65,7 @@ export function PublishBar({ kind, status, savingIntent, onSubmit }: PublishBarP
             label={saveLabel}
             isLoading={savingIntent === 'save'}
             variant={publishLabel ? 'secondary' : 'primary'}
-            onPress={() => onSubmit('save')}
+            onPress={() => submitForm('save')}
           />
         )}
         {publishLabel && (
@@ -66,7 +73,7 @@ export function PublishBar({ kind, status, savingIntent, onSubmit }: PublishBarP
             label={publishLabel}
             isLoading={savingIntent !== undefined && savingIntent !== 'save'}
             isDisabled={!isRestaurantPublished}
-            onPress={() => onSubmit(canPush && shouldPush ? 'publishAndPush' : 'publish')}
+            onPress={() => submitForm(canPush && shouldPush ? 'publishAndPush' : 'publish')}
           />
         )}
       </ButtonRow>

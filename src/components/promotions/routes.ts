@@ -13,6 +13,7 @@ export function getEditorRoute(kind: PromotionKind, id?: string): Href {
   return { pathname: EDITOR_PATHS[kind], params: id ? { id } : {} };
 }
 
-export function getComposerRoute(kind: PromotionKind, id: string): Href {
-  return { pathname: '/pushes/new', params: { kind, id } };
+/** With `requestId`, the composer edits that scheduled push. */
+export function getComposerRoute(kind: PromotionKind, id: string, requestId?: string): Href {
+  return { pathname: '/pushes/new', params: { kind, id, ...(requestId && { requestId }) } };
 }

@@ -12,21 +12,30 @@ import {
 } from '@/src/hooks/forms/use-editor';
 import { useItemsById } from '@/src/hooks/queries/menu';
 import { useUnfinishedPromotions } from '@/src/hooks/queries/promotions';
+import { usePendingPushes } from '@/src/hooks/queries/pushes';
 import { FieldError, OverlapError } from '@/src/lib/errors';
-import type { PromotionFormDefinition } from '@/src/lib/promotions/forms/form-definition';
+import {
+  previewPromotion,
+  type PromotionFormDefinition,
+} from '@/src/lib/promotions/forms/form-definition';
 import { KIND_NAMES } from '@/src/lib/promotions/kinds';
 import { isPublishedAndUnfinished } from '@/src/lib/promotions/status';
 import { describeWeeklyTimes } from '@/src/lib/time/format';
 import { useApiClient } from '@/src/providers/account-provider';
 import { useDisplaySettings, useRestaurant } from '@/src/providers/restaurant-provider';
-import type { PromotionByKind, PromotionKind } from '@/src/types/promotion';
+import type { Promotion, PromotionByKind, PromotionKind } from '@/src/types/promotion';
 
 import { getComposerRoute } from './routes';
 
 /** `save` keeps the status of a stored record, and makes a new record a draft. */
 export type PromotionIntent = 'save' | 'publish' | 'publishAndPush';
 
-export type PromotionEditorState<TValues extends FieldValues> = Editor<TValues, PromotionIntent>;
+export interface PromotionEditorState<TValues extends FieldValues> extends Editor<
+  TValues,
+  PromotionIntent
+> {
+  createPreview(values: TValues): Promotion | undefined;
+}
 
 /** `promotion` is undefined for a new record. */
 export function usePromotionEditor<TKind extends PromotionKind, TValues extends FieldValues>(
@@ -43,6 +52,7 @@ export function usePromotionEditor<TKind extends PromotionKind, TValues extends 
     itemsById: useItemsById(),
     restaurantAddress: restaurant.address,
   };
+  const hasPendingPush = usePendingPushes(promotion?.id).length > 0;
   const [openedAt] = useState(() => new Date());
 
   async function saveValues({
@@ -56,8 +66,9 @@ export function usePromotionEditor<TKind extends PromotionKind, TValues extends 
     const fields = formDefinition.buildFields(values, formContext);
     const shouldPublish = intent !== 'save';
     const now = new Date();
-    if (shouldPublish || (promotion && isPublishedAndUnfinished(promotion, now)))
+    if (shouldPublish || (promotion && isPublishedAndUnfinished(promotion, now))) {
       formDefinition.assertFieldsPublishable(fields, now);
+    }
 
     try {
       await savePromotion(
@@ -75,6 +86,9 @@ export function usePromotionEditor<TKind extends PromotionKind, TValues extends 
     }
 
     const kindName = upperFirst(KIND_NAMES[kind]);
+    if (!shouldPublish && hasPendingPush) {
+      return { message: `${kindName} saved. Its scheduled push keeps the old text and time.` };
+    }
     if (!shouldPublish) return { message: promotion ? `${kindName} saved` : 'Draft saved' };
     return {
       message: `${kindName} published`,
@@ -82,7 +96,7 @@ export function usePromotionEditor<TKind extends PromotionKind, TValues extends 
     };
   }
 
-  return useEditor({
+  const editor = useEditor({
     draftKey: `${kind}/${promotion?.id ?? 'new'}`,
     record: promotion,
     createValues: (record) =>
@@ -93,4 +107,8 @@ export function usePromotionEditor<TKind extends PromotionKind, TValues extends 
     isRecordStored: (newRecordId) => storedPromotions.some(({ id }) => id === newRecordId),
     saveValues,
   });
+  return {
+    ...editor,
+    createPreview: (values) => previewPromotion(formDefinition, values, formContext),
+  };
 }

@@ -1,73 +1,77 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/src/components/ui/card';
+import { Icon } from '@/src/components/ui/icon';
+import { TimelineAxisLabels, TimelineTrack } from '@/src/components/ui/timeline';
 import { Typography } from '@/src/components/ui/typography';
-import { buildWeekTimeline, type TimelineBar } from '@/src/lib/promotions/week-timeline';
-import {
-  formatTime,
-  formatTimeRange,
-  getShortWeekdayName,
-  getWeekdayName,
-} from '@/src/lib/time/format';
+import { buildWeekTimeline } from '@/src/lib/promotions/timeline';
+import { describePeriods } from '@/src/lib/restaurant/opening-hours';
+import { listPeriodsOnDate } from '@/src/lib/restaurant/opening-state';
+import { getWeekday } from '@/src/lib/time/calendar';
+import { formatTimeRange, getShortWeekdayName, getWeekdayName } from '@/src/lib/time/format';
+import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import { useDisplaySettings, useRestaurant } from '@/src/providers/restaurant-provider';
 import { colors, commonStyles, spacing } from '@/src/theme';
 import type { HappyHour } from '@/src/types/promotion';
 
-const DAY_LABEL_WIDTH = 40;
-const BAR_HEIGHT = 14;
+const DAY_LABEL_WIDTH = 56;
 
-function Bars({ bars, style }: { bars: TimelineBar[]; style: ViewStyle }): ReactNode {
-  return bars.map(({ offset, length }, index) => (
-    <View
-      key={index}
-      style={[styles.bar, style, { left: `${offset * 100}%`, width: `${length * 100}%` }]}
-    />
-  ));
-}
-
-/** Draws `happyHours` over the opening hours. */
-export function WeekTimeline({ happyHours }: { happyHours: HappyHour[] }): ReactNode {
+/** Draws `happyHours` over the opening hours of the week that contains `now`. */
+export function WeekTimeline({
+  happyHours,
+  now,
+}: {
+  happyHours: HappyHour[];
+  now: Date;
+}): ReactNode {
+  const restaurant = useRestaurant();
   const displaySettings = useDisplaySettings();
-  const { axisTimes, days } = buildWeekTimeline(useRestaurant().openingHours, happyHours);
-  const describeBars = (bars: TimelineBar[]): string =>
-    bars
-      .map(({ startTime, endTime }) => formatTimeRange(startTime, endTime, displaySettings))
-      .join(', ') || 'none';
+  const today = convertToLocalDateTime(now, restaurant.timeZone).date;
+  const { axisTimes, days } = buildWeekTimeline(restaurant, happyHours, today);
+
+  function describeDay({ date, happyHours: dayHappyHours }: (typeof days)[number]): string {
+    const windows = dayHappyHours.map(({ startTime, endTime }) =>
+      formatTimeRange(startTime, endTime, displaySettings),
+    );
+    return `${getWeekdayName(getWeekday(date))}: ${describePeriods(listPeriodsOnDate(restaurant, date), displaySettings)}. Happy hours: ${windows.join(', ') || 'none'}.`;
+  }
 
   return (
     <View style={styles.container}>
-      <Card icon="time-outline" title="Your week">
-        <View style={styles.chart}>
-          {days.map(({ weekday, openingBars, happyHourBars }) => (
+      <Card>
+        <View style={commonStyles.wrappingRow}>
+          <Typography variant="cardTitle" role="heading" style={styles.title}>
+            This week
+          </Typography>
+          <Icon name="square" size={12} color={colors.track} />
+          <Typography variant="detail">Open</Typography>
+          <Icon name="square" size={12} color={colors.primary} />
+          <Typography variant="detail">Happy hour</Typography>
+        </View>
+        <View>
+          {days.map((day) => (
             <View
-              key={weekday}
+              key={day.date}
               accessible
-              aria-label={`${getWeekdayName(weekday)}. Opening hours: ${describeBars(openingBars)}. Happy hours: ${describeBars(happyHourBars)}.`}
-              style={styles.day}
+              aria-label={describeDay(day)}
+              style={[styles.day, day.date === today && styles.today]}
             >
-              <Typography variant="caption" maxFontSizeMultiplier={1.3} style={styles.dayLabel}>
-                {getShortWeekdayName(weekday)}
+              <Typography
+                variant={day.date === today ? 'caption' : 'detail'}
+                maxFontSizeMultiplier={1.15}
+                style={styles.dayLabel}
+              >
+                {day.date === today
+                  ? 'Today'
+                  : `${getShortWeekdayName(getWeekday(day.date))} ${Number(day.date.slice(8))}`}
               </Typography>
-              <View style={styles.track}>
-                <Bars bars={openingBars} style={styles.opening} />
-                <Bars bars={happyHourBars} style={styles.happyHour} />
-              </View>
+              <TimelineTrack {...day} />
             </View>
           ))}
-          <View aria-hidden style={styles.axis}>
-            {axisTimes.map((time, index) => (
-              <Typography key={index} variant="detail" maxFontSizeMultiplier={1.3}>
-                {formatTime(time, displaySettings).replace(':00\u00a0', ' ')}
-              </Typography>
-            ))}
+          <View style={styles.axis}>
+            <TimelineAxisLabels times={axisTimes} />
           </View>
-        </View>
-        <View aria-hidden style={commonStyles.wrappingRow}>
-          <View style={[styles.swatch, styles.opening]} />
-          <Typography variant="detail">Open</Typography>
-          <View style={[styles.swatch, styles.happyHour]} />
-          <Typography variant="detail">Happy hour</Typography>
         </View>
       </Card>
     </View>
@@ -76,13 +80,16 @@ export function WeekTimeline({ happyHours }: { happyHours: HappyHour[] }): React
 
 const styles = StyleSheet.create({
   container: { paddingTop: spacing.md },
-  chart: { gap: spacing.xs },
-  day: { flexDirection: 'row', alignItems: 'center' },
+  title: { flexGrow: 1 },
+  day: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 3,
+    paddingHorizontal: 6,
+    marginHorizontal: -6,
+    borderRadius: spacing.sm,
+  },
+  today: { backgroundColor: colors.primaryContainer },
   dayLabel: { width: DAY_LABEL_WIDTH },
-  track: { flex: 1, height: BAR_HEIGHT },
-  bar: { position: 'absolute', height: BAR_HEIGHT, minWidth: spacing.xs, borderRadius: spacing.xs },
-  opening: { backgroundColor: colors.track },
-  happyHour: { backgroundColor: colors.primary },
-  axis: { flexDirection: 'row', justifyContent: 'space-between', paddingLeft: DAY_LABEL_WIDTH },
-  swatch: { width: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: spacing.xs },
+  axis: { paddingLeft: DAY_LABEL_WIDTH },
 });

@@ -1,75 +1,133 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { EditorScreen } from '@/src/components/form/editor-screen';
 import { TextField } from '@/src/components/form/text-field';
 import { SubmitButton } from '@/src/components/form/write-buttons';
-import { Card } from '@/src/components/ui/card';
-import { CountTile, CountTileRow } from '@/src/components/ui/count-tile';
+import { Button, ButtonRow } from '@/src/components/ui/button';
+import { Icon, type IconName } from '@/src/components/ui/icon';
 import { Notice } from '@/src/components/ui/notice';
+import { Typography } from '@/src/components/ui/typography';
+import { SHOULD_DIRTY } from '@/src/hooks/forms/use-validated-form';
+import { useNow } from '@/src/hooks/use-now';
 import { MAX_COUNT, MAX_LENGTH } from '@/src/lib/limits';
+import { suggestSendTimes } from '@/src/lib/pushes/scheduling';
+import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
+import { useRestaurant } from '@/src/providers/restaurant-provider';
+import { commonStyles, spacing } from '@/src/theme';
 import type { Promotion } from '@/src/types/promotion';
+import type { ScheduledPush } from '@/src/types/push';
 
 import { NotificationPreview } from './notification-preview';
 import { PushResultScreen } from './push-result-screen';
+import { SendTimeCard } from './send-time-card';
 import { usePushComposer } from './use-push-composer';
 
-const CONFLICT_TEXTS = {
+const OUTDATED_TEXT_CONFLICT = {
   message: 'The promotion has changed since you wrote this, so your text may be out of date.',
   loadLabel: 'Use a new text',
   overwriteLabel: 'Send mine',
 };
 
-export function PushComposer({
-  promotion,
-  isDeleted,
+function AudienceCount({
+  icon,
+  label,
+  count,
 }: {
-  promotion: Promotion;
-  isDeleted: boolean;
+  icon: IconName;
+  label: string;
+  count: number | undefined;
 }): ReactNode {
-  const { editor, status, blockedMessage, log, composeAgain } = usePushComposer(promotion);
+  const text = `${label}: ${count?.toLocaleString('en') ?? '–'}`;
+  return (
+    <View accessible aria-label={text} style={commonStyles.wrappingRow}>
+      <Icon name={icon} size={18} />
+      <Typography variant="label">{text}</Typography>
+    </View>
+  );
+}
 
-  if (log)
+interface PushComposerProps {
+  promotion: Promotion;
+  editedPush: ScheduledPush | undefined;
+  isDeleted: boolean;
+}
+
+export function PushComposer({ promotion, editedPush, isDeleted }: PushComposerProps): ReactNode {
+  const restaurant = useRestaurant();
+  const now = useNow();
+  const { editor, status, blockedMessage, rejectionReason, log, composeAgain } = usePushComposer(
+    promotion,
+    editedPush,
+  );
+  const isScheduling = useWatch({ control: editor.form.control, name: 'sendTime' }) !== null;
+  if (log) {
     return (
       <PushResultScreen log={log} followerCount={status?.followerCount} onRetry={composeAgain} />
     );
+  }
+
+  const suggestions = suggestSendTimes(promotion, now, restaurant);
+  // The limit and sold-out items block only a push that is sent now.
+  const canSchedule =
+    status !== undefined && [undefined, 'push-limit-reached'].includes(rejectionReason);
+  const isBlocked = isScheduling ? !canSchedule : !status || blockedMessage !== undefined;
+
+  function toggleScheduling(): void {
+    const sendTime = convertToLocalDateTime(suggestions[0]?.value ?? now, restaurant.timeZone);
+    editor.form.setValue('sendTime', isScheduling ? null : sendTime, SHOULD_DIRTY);
+  }
 
   const footer = (
     <>
-      {blockedMessage !== undefined && <Notice tone="warning" message={blockedMessage} />}
-      <SubmitButton
-        label="Send"
-        icon="paper-plane-outline"
-        isLoading={editor.isSaving}
-        isDisabled={!status || log === undefined || blockedMessage !== undefined}
-        onPress={editor.submitForm}
-      />
+      {isBlocked && blockedMessage !== undefined && (
+        <Notice tone="warning" message={blockedMessage} />
+      )}
+      <ButtonRow>
+        <Button
+          label={isScheduling ? 'Don’t schedule' : 'Send later'}
+          variant="secondary"
+          isStretched
+          isDisabled={!isScheduling && !canSchedule}
+          onPress={toggleScheduling}
+        />
+        <SubmitButton
+          label={isScheduling ? 'Schedule' : 'Send'}
+          isLoading={editor.isSaving}
+          isDisabled={isBlocked || log === undefined}
+          onPress={editor.submitForm}
+        />
+      </ButtonRow>
     </>
   );
+
   return (
     <EditorScreen
-      title="Send a push"
+      title={editedPush ? 'Edit push' : 'Send a push'}
       editor={editor}
       isDeleted={isDeleted}
-      conflictTexts={CONFLICT_TEXTS}
+      conflictTexts={editedPush ? undefined : OUTDATED_TEXT_CONFLICT}
+      pageIndex={Number(isScheduling)}
       footer={footer}
     >
+      <SendTimeCard suggestions={suggestions} />
       <NotificationPreview />
-      <CountTileRow>
-        <CountTile icon="people-outline" label="Followers" count={status?.followerCount} />
-        <CountTile
+      <TextField name="title" label="Title" counterLimit={MAX_LENGTH.pushTitle} />
+      <TextField name="body" label="Message" multiline counterLimit={MAX_LENGTH.pushBody} />
+      <View style={styles.counts}>
+        <AudienceCount icon="people-outline" label="Followers" count={status?.followerCount} />
+        <AudienceCount
           icon="notifications-outline"
           label="Pushes left"
           count={status?.remainingCount}
         />
-      </CountTileRow>
-      <Card
-        icon="chatbubble-outline"
-        title="Your push"
-        detail={`You can send ${MAX_COUNT.pushesPerDay} in any 24 hours`}
-      >
-        <TextField name="title" label="Title" counterLimit={MAX_LENGTH.pushTitle} />
-        <TextField name="body" label="Message" multiline counterLimit={MAX_LENGTH.pushBody} />
-      </Card>
+      </View>
+      <Typography variant="detail">{`You can send ${MAX_COUNT.pushesPerDay} in any 24 hours.`}</Typography>
     </EditorScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  counts: { ...commonStyles.wrappingRow, columnGap: spacing.xl, marginBottom: -spacing.sm },
+});

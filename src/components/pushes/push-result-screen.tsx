@@ -23,8 +23,9 @@ interface PushResultScreenProps {
 
 function getAppearance(status: PushLogStatus, sentCount: number): { icon: IconName; tone: Tone } {
   if (status === 'sending') return { icon: 'paper-plane-outline', tone: 'brand' };
-  if (status === 'sent' && sentCount > 0)
+  if (status === 'sent' && sentCount > 0) {
     return { icon: 'checkmark-circle-outline', tone: 'success' };
+  }
   return { icon: 'alert-circle-outline', tone: status === 'rejected' ? 'error' : 'warning' };
 }
 

@@ -5,6 +5,7 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import type { FieldValues, Path } from 'react-hook-form';
 
 import { useExclusiveMutation } from '@/src/hooks/use-exclusive-mutation';
+import { useFocusCheck } from '@/src/hooks/use-focus-check';
 import { getErrorMessage } from '@/src/lib/error-messages';
 import { ConflictError, FieldError } from '@/src/lib/errors';
 import { isPendingUpload } from '@/src/lib/images';
@@ -74,6 +75,7 @@ export function useEditor<TValues extends FieldValues, TRecord, TIntent = undefi
 }: EditorOptions<TValues, TRecord, TIntent>): Editor<TValues, TIntent> {
   const router = useRouter();
   const navigation = useNavigation();
+  const isFocused = useFocusCheck();
   const queryClient = useQueryClient();
   const { showToast, requestConfirmation } = useFeedback();
   const draftForm = useDraftForm(formOptions);
@@ -84,7 +86,7 @@ export function useEditor<TValues extends FieldValues, TRecord, TIntent = undefi
     closeForm();
     void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
     showToast(message);
-    if (!navigation.isFocused()) return;
+    if (!isFocused()) return;
     if (nextRoute) router.replace(nextRoute);
     else router.back();
   }
@@ -103,7 +105,7 @@ export function useEditor<TValues extends FieldValues, TRecord, TIntent = undefi
           { shouldFocus: true },
         );
         onInvalid?.([error.fieldName]);
-      } else if (!(error instanceof ConflictError && navigation.isFocused())) {
+      } else if (!(error instanceof ConflictError && isFocused())) {
         showToast(getErrorMessage(error));
       }
     },

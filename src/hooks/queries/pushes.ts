@@ -2,12 +2,18 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { millisecondsInSecond } from 'date-fns/constants';
 
 import { subscribeToRecord } from '@/src/api/listeners';
-import { fetchPushStatus, subscribeToPushLogs } from '@/src/api/pushes';
+import {
+  fetchPushStatus,
+  subscribeToPromotionLogs,
+  subscribeToPushLogs,
+  subscribeToScheduledPushes,
+} from '@/src/api/pushes';
 import { getPushLogId } from '@/src/lib/pushes/push-log';
+import { listPendingPushes } from '@/src/lib/pushes/scheduling';
 import { useApiClient } from '@/src/providers/account-provider';
 import { useIsOffline } from '@/src/providers/state-provider';
 import { openListCopy } from '@/src/storage/offline-copy';
-import type { PushLog, PushStatus } from '@/src/types/push';
+import type { PushLog, PushStatus, ScheduledPush } from '@/src/types/push';
 
 import { useLiveQuery } from './use-live-query';
 import { usePagedQuery, type PagedList } from './use-paged-query';
@@ -54,4 +60,26 @@ export function usePushStatus(): UseQueryResult<PushStatus> {
       return nextSlotAt ? Math.max(millisecondsInSecond, nextSlotAt - state.dataUpdatedAt) : false;
     },
   });
+}
+
+export function usePromotionLogs(promotionId: string): PushLog[] | undefined {
+  return useLiveQuery<PushLog[]>({
+    name: `pushLogs-promotion/${promotionId}`,
+    subscribe: (client, observer) => subscribeToPromotionLogs(client, promotionId, observer),
+  });
+}
+
+export function useScheduledPushes(): ScheduledPush[] | undefined {
+  const name = 'scheduledPushes';
+  return useLiveQuery({
+    name,
+    subscribe: subscribeToScheduledPushes,
+    openOfflineCopy: (uid) => openListCopy(uid, name, name),
+  });
+}
+
+export function usePendingPushes(promotionId: string | undefined): ScheduledPush[] {
+  return listPendingPushes(useScheduledPushes() ?? []).filter(
+    ({ sourceId }) => sourceId === promotionId,
+  );
 }

@@ -48,8 +48,9 @@ export function useLiveQuery<TData>({
     offlineCopy
       ?.load()
       .then((storedData) => {
-        if (queryClient.getQueryData(queryKey) === undefined)
+        if (queryClient.getQueryData(queryKey) === undefined) {
           queryClient.setQueryData(queryKey, storedData);
+        }
       })
       .catch(console.warn);
 

@@ -32,8 +32,9 @@ export function useConnectionMonitor(): void {
       const isReachable = await probeServer(client);
       if (isStopped) return;
 
-      if (isReachable && connectionStore.getState().isServerUnreachable)
+      if (isReachable && connectionStore.getState().isServerUnreachable) {
         await reconnectStream(client.firestore);
+      }
       connectionStore.setState({ isServerUnreachable: !isReachable });
       isProbing = false;
       backoffFactor = isReachable ? 1 : Math.min(backoffFactor * 2, MAX_BACKOFF_FACTOR);

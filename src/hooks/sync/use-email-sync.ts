@@ -20,8 +20,9 @@ export function useEmailSync(): void {
     const subscription = AppState.addEventListener('change', async (appState) => {
       if (appState !== 'active') return;
       const account = await fetchAccount(client).catch(console.warn);
-      if (account && account.uid === client.auth.currentUser?.uid)
+      if (account && account.uid === client.auth.currentUser?.uid) {
         sessionStore.setState({ account });
+      }
     });
     return () => subscription.remove();
   }, [client, isEmailVerified, sessionStore]);

@@ -49,8 +49,9 @@ function createDuplicateError(
 ): RowError {
   const { rowNumber, name, priceCents } = item;
   const keptText = `Row ${keptItem.rowNumber} has this item at ${formatPrice(keptItem.priceCents, moneySettings)}`;
-  if (priceCents === keptItem.priceCents || priceCents === 0)
+  if (priceCents === keptItem.priceCents || priceCents === 0) {
     return { rowNumber, name, message: `${keptText}.`, isDuplicate: true };
+  }
   return {
     rowNumber,
     name,
@@ -62,10 +63,12 @@ function validateItemName(
   { name, sizeLabel }: ImportedItem,
   sizeIndex: number,
 ): string | undefined {
-  if (name.length > MAX_LENGTH.itemName)
+  if (name.length > MAX_LENGTH.itemName) {
     return `The name has ${name.length} characters; the limit is ${MAX_LENGTH.itemName}.`;
-  if (sizeLabel.length > MAX_LENGTH.sizeLabel)
+  }
+  if (sizeLabel.length > MAX_LENGTH.sizeLabel) {
     return `The size has ${sizeLabel.length} characters; the limit is ${MAX_LENGTH.sizeLabel}.`;
+  }
   return sizeIndex < MAX_COUNT.sizes ? undefined : SIZE_LIMIT_MESSAGE;
 }
 
@@ -93,8 +96,9 @@ export function resolveDishes(
       const message = validateItemName(keptItem, sizeIndex);
       if (message) rowErrors.push({ rowNumber: keptItem.rowNumber, name: keptItem.name, message });
       else items.push(keptItem);
-      for (const item of duplicateItems)
+      for (const item of duplicateItems) {
         rowErrors.push(createDuplicateError(item, keptItem, moneySettings));
+      }
     }
   }
   return { items: sortBy(items, ['rowNumber']), rowErrors };

@@ -29,8 +29,9 @@ function limitLength(
   maxLength: number,
   warnings: string[],
 ): string | undefined {
-  if (text.length > maxLength)
+  if (text.length > maxLength) {
     warnings.push(`The ${label} is shortened to ${maxLength} characters.`);
+  }
   return truncateText(text, maxLength) || undefined;
 }
 
@@ -56,17 +57,19 @@ function parseDietaryCells(
   const dietaryTags = allTags
     ?.filter((tag) => tag.length <= MAX_LENGTH.tag)
     .slice(0, MAX_COUNT.tags);
-  if (dietaryTags?.length !== allTags?.length)
+  if (dietaryTags?.length !== allTags?.length) {
     warnings.push(
       `Only ${MAX_COUNT.tags} dietary tags of up to ${MAX_LENGTH.tag} characters are kept.`,
     );
+  }
 
   const [allergensCell] = listCells(row, 'allergens');
   const allergens = allergensCell ? parseAllergens(allergensCell) : undefined;
-  if (allergensCell && !allergens)
+  if (allergensCell && !allergens) {
     warnings.push(
       `The allergens ${quoteCell(allergensCell)} are not understood, so they are left out.`,
     );
+  }
 
   const contradiction = validateDietaryTags(dietaryTags ?? [], allergens ?? null);
   if (!contradiction) return { dietaryTags, allergens };

@@ -85,8 +85,9 @@ function parseSheet(sheet: Sheet, moneySettings: MoneySettings, options: ParseOp
     sheet.headerCells,
     columns.map(({ role }) => role),
   );
-  if (!hasRequiredRoles(layout.roles))
+  if (!hasRequiredRoles(layout.roles)) {
     return createSheetError('Choose the columns with the names and the prices.', columns);
+  }
 
   const { itemRows, skippedRows, rowOptions } = classifyRows(sheet.rows, layout, options);
   const parseErrors = reportItemsAboveHeader(sheet, moneySettings);

@@ -28,8 +28,9 @@ export function assertImportableText(text: string): void {
 }
 
 export function assertRowSize({ rowNumber, cells, hasUnbalancedQuote }: SheetRow): void {
-  if (cells.length > MAX_COUNT.importColumns)
+  if (cells.length > MAX_COUNT.importColumns) {
     throw new UserError(`Row ${rowNumber} has over ${MAX_COUNT.importColumns} columns.`);
+  }
   if (cells.every((cell) => cell.length <= MAX_LENGTH.importCell)) return;
   const cause = hasUnbalancedQuote ? ', because a quotation mark (") is not closed' : '';
   throw new UserError(

@@ -28,8 +28,9 @@ function validateSizeLabel(
   _size: SizeValues,
   { name, sizes }: ItemFormValues,
 ): string | undefined {
-  if (formatItemName(name, label).length > MAX_LENGTH.itemName)
+  if (formatItemName(name, label).length > MAX_LENGTH.itemName) {
     return 'Shorten the name or the size';
+  }
   const matchCount = sizes.filter(
     (size) => normalizeName(size.label) === normalizeName(label),
   ).length;

@@ -26,8 +26,9 @@ export function applyMenuChange(
   for (const newItem of newItems) {
     // An earlier attempt whose response was lost has created `storedItem`.
     const storedItem = storedItems.get(newItem.id);
-    if (storedItem && !shouldOverwrite)
+    if (storedItem && !shouldOverwrite) {
       assertNoConflict(storedItem, undefined, omit(newItem, ['sortOrder']));
+    }
   }
 
   const updatedItems = itemUpdates.map(({ id, changes, baseItem }) => {
@@ -83,7 +84,8 @@ export function assertUniqueCategoryNames(
       storedCategories.filter((category) => category.id !== id),
       name,
     );
-    if (duplicateCategory)
+    if (duplicateCategory) {
       throw new UserError(`“${name}” has just been added on another device. Try again.`);
+    }
   }
 }

@@ -22,8 +22,9 @@ export function planItemMove(
   const indexInSection = targetIndex - rowsAbove.indexOf(section) - 1;
   const { dishes, category } = section;
   const itemLists: MenuItem[][] = dishes.map(({ items }) => items);
-  if (dishes.includes(dish))
+  if (dishes.includes(dish)) {
     return planReorder(moveElement(itemLists, dishes.indexOf(dish), indexInSection).flat());
+  }
 
   const firstSortOrder = getNextSortOrder(itemLists.flat());
   const appendedItems = dish.items.map((item, index) => ({

@@ -126,8 +126,9 @@ export function planItemSave(input: ItemSaveInput): MenuChange {
   const items = buildItems(input, categoryId, firstSortOrder);
   const replacedItems = indexItemsById(shouldOverwrite ? liveItems : (baseDish?.items ?? []));
   const [updatedItems, newItems] = partition(items, ({ id }) => replacedItems.has(id));
-  if (newItems.length > 0 && otherItems.length + items.length > MAX_COUNT.menuItems)
+  if (newItems.length > 0 && otherItems.length + items.length > MAX_COUNT.menuItems) {
     throw new UserError(ITEM_LIMIT_MESSAGE);
+  }
 
   const needsSortOrders =
     newItems.length > 0 || liveItems.some((item) => item.categoryId !== categoryId);

@@ -12,9 +12,9 @@ function chunkByDish(items: NewMenuItem[]): NewMenuItem[][] {
   const chunks: NewMenuItem[][] = [];
   for (const dishItems of Object.values(groupBy(items, getDishId))) {
     const lastChunk = chunks.at(-1);
-    if (lastChunk && lastChunk.length + dishItems.length <= ITEMS_PER_COMMIT)
+    if (lastChunk && lastChunk.length + dishItems.length <= ITEMS_PER_COMMIT) {
       lastChunk.push(...dishItems);
-    else chunks.push(dishItems);
+    } else chunks.push(dishItems);
   }
   return chunks;
 }

@@ -17,7 +17,8 @@ export function validatePrice(
 /** For text that `validatePrice` has accepted. */
 export function parseValidPrice(text: string, moneySettings: MoneySettings): number {
   const priceCents = parsePrice(text, moneySettings.currency, moneySettings.locale);
-  if (priceCents === null)
+  if (priceCents === null) {
     throw new RangeError(`text is not a valid ${moneySettings.currency} price.`);
+  }
   return priceCents;
 }

@@ -1,10 +1,17 @@
 import { sortBy } from 'es-toolkit/array';
 
+import { isClosureDate } from '@/src/lib/restaurant/opening-state';
 import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import type { HappyHour, Promotion, PromotionKind, PromotionStatus } from '@/src/types/promotion';
+import type { RestaurantCalendar } from '@/src/types/restaurant';
 import type { Instant } from '@/src/types/time';
 
-import { findNextStart, isHappyHourRunning, startsOnDate } from './happy-hour-schedule';
+import {
+  findNextStart,
+  getWindowDate,
+  isHappyHourRunning,
+  isHeldOnDate,
+} from './happy-hour-schedule';
 import { FINISHED_STATUSES, isHappyHour, isOffer, UNFINISHED_STATUSES } from './kinds';
 import { getPromotionStatus, isPublishedAndUnfinished } from './status';
 
@@ -13,25 +20,32 @@ export interface StatusGroup {
   promotions: Promotion[];
 }
 
-export function isRunning(promotion: Promotion, now: Date, timeZone: string): boolean {
-  if (isHappyHour(promotion)) return isHappyHourRunning(promotion, now, timeZone);
-  return ['active', 'live'].includes(getPromotionStatus(promotion, now));
+/** A happy hour does not run on the date of a closure. */
+export function isRunning(promotion: Promotion, now: Date, calendar: RestaurantCalendar): boolean {
+  if (!isHappyHour(promotion)) {
+    return ['active', 'live'].includes(getPromotionStatus(promotion, now));
+  }
+  const { timeZone, specialHours } = calendar;
+  return (
+    isHappyHourRunning(promotion, now, timeZone) &&
+    !isClosureDate(specialHours, getWindowDate(promotion, now, timeZone))
+  );
 }
 
 /** Lists the published promotions that are not running at `now`, ordered by their next start. */
 export function listUpcomingPromotions(
   promotions: Promotion[],
   now: Date,
-  timeZone: string,
+  calendar: RestaurantCalendar,
 ): { promotion: Promotion; startsAt: Instant }[] {
   const upcomingRows = promotions
     .filter(
       (promotion) =>
-        isPublishedAndUnfinished(promotion, now) && !isRunning(promotion, now, timeZone),
+        isPublishedAndUnfinished(promotion, now) && !isRunning(promotion, now, calendar),
     )
     .flatMap((promotion) => {
       const startsAt = isHappyHour(promotion)
-        ? findNextStart(promotion, now, timeZone)
+        ? findNextStart(promotion, now, calendar)
         : promotion.startsAt;
       return startsAt === undefined ? [] : { promotion, startsAt };
     });
@@ -39,17 +53,18 @@ export function listUpcomingPromotions(
 }
 
 /** Includes a window that started yesterday and is still running. */
-function isHappyHourToday(happyHour: HappyHour, now: Date, timeZone: string): boolean {
-  const today = convertToLocalDateTime(now, timeZone).date;
-  const startsToday = isPublishedAndUnfinished(happyHour, now) && startsOnDate(happyHour, today);
-  return startsToday || isHappyHourRunning(happyHour, now, timeZone);
+function isHappyHourToday(happyHour: HappyHour, now: Date, calendar: RestaurantCalendar): boolean {
+  const today = convertToLocalDateTime(now, calendar.timeZone).date;
+  const startsToday =
+    isPublishedAndUnfinished(happyHour, now) && isHeldOnDate(happyHour, today, calendar);
+  return startsToday || isRunning(happyHour, now, calendar);
 }
 
 /** Counts active offers, upcoming events and today's happy hours. */
 export function countCurrentPromotions(
   promotions: Promotion[],
   now: Date,
-  timeZone: string,
+  calendar: RestaurantCalendar,
 ): Record<PromotionKind, number> {
   const countPromotionsWithStatus = (records: Promotion[], status: PromotionStatus): number =>
     records.filter((record) => getPromotionStatus(record, now) === status).length;
@@ -57,7 +72,7 @@ export function countCurrentPromotions(
   return {
     offer: countPromotionsWithStatus(promotions.filter(isOffer), 'active'),
     event: countPromotionsWithStatus(promotions, 'upcoming'),
-    happyHour: happyHours.filter((happyHour) => isHappyHourToday(happyHour, now, timeZone)).length,
+    happyHour: happyHours.filter((happyHour) => isHappyHourToday(happyHour, now, calendar)).length,
   };
 }
 

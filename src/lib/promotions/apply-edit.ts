@@ -22,8 +22,9 @@ export function applyPromotionEdit(
   now: Date,
 ): Promotion {
   if (basePromotion && !storedPromotion) throw new RecordDeletedError();
-  if (storedPromotion?.status === 'cancelled')
+  if (storedPromotion?.status === 'cancelled') {
     throw new UserError('This event has been cancelled.');
+  }
 
   const editedPromotion: Promotion = storedPromotion
     ? Object.assign({}, storedPromotion, fields)

@@ -6,6 +6,7 @@ import {
   getLaterDate,
   shiftLocalRange,
 } from '@/src/lib/time/calendar';
+import { formatRelativeDate } from '@/src/lib/time/format';
 import {
   convertToInstantRange,
   convertToLocalDateTime,
@@ -61,6 +62,14 @@ export function createDuplicate(
   const today = convertToLocalDateTime(now, timeZone).date;
   const shiftedPromotion = isHappyHour(promotion)
     ? shiftHappyHour(promotion, today, timeZone)
-    : { ...promotion, ...shiftRange(promotion, today, timeZone) };
+    : { ...promotion, ...shiftRange(promotion, today, timeZone), recurrence: null };
   return { ...shiftedPromotion, id, status: 'draft', pushedAt: null };
+}
+
+/** For example "Copied to a draft that starts Fri 15 Jan". */
+export function describeDuplicate(duplicate: Promotion, now: Date, timeZone: string): string {
+  const startDate = isHappyHour(duplicate)
+    ? duplicate.validFrom
+    : convertToLocalDateTime(duplicate.startsAt, timeZone).date;
+  return `Copied to a draft that starts ${formatRelativeDate(startDate, convertToLocalDateTime(now, timeZone).date)}`;
 }

@@ -6,7 +6,7 @@ import {
   happyHourArbitrary,
   zonedInstantArbitrary,
 } from '@/test/support/arbitraries';
-import { buildHappyHour } from '@/test/support/builders';
+import { buildHappyHour, buildRestaurant, buildSpecialHours } from '@/test/support/builders';
 
 import {
   calculateEndsAt,
@@ -143,14 +143,22 @@ describe('findNextStart', () => {
     [{}, '2027-01-16T22:00Z'],
     [{ validFrom: '2027-06-01' }, '2027-06-05T21:00Z'],
   ])('with %j is %s', (overrides, expected) => {
-    expect(findNextStart({ ...saturdayNight, ...overrides }, now, LONDON)).toBe(
+    expect(findNextStart({ ...saturdayNight, ...overrides }, now, buildRestaurant())).toBe(
       Date.parse(expected),
     );
   });
 
   test('is undefined after the last start', () => {
     expect(
-      findNextStart({ ...saturdayNight, validUntil: '2027-01-15' }, now, LONDON),
+      findNextStart({ ...saturdayNight, validUntil: '2027-01-15' }, now, buildRestaurant()),
     ).toBeUndefined();
+  });
+
+  test('skips the dates of a closure', () => {
+    const restaurant = buildRestaurant({
+      specialHours: [buildSpecialHours('2027-01-10', '2027-01-25')],
+    });
+
+    expect(findNextStart(saturdayNight, now, restaurant)).toBe(Date.parse('2027-01-30T22:00Z'));
   });
 });

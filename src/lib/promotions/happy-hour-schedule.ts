@@ -1,6 +1,14 @@
 import { daysInWeek } from 'date-fns/constants';
 
-import { addLocalDays, getLaterDate, getWeekday } from '@/src/lib/time/calendar';
+import { isClosureDate } from '@/src/lib/restaurant/opening-state';
+import {
+  addLocalDays,
+  countMinutesFromDate,
+  createMinuteRange,
+  findDate,
+  getLaterDate,
+  getWeekday,
+} from '@/src/lib/time/calendar';
 import {
   areWindowsOverlapping,
   isOvernight,
@@ -9,6 +17,7 @@ import {
 } from '@/src/lib/time/weekly-window';
 import { convertToInstant, convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import type { HappyHour } from '@/src/types/promotion';
+import type { RestaurantCalendar } from '@/src/types/restaurant';
 import type { Instant, LocalDate } from '@/src/types/time';
 
 export type HappyHourSchedule = Pick<
@@ -35,27 +44,49 @@ export function hasAnyWindow(schedule: HappyHourSchedule): boolean {
   return listStartDates(schedule, schedule.validFrom).length > 0;
 }
 
+/** Returns the date on which a window that is running at `now` would have started. */
+export function getWindowDate(
+  { startTime }: HappyHourSchedule,
+  now: Date,
+  timeZone: string,
+): LocalDate {
+  const { date, time } = convertToLocalDateTime(now, timeZone);
+  return time >= startTime ? date : addLocalDays(date, -1);
+}
+
 /** Compares wall clocks, so a window keeps its local times across a DST change. */
 export function isHappyHourRunning(happyHour: HappyHour, now: Date, timeZone: string): boolean {
-  if (happyHour.status !== 'active') return false;
-  const { startTime, endTime } = happyHour;
-  const { date, time } = convertToLocalDateTime(now, timeZone);
-  if (!isOvernight(startTime, endTime)) {
-    return time >= startTime && time < endTime && startsOnDate(happyHour, date);
-  }
-  if (time >= startTime) return startsOnDate(happyHour, date);
-  return time < endTime && startsOnDate(happyHour, addLocalDays(date, -1));
+  const windowDate = getWindowDate(happyHour, now, timeZone);
+  const minute = countMinutesFromDate(windowDate, convertToLocalDateTime(now, timeZone));
+  const { endMinute } = createMinuteRange(happyHour.startTime, happyHour.endTime);
+  return happyHour.status === 'active' && startsOnDate(happyHour, windowDate) && minute < endMinute;
+}
+
+/** Extends `startsOnDate` to exclude the dates of a closure. */
+export function isHeldOnDate(
+  schedule: HappyHourSchedule,
+  date: LocalDate,
+  { specialHours }: RestaurantCalendar,
+): boolean {
+  return startsOnDate(schedule, date) && !isClosureDate(specialHours, date);
 }
 
 export function findNextStart(
   schedule: HappyHourSchedule,
   now: Date,
-  timeZone: string,
+  calendar: RestaurantCalendar,
 ): Instant | undefined {
-  const today = convertToLocalDateTime(now, timeZone).date;
-  return listStartDates(schedule, getLaterDate(schedule.validFrom, today))
-    .map((date) => convertToInstant({ date, time: schedule.startTime }, timeZone))
-    .find((instant) => instant > now.getTime());
+  const getStartsAt = (date: LocalDate): Instant =>
+    convertToInstant({ date, time: schedule.startTime }, calendar.timeZone);
+  const firstDate = getLaterDate(
+    schedule.validFrom,
+    convertToLocalDateTime(now, calendar.timeZone).date,
+  );
+  const startDate = findDate(
+    firstDate,
+    (date) => isHeldOnDate(schedule, date, calendar) && getStartsAt(date) > now.getTime(),
+  );
+  return startDate === undefined ? undefined : getStartsAt(startDate);
 }
 
 /** Returns the end of the last window, or null if `validUntil` is null. */

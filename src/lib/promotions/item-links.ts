@@ -82,8 +82,12 @@ export function unlinkDeletedItems(
   now: Date,
 ): Offer | HappyHour {
   const unlinkedPromotion = removeMissingItems(promotion, remainingItems);
-  if (!isPublishedAndUnfinished(promotion, now) || hasValidItems(unlinkedPromotion, remainingItems))
+  if (
+    !isPublishedAndUnfinished(promotion, now) ||
+    hasValidItems(unlinkedPromotion, remainingItems)
+  ) {
     return unlinkedPromotion;
+  }
   return unlinkedPromotion.kind === 'offer'
     ? { ...unlinkedPromotion, status: 'draft' }
     : { ...unlinkedPromotion, status: 'paused' };

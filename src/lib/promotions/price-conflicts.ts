@@ -49,8 +49,9 @@ export function findPriceConflicts(
     const { itemIds, discountType, discountValue: limitCents } = promotion;
     if (discountType !== 'amount' || limitCents === null) continue;
     if (itemIds.some((itemId) => limitCents < getPrice(itemId))) continue;
-    for (const itemId of itemIds.filter(isReduced))
+    for (const itemId of itemIds.filter(isReduced)) {
       conflicts.set(itemId, { promotion, limitCents });
+    }
   }
   return conflicts;
 }

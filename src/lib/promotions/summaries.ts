@@ -1,14 +1,15 @@
+import { compact } from 'es-toolkit/array';
 import { upperFirst } from 'es-toolkit/string';
 
 import { formatPrice } from '@/src/lib/money/format-price';
-import { formatNames } from '@/src/lib/text';
+import { formatNames, truncateText } from '@/src/lib/text';
 import {
   describeWeeklyTimes,
   formatInstant,
   formatRelativeDate,
   formatTime,
 } from '@/src/lib/time/format';
-import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
+import { convertToLocalDateTime, convertToLocalRange } from '@/src/lib/time/zoned-time';
 import type { DisplaySettings } from '@/src/types/display';
 import type { MenuItem } from '@/src/types/menu';
 import type { HappyHour, Offer, Promotion } from '@/src/types/promotion';
@@ -16,6 +17,9 @@ import type { InstantRange } from '@/src/types/time';
 
 import { listLinkedItems } from './item-links';
 import { isHappyHour, isOffer } from './kinds';
+import { isRepeating } from './recurrence';
+
+const MAX_PUBLISHED_BENEFIT_LENGTH = 32;
 
 export interface SummaryContext {
   displaySettings: DisplaySettings;
@@ -30,7 +34,7 @@ function describeLinkedItems(promotion: Promotion, { itemsById }: SummaryContext
 }
 
 function describeOffer(offer: Offer, summaryContext: SummaryContext): string {
-  if (offer.discountValue === null) return offer.discountText ?? '';
+  if (offer.discountValue === null) return offer.discountText ?? 'No discount yet';
   const linkedItems =
     offer.scope === 'menu' ? undefined : describeLinkedItems(offer, summaryContext);
   return offer.discountType === 'percent'
@@ -60,12 +64,19 @@ function describeRange(
   { startsAt, endsAt }: InstantRange,
   { displaySettings, now }: SummaryContext,
 ): string {
-  const end = convertToLocalDateTime(endsAt, displaySettings.timeZone);
-  const isSingleDay = convertToLocalDateTime(startsAt, displaySettings.timeZone).date === end.date;
-  const endText = isSingleDay
-    ? formatTime(end.time, displaySettings)
-    : formatInstant(endsAt, now, displaySettings);
-  return `${upperFirst(formatInstant(startsAt, now, displaySettings))} until ${endText}`;
+  const isInProgress = startsAt <= now.getTime() && now.getTime() < endsAt;
+  const { start, end } = convertToLocalRange(
+    { startsAt: isInProgress ? now.getTime() : startsAt, endsAt },
+    displaySettings.timeZone,
+  );
+  const startText = isInProgress
+    ? 'Now'
+    : upperFirst(formatInstant(startsAt, now, displaySettings));
+  const endText =
+    start.date === end.date
+      ? formatTime(end.time, displaySettings)
+      : formatInstant(endsAt, now, displaySettings);
+  return `${startText} until ${endText}`;
 }
 
 export function describeSchedule(promotion: Promotion, summaryContext: SummaryContext): string {
@@ -89,4 +100,17 @@ export function describeEnd(
   return isHappyHour(promotion)
     ? `Ends at ${formatTime(promotion.endTime, displaySettings)}`
     : `Ends ${formatInstant(promotion.endsAt, now, displaySettings)}`;
+}
+
+/** For example "20% off the whole menu · Now until 17:00". */
+export function describePublication(promotion: Promotion, summaryContext: SummaryContext): string {
+  const subject =
+    promotion.kind === 'event'
+      ? ''
+      : truncateText(describeBenefit(promotion, summaryContext), MAX_PUBLISHED_BENEFIT_LENGTH);
+  return compact([
+    subject,
+    describeSchedule(promotion, summaryContext),
+    isRepeating(promotion) && 'Weekly',
+  ]).join(' · ');
 }

@@ -3,8 +3,8 @@ import { describeBenefit, type SummaryContext } from '@/src/lib/promotions/summa
 import { truncateText } from '@/src/lib/text';
 import { describeWeeklyTimes, formatAbsoluteDate, formatTime } from '@/src/lib/time/format';
 import { convertToLocalDateTime, convertToLocalRange } from '@/src/lib/time/zoned-time';
-import type { Promotion } from '@/src/types/promotion';
-import type { PushMessage } from '@/src/types/push';
+import type { Promotion, RestaurantEvent } from '@/src/types/promotion';
+import type { PushMessage, PushRequest } from '@/src/types/push';
 import type { Restaurant } from '@/src/types/restaurant';
 import type { LocalDateTime } from '@/src/types/time';
 
@@ -24,8 +24,9 @@ function describeDates(promotion: Promotion, { displaySettings, now }: SummaryCo
   const formatDateTime = ({ date, time }: LocalDateTime): string =>
     `${formatAbsoluteDate(date, today)}, ${formatTime(time, displaySettings)}`;
   if (promotion.startsAt <= now.getTime()) return ` until ${formatDateTime(end)}`;
-  if (start.date === end.date)
+  if (start.date === end.date) {
     return ` on ${formatDateTime(start)}–${formatTime(end.time, displaySettings)}`;
+  }
   return ` from ${formatDateTime(start)} until ${formatDateTime(end)}`;
 }
 
@@ -55,4 +56,24 @@ export function createDefaultMessage(
       ? `Join us at ${name}`
       : `Join ${name} at ${promotion.venue}`;
   return { title, body: joinBody(invitation, `${datesText}.`) };
+}
+
+/** The `requestId` is derived from the event, so that followers are told once, from whichever device. */
+export function createCancellationRequest(
+  event: RestaurantEvent,
+  restaurantName: string,
+  now: Date,
+  timeZone: string,
+): PushRequest {
+  const date = formatAbsoluteDate(
+    convertToLocalDateTime(event.startsAt, timeZone).date,
+    convertToLocalDateTime(now, timeZone).date,
+  );
+  return {
+    requestId: `cancel-${event.id}`,
+    sourceType: event.kind,
+    sourceId: event.id,
+    title: truncateText(`Cancelled: ${event.title}`, MAX_LENGTH.pushTitle),
+    body: `${restaurantName} has had to cancel this event on ${date}. We are sorry.`,
+  };
 }

@@ -1,4 +1,5 @@
-import { buildPushLog, MINUTE_MS } from '@/test/support/builders';
+import { buildPushLog } from '@/test/support/push-builders';
+import { MINUTE_MS } from '@/test/support/time';
 
 import { describeDelivery } from './describe-delivery';
 

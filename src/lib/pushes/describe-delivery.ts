@@ -7,7 +7,7 @@ import { getPushLogStatus } from './push-log';
 export function summarizeDelivery(log: PushLog, now: Date): string {
   const status = getPushLogStatus(log, now);
   const sentText = `${log.sentCount.toLocaleString('en')} sent`;
-  if (status === 'rejected') return 'not sent';
+  if (status === 'rejected') return 'not sent, because the push service was unavailable';
   if (status === 'sending') return `${sentText} so far`;
   if (status === 'interrupted') return `interrupted, at least ${sentText}`;
   const failedText = `${log.failedCount.toLocaleString('en')} ${log.unconfirmedCount > 0 ? 'failed or unconfirmed' : 'failed'}`;
@@ -17,11 +17,12 @@ export function summarizeDelivery(log: PushLog, now: Date): string {
 export function describeDelivery(log: PushLog, now: Date): { title: string; message: string } {
   const status = getPushLogStatus(log, now);
   const { sentCount, failedCount, unconfirmedCount } = log;
-  if (status === 'sending')
+  if (status === 'sending') {
     return {
       title: 'Sending…',
       message: 'You can leave this screen. The result will be in your push history.',
     };
+  }
   if (status === 'rejected') {
     return {
       title: 'Push not sent',
@@ -43,11 +44,12 @@ export function describeDelivery(log: PushLog, now: Date): { title: string; mess
       message: `The push service did not answer for ${formatCount(unconfirmedCount, 'follower')}. It may have arrived for them.`,
     };
   }
-  if (!title)
+  if (!title) {
     return {
       title: 'Push not delivered',
       message: 'No follower could be reached. Your promotion is still published.',
     };
+  }
   return {
     title,
     message:

@@ -21,7 +21,7 @@ export function calculatePushQuota(sentInstants: Instant[]): PushQuota {
   };
 }
 
-/** The composer calls this to disable Send, and `reserveQuota` to reject the request. */
+/** The composer calls this to disable Send, and `checkPushEligibility` to reject the request. */
 export function getPushRejectionReason(
   restaurant: Restaurant | undefined,
   promotion: Promotion | undefined,

@@ -13,18 +13,19 @@ import type { CollectionName, RecordByCollection } from '@/src/types/records';
 import type { Owner, Restaurant } from '@/src/types/restaurant';
 
 import { decodeInstants, type DocumentFields } from './encoding';
-import { hasValidVariant, isHappyHourItem, isOpeningPeriod } from './value-guards';
+import { hasValidVariant, isHappyHourItem, isOpeningPeriod, isSpecialHours } from './value-guards';
 
 function decodeOwner(fields: DocumentFields): Owner {
   return decodeInstants({ isBeingDeleted: false, ...fields });
 }
 
 function decodeRestaurant(fields: DocumentFields): Restaurant {
-  const restaurant = decodeInstants<Restaurant>({ revision: 0, ...fields });
+  const restaurant = decodeInstants<Restaurant>({ revision: 0, specialHours: [], ...fields });
   return {
     ...restaurant,
     cuisineTags: restaurant.cuisineTags.filter(isString),
     openingHours: restaurant.openingHours.filter(isOpeningPeriod),
+    specialHours: restaurant.specialHours.filter(isSpecialHours),
     timeZone: isKnownTimeZone(restaurant.timeZone) ? restaurant.timeZone : 'UTC',
     currency: isKnownCurrency(restaurant.currency) ? restaurant.currency : UNKNOWN_CURRENCY,
   };
@@ -55,7 +56,7 @@ function getDefaultScope({ itemIds, status }: Offer): OfferScope | null {
 }
 
 function decodeOffer(fields: DocumentFields): Offer {
-  const offer = decodeInstants<Offer>(fields);
+  const offer = decodeInstants<Offer>({ recurrence: null, ...fields });
   return {
     ...offer,
     kind: 'offer',
@@ -65,7 +66,7 @@ function decodeOffer(fields: DocumentFields): Offer {
 }
 
 function decodeEvent(fields: DocumentFields): RestaurantEvent {
-  return { ...decodeInstants<RestaurantEvent>(fields), kind: 'event' };
+  return { ...decodeInstants<RestaurantEvent>({ recurrence: null, ...fields }), kind: 'event' };
 }
 
 function decodeHappyHour(fields: DocumentFields): HappyHour {
@@ -93,6 +94,7 @@ const DECODERS: { [Name in CollectionName]: (fields: DocumentFields) => RecordBy
     events: decodeEvent,
     happyHours: decodeHappyHour,
     pushLogs: decodePushLog,
+    scheduledPushes: decodeInstants,
   };
 
 export function decodeRecord<TName extends CollectionName>(

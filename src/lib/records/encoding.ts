@@ -7,6 +7,7 @@ const INSTANT_FIELD_NAMES = [
   'createdAt',
   'endsAt',
   'pushedAt',
+  'sendAt',
   'sentAt',
   'startsAt',
   'updatedAt',

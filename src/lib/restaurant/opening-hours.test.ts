@@ -2,42 +2,19 @@ import { createWeeklyWindow } from '@/src/lib/time/weekly-window';
 
 import {
   createNextPeriod,
-  describeOpeningState,
-  validateHours,
+  hasOverlappingPeriods,
   isOpenThroughout,
+  validateHours,
 } from './opening-hours';
 
-const MONDAY = '2027-01-11';
-const TUESDAY = '2027-01-12';
-
-const buildPeriod = (weekday, open, close, closed = false) => ({ weekday, open, close, closed });
-
-function describeStateAt(hours, date, time) {
-  return describeOpeningState(hours, new Date(`${date}T${time}Z`), {
-    timeZone: 'Europe/London',
-    uses24HourClock: true,
-  });
-}
-
-test.each([
-  [TUESDAY, '01:00', true],
-  [TUESDAY, '02:00', false],
-  [TUESDAY, '19:00', false],
-  [MONDAY, '01:00', false],
-  [MONDAY, '18:00', true],
-])('with Monday 18:00–02:00 and Tuesday closed, open on %s at %s is %p', (date, time, expected) => {
-  const hours = [buildPeriod(1, '18:00', '02:00'), buildPeriod(2, '18:00', '02:00', true)];
-
-  expect(describeStateAt(hours, date, time).isOpen).toBe(expected);
-});
+const buildPeriod = (weekday, open, close) => ({ weekday, open, close, closed: false });
 
 test('added periods do not overlap the existing ones', () => {
-  const periods = [buildPeriod(1, '11:00', '22:00')];
+  const periods = [{ open: '11:00', close: '22:00' }];
+  periods.push(createNextPeriod(periods));
+  periods.push(createNextPeriod(periods));
 
-  periods.push(createNextPeriod(1, periods));
-  periods.push(createNextPeriod(1, periods));
-
-  expect(validateHours(periods)).toBeUndefined();
+  expect(hasOverlappingPeriods(periods)).toBe(false);
 });
 
 describe('with two periods on Monday', () => {
@@ -45,15 +22,6 @@ describe('with two periods on Monday', () => {
 
   test('the hours are valid', () => {
     expect(validateHours(hours)).toBeUndefined();
-  });
-
-  test.each([
-    [MONDAY, '12:00', 'Open until 14:30'],
-    [MONDAY, '16:00', 'Closed · opens today at 17:30'],
-    [TUESDAY, '16:00', 'Closed · opens Monday at 11:30'],
-    ['2027-01-10', '16:00', 'Closed · opens tomorrow at 11:30'],
-  ])('the state on %s at %s is %p', (date, time, expected) => {
-    expect(describeStateAt(hours, date, time).text).toBe(expected);
   });
 
   test('isOpenThroughout is false for a window that spans two periods', () => {
@@ -66,7 +34,11 @@ describe('with two periods on Monday', () => {
 });
 
 test.each([
-  [[buildPeriod(1, '11:00', '11:00')], 'Monday opens and closes at the same time'],
+  [[buildPeriod(1, '00:00', '00:00'), buildPeriod(2, '00:00', '00:00')], undefined],
+  [
+    [buildPeriod(1, '11:00', '11:00'), buildPeriod(2, '10:00', '12:00')],
+    'Monday’s hours overlap Tuesday’s',
+  ],
   [
     [buildPeriod(1, '11:00', '15:00'), buildPeriod(1, '14:00', '22:00')],
     'Two periods on Monday overlap',
@@ -75,6 +47,6 @@ test.each([
     [buildPeriod(6, '20:00', '03:00'), buildPeriod(0, '02:00', '10:00')],
     'Saturday’s hours overlap Sunday’s',
   ],
-])('validateHours returns an error for %j', (hours, expected) => {
+])('validateHours(%j) returns %p', (hours, expected) => {
   expect(validateHours(hours)).toBe(expected);
 });

@@ -1,22 +1,18 @@
-import { minutesInDay } from 'date-fns/constants';
-import { minBy, sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array';
+import { isEqual } from 'es-toolkit/predicate';
 
-import { MAX_COUNT } from '@/src/lib/limits';
-import { getMinuteOfDay, WEEKDAYS } from '@/src/lib/time/calendar';
-import { formatTime, formatWeekdays, getWeekdayName } from '@/src/lib/time/format';
+import { WEEKDAYS } from '@/src/lib/time/calendar';
+import { formatTimeRange, formatWeekdays, getWeekdayName } from '@/src/lib/time/format';
 import {
-  areWindowsOverlapping,
   containsMinute,
-  countMinutesForward,
   createWeeklyWindow,
-  getMinuteOfWeek,
   type WeeklyWindow,
 } from '@/src/lib/time/weekly-window';
-import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
-import type { DisplaySettings } from '@/src/types/display';
-import type { OpeningPeriod } from '@/src/types/restaurant';
+import type { ClockSettings } from '@/src/types/display';
+import type { OpeningPeriod, TimePeriod } from '@/src/types/restaurant';
 
-const DEFAULT_PERIOD = { open: '11:00', close: '22:00', closed: false };
+export const DEFAULT_PERIOD: TimePeriod = { open: '11:00', close: '22:00' };
+export const ALL_DAY_PERIOD: TimePeriod = { open: '00:00', close: '00:00' };
 const SUGGESTED_PERIODS = [
   { open: '18:00', close: '22:00' },
   { open: '12:00', close: '15:00' },
@@ -36,8 +32,12 @@ export function listDayPeriods(hours: OpeningPeriod[], weekday: number): Opening
   return hours.filter((period) => period.weekday === weekday);
 }
 
+export function createOpeningPeriods(periods: TimePeriod[], weekday: number): OpeningPeriod[] {
+  return periods.map(({ open, close }) => ({ weekday, open, close, closed: false }));
+}
+
 export function createDefaultHours(): OpeningPeriod[] {
-  return copyPeriodsToWeekdays([], [{ ...DEFAULT_PERIOD, weekday: 0 }], WEEKDAYS);
+  return copyPeriodsToWeekdays([], createOpeningPeriods([DEFAULT_PERIOD], 0), WEEKDAYS);
 }
 
 /** Replaces the periods of each of `weekdays` with `periods`. */
@@ -71,68 +71,52 @@ export function isOpenThroughout(hours: OpeningPeriod[], window: WeeklyWindow): 
   );
 }
 
-/**
- * Returns the first of `SUGGESTED_PERIODS` that overlaps none of `dayPeriods`, or `DEFAULT_PERIOD`.
- */
-export function createNextPeriod(weekday: number, dayPeriods: OpeningPeriod[]): OpeningPeriod {
-  const suggestions = SUGGESTED_PERIODS.map((times) => ({ ...times, weekday, closed: false }));
+/** `periods` all start on the same day. */
+export function hasOverlappingPeriods(periods: TimePeriod[]): boolean {
+  return validateDayHours(createOpeningPeriods(periods, 0), 0) !== undefined;
+}
+
+/** Returns the first of `SUGGESTED_PERIODS` that overlaps none of `periods`, or `DEFAULT_PERIOD`. */
+export function createNextPeriod(periods: TimePeriod[]): TimePeriod {
   return (
-    suggestions.find((period) => !validateHours([...dayPeriods, period])) ?? {
-      ...DEFAULT_PERIOD,
-      weekday,
-    }
+    SUGGESTED_PERIODS.find((period) => !hasOverlappingPeriods([...periods, period])) ??
+    DEFAULT_PERIOD
   );
 }
 
-export function validateHours(hours: OpeningPeriod[]): string | undefined {
+/** Returns an error message if another period starts during a period of `weekday`. */
+export function validateDayHours(hours: OpeningPeriod[], weekday: number): string | undefined {
+  const dayName = getWeekdayName(weekday);
   const openPeriods = listOpenPeriods(hours);
-  for (const period of openPeriods) {
-    const dayName = getWeekdayName(period.weekday);
-    if (period.open === period.close) return `${dayName} opens and closes at the same time`;
-    if (listDayPeriods(hours, period.weekday).length > MAX_COUNT.periodsPerWeekday) {
-      return `${dayName} can have up to ${MAX_COUNT.periodsPerWeekday} periods`;
-    }
+  for (const period of listDayPeriods(openPeriods, weekday)) {
     const overlappingPeriod = openPeriods.find(
-      (other) => other !== period && areWindowsOverlapping(getWindow(period), getWindow(other)),
+      (other) =>
+        other !== period && containsMinute(getWindow(period), getWindow(other).startMinute),
     );
-    if (overlappingPeriod?.weekday === period.weekday) return `Two periods on ${dayName} overlap`;
-    if (overlappingPeriod)
+    if (overlappingPeriod?.weekday === weekday) return `Two periods on ${dayName} overlap`;
+    if (overlappingPeriod) {
       return `${dayName}’s hours overlap ${getWeekdayName(overlappingPeriod.weekday)}’s`;
+    }
   }
   return undefined;
 }
 
-function findCurrentPeriod(
-  hours: OpeningPeriod[],
-  now: Date,
-  timeZone: string,
-): OpeningPeriod | undefined {
-  const minuteOfWeek = getMinuteOfWeek(convertToLocalDateTime(now, timeZone));
-  return listOpenPeriods(hours).find((period) => containsMinute(getWindow(period), minuteOfWeek));
+export function validateHours(hours: OpeningPeriod[]): string | undefined {
+  return WEEKDAYS.map((weekday) => validateDayHours(hours, weekday)).find(Boolean);
 }
 
-/** For example "Open until 22:00" and "Closed · opens tomorrow at 11:00". */
-export function describeOpeningState(
-  hours: OpeningPeriod[],
-  now: Date,
-  displaySettings: DisplaySettings,
-): { isOpen: boolean; text: string } {
-  const currentPeriod = findCurrentPeriod(hours, now, displaySettings.timeZone);
-  if (currentPeriod) {
-    return { isOpen: true, text: `Open until ${formatTime(currentPeriod.close, displaySettings)}` };
-  }
+/** For example "Closed", "Open 24 hours" and "12:00–15:00, 18:00–22:00". */
+export function describePeriods(periods: TimePeriod[], clockSettings: ClockSettings): string {
+  if (periods.some(isAllDayPeriod)) return 'Open 24 hours';
+  return (
+    sortBy(periods, ['open'])
+      .map(({ open, close }) => formatTimeRange(open, close, clockSettings))
+      .join(', ') || 'Closed'
+  );
+}
 
-  const localNow = convertToLocalDateTime(now, displaySettings.timeZone);
-  const countMinutesUntil = (period: OpeningPeriod): number =>
-    countMinutesForward(getMinuteOfWeek(localNow), getWindow(period).startMinute);
-  const nextPeriod = minBy(listOpenPeriods(hours), countMinutesUntil);
-  if (!nextPeriod) return { isOpen: false, text: 'Closed' };
-
-  const minutesFromMidnight = getMinuteOfDay(localNow.time) + countMinutesUntil(nextPeriod);
-  const dayOffset = Math.floor(minutesFromMidnight / minutesInDay);
-  const dayName = ['today', 'tomorrow'][dayOffset] ?? getWeekdayName(nextPeriod.weekday);
-  const openingTime = formatTime(nextPeriod.open, displaySettings);
-  return { isOpen: false, text: `Closed · opens ${dayName} at ${openingTime}` };
+export function isAllDayPeriod({ open, close }: TimePeriod): boolean {
+  return isEqual({ open, close }, ALL_DAY_PERIOD);
 }
 
 /** For example "Open Tue–Sun". */

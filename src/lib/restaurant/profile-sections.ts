@@ -1,21 +1,45 @@
+import { intersection } from 'es-toolkit/array';
+
 import type { ProfileFormValues } from './profile-form';
 
-interface ProfileSection {
-  id: string;
+export type ProfileSectionId = 'details' | 'location' | 'photos' | 'hours';
+
+/** A page is one tab of the profile editor, or one step of the setup. */
+export interface ProfilePage {
   title: string;
-  fieldNames: (keyof ProfileFormValues)[];
+  sectionIds: ProfileSectionId[];
 }
 
-/** The setup shows these as steps, and the profile editor as tabs. */
-export const PROFILE_SECTIONS: ProfileSection[] = [
-  { id: 'details', title: 'Details', fieldNames: ['name', 'cuisineTags', 'phone', 'currency'] },
-  { id: 'location', title: 'Location', fieldNames: ['address', 'coordinates', 'placeId'] },
-  { id: 'photos', title: 'Photos & hours', fieldNames: ['logo', 'cover', 'openingHours'] },
+const FIELD_NAMES_BY_SECTION: Record<ProfileSectionId, (keyof ProfileFormValues)[]> = {
+  details: ['name', 'cuisineTags', 'phone', 'currency'],
+  location: ['address', 'coordinates', 'placeId'],
+  photos: ['logo', 'cover'],
+  hours: ['openingHours'],
+};
+
+const DETAILS_PAGE: ProfilePage = { title: 'Details', sectionIds: ['details'] };
+const LOCATION_PAGE: ProfilePage = { title: 'Location', sectionIds: ['location'] };
+
+export const SETUP_PAGES: ProfilePage[] = [
+  DETAILS_PAGE,
+  LOCATION_PAGE,
+  { title: 'Photos & hours', sectionIds: ['photos', 'hours'] },
 ];
 
-/** Returns the index of the first of `PROFILE_SECTIONS` that has any of `invalidFieldNames`. */
-export function findFirstInvalidSection(invalidFieldNames: string[]): number {
-  return PROFILE_SECTIONS.findIndex(({ fieldNames }) =>
-    fieldNames.some((name) => invalidFieldNames.includes(name)),
+export const EDITOR_PAGES: ProfilePage[] = [
+  DETAILS_PAGE,
+  LOCATION_PAGE,
+  { title: 'Photos', sectionIds: ['photos'] },
+  { title: 'Hours', sectionIds: ['hours'] },
+];
+
+export function listPageFieldNames(page: ProfilePage | undefined): (keyof ProfileFormValues)[] {
+  return page?.sectionIds.flatMap((sectionId) => FIELD_NAMES_BY_SECTION[sectionId]) ?? [];
+}
+
+/** Returns the index of the first of `pages` that has any of `invalidFieldNames`. */
+export function findFirstInvalidPage(pages: ProfilePage[], invalidFieldNames: string[]): number {
+  return pages.findIndex(
+    (page) => intersection<string>(listPageFieldNames(page), invalidFieldNames).length > 0,
   );
 }

@@ -1,10 +1,16 @@
 import { addDays } from 'date-fns/addDays';
-import { minutesInHour } from 'date-fns/constants';
+import { daysInYear, millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
-import type { LocalDate, LocalDateTime, LocalRange, LocalTime } from '@/src/types/time';
+import type {
+  LocalDate,
+  LocalDateTime,
+  LocalRange,
+  LocalTime,
+  MinuteRange,
+} from '@/src/types/time';
 
 import { convertToInstant, convertToLocalDateTime } from './zoned-time';
 
@@ -21,6 +27,42 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 
 export function getWeekday(date: LocalDate): number {
   return parseISO(date).getDay();
+}
+
+/** Returns the first date within a year from `firstDate` for which `isMatch` is true. */
+export function findDate(
+  firstDate: LocalDate,
+  isMatch: (date: LocalDate) => boolean,
+): LocalDate | undefined {
+  for (let dayCount = 0; dayCount <= daysInYear; dayCount += 1) {
+    const date = addLocalDays(firstDate, dayCount);
+    if (isMatch(date)) return date;
+  }
+  return undefined;
+}
+
+/** Lists the dates from Monday to Sunday of the week that contains `date`. */
+export function listWeekDates(date: LocalDate): LocalDate[] {
+  const dayIndex = WEEKDAYS.indexOf(getWeekday(date));
+  return WEEKDAYS.map((_weekday, index) => addLocalDays(date, index - dayIndex));
+}
+
+/** `minute` counts from the midnight that starts `date`, and can exceed one day. */
+export function convertMinuteToDateTime(date: LocalDate, minute: number): LocalDateTime {
+  return convertToLocalDateTime(Date.parse(date) + minute * millisecondsInMinute, 'UTC');
+}
+
+/** This is the inverse of `convertMinuteToDateTime`. */
+export function countMinutesFromDate(date: LocalDate, dateTime: LocalDateTime): number {
+  return countDaysBetween(date, dateTime.date) * minutesInDay + getMinuteOfDay(dateTime.time);
+}
+
+/** The range ends on the next day unless `endTime` is after `startTime`. */
+export function createMinuteRange(startTime: LocalTime, endTime: LocalTime): MinuteRange {
+  return {
+    startMinute: getMinuteOfDay(startTime),
+    endMinute: getMinuteOfDay(endTime) + (endTime > startTime ? 0 : minutesInDay),
+  };
 }
 
 export function getMinuteOfDay(time: LocalTime): number {

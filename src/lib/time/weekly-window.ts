@@ -2,7 +2,7 @@ import { daysInWeek, minutesInDay } from 'date-fns/constants';
 
 import type { LocalDateTime, LocalTime, WeeklySchedule } from '@/src/types/time';
 
-import { getMinuteOfDay, getWeekday } from './calendar';
+import { createMinuteRange, getMinuteOfDay, getWeekday } from './calendar';
 
 const MINUTES_IN_WEEK = daysInWeek * minutesInDay;
 
@@ -22,10 +22,10 @@ export function createWeeklyWindow(
   startTime: LocalTime,
   endTime: LocalTime,
 ): WeeklyWindow {
-  const difference = getMinuteOfDay(endTime) - getMinuteOfDay(startTime);
+  const { startMinute, endMinute } = createMinuteRange(startTime, endTime);
   return {
-    startMinute: weekday * minutesInDay + getMinuteOfDay(startTime),
-    durationMinutes: (difference + minutesInDay) % minutesInDay,
+    startMinute: weekday * minutesInDay + startMinute,
+    durationMinutes: endMinute - startMinute,
   };
 }
 

@@ -13,6 +13,7 @@ import { SectionHeading } from '@/src/components/ui/section-heading';
 import { Typography } from '@/src/components/ui/typography';
 import { useNow } from '@/src/hooks/use-now';
 import { describeOpenDays } from '@/src/lib/restaurant/opening-hours';
+import type { ProfileSectionId } from '@/src/lib/restaurant/profile-sections';
 import { formatTimeZone } from '@/src/lib/time/format';
 import { useRestaurant } from '@/src/providers/restaurant-provider';
 import { commonStyles } from '@/src/theme';
@@ -21,7 +22,7 @@ export default function ProfileRoute(): ReactNode {
   const router = useRouter();
   const now = useNow();
   const { phone, currency, cuisineTags, address, timeZone, openingHours } = useRestaurant();
-  const editSection = (section: string): void =>
+  const editSection = (section: ProfileSectionId): void =>
     router.navigate({ pathname: '/profile/edit', params: { section } });
 
   return (
@@ -44,10 +45,22 @@ export default function ProfileRoute(): ReactNode {
             onPress={() => editSection('location')}
           />
           <ListRow
-            icon="time-outline"
-            title="Photos & hours"
-            detail={describeOpenDays(openingHours)}
+            icon="images-outline"
+            title="Photos"
+            detail="Logo and cover"
             onPress={() => editSection('photos')}
+          />
+          <ListRow
+            icon="time-outline"
+            title="Opening hours"
+            detail={describeOpenDays(openingHours)}
+            onPress={() => editSection('hours')}
+          />
+          <ListRow
+            icon="lock-closed-outline"
+            title="Closures"
+            detail="Close today, or plan holidays and special hours"
+            onPress={() => router.navigate('/hours')}
           />
           <ListRow
             icon="eye-outline"

@@ -6,37 +6,37 @@ import { SubmitButton } from '@/src/components/form/write-buttons';
 import { ProfileSections } from '@/src/components/profile/profile-sections';
 import { useProfileEditor } from '@/src/components/profile/use-profile-editor';
 import { Chip, ChipScroller } from '@/src/components/ui/chip';
-import { PROFILE_SECTIONS } from '@/src/lib/restaurant/profile-sections';
+import { EDITOR_PAGES } from '@/src/lib/restaurant/profile-sections';
 
 export default function EditProfileRoute(): ReactNode {
   const { section } = useLocalSearchParams<{ section?: string }>();
   const initialIndex = Math.max(
     0,
-    PROFILE_SECTIONS.findIndex(({ id }) => id === section),
+    EDITOR_PAGES.findIndex(({ sectionIds }) => sectionIds[0] === section),
   );
-  const { editor, lockedCurrency, sectionIndex, setSectionIndex } = useProfileEditor(initialIndex);
+  const { editor, lockedCurrency, pageIndex, setPageIndex } = useProfileEditor(initialIndex);
 
   return (
     <EditorScreen
       title="Edit profile"
       editor={editor}
-      pageIndex={sectionIndex}
+      pageIndex={pageIndex}
       toolbar={
         <ChipScroller>
-          {PROFILE_SECTIONS.map(({ id, title }, index) => (
+          {EDITOR_PAGES.map(({ title }, index) => (
             <Chip
-              key={id}
+              key={title}
               role="radio"
               label={title}
-              isSelected={index === sectionIndex}
-              onPress={() => setSectionIndex(index)}
+              isSelected={index === pageIndex}
+              onPress={() => setPageIndex(index)}
             />
           ))}
         </ChipScroller>
       }
       footer={<SubmitButton label="Save" isLoading={editor.isSaving} onPress={editor.submitForm} />}
     >
-      <ProfileSections sectionIndex={sectionIndex} lockedCurrency={lockedCurrency} />
+      <ProfileSections page={EDITOR_PAGES[pageIndex]} lockedCurrency={lockedCurrency} />
     </EditorScreen>
   );
 }

@@ -28,8 +28,9 @@ export function parseStateCell(
   role: 'available' | 'shown' | 'hidden',
 ): ItemState | undefined {
   const flag = parseFlag(cell);
-  if (flag === undefined)
+  if (flag === undefined) {
     return STATES_BY_WORD.find(([words]) => words.includes(normalizeName(cell)))?.[1];
+  }
   if (role === 'available') return { available: flag };
   return { isHidden: role === 'hidden' ? flag : !flag };
 }

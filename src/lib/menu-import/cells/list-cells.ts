@@ -40,8 +40,9 @@ function indexAliases<TValue extends string>(
 ): Map<string, TValue[]> {
   const valuesByAlias = new Map<string, TValue[]>();
   for (const [value, aliases] of Object.entries<string>(aliasesByValue)) {
-    for (const alias of aliases.split(', '))
+    for (const alias of aliases.split(', ')) {
       valuesByAlias.set(alias, [...(valuesByAlias.get(alias) ?? []), value as TValue]);
+    }
   }
   return valuesByAlias;
 }

@@ -50,8 +50,9 @@ function validateLimits(itemCount: number, categoryCount: number): string | unde
   if (itemCount > MAX_COUNT.menuItems) {
     return `${ITEM_LIMIT_MESSAGE}, counting each size. Remove at least ${formatCount(itemCount - MAX_COUNT.menuItems, 'price')} and try again.`;
   }
-  if (categoryCount > MAX_COUNT.categories)
+  if (categoryCount > MAX_COUNT.categories) {
     return `${CATEGORY_LIMIT_MESSAGE}, and this would make ${categoryCount}. Combine some and try again.`;
+  }
   return undefined;
 }
 
@@ -83,10 +84,11 @@ function mergeMenu(
   const mergedItems = matchDishes(importedItems, menu).flatMap(
     ({ importedItems: dishItems, storedDishes }) => {
       try {
-        if (storedDishes.length > 1)
+        if (storedDishes.length > 1) {
           throw new UserError(
             'Several of your items have this name. Give its current category, or rename one of them.',
           );
+        }
         return mergeDish(dishItems, storedDishes[0], {
           restaurantId,
           currency,
@@ -95,8 +97,9 @@ function mergeMenu(
         });
       } catch (error) {
         if (!(error instanceof UserError)) throw error;
-        for (const { rowNumber, name } of dishItems)
+        for (const { rowNumber, name } of dishItems) {
           rowErrors.push({ rowNumber, name, message: error.message });
+        }
         return [];
       }
     },
@@ -131,12 +134,13 @@ export function planImport(
     const { item, storedItem, importedItem } = plannedItem;
     if (!storedItem) return enabledKinds.includes('newItem') ? plannedItem : [];
     const priceError = priceErrors.get(item.id);
-    if (priceError && importedItem)
+    if (priceError && importedItem) {
       rowErrors.push({
         rowNumber: importedItem.rowNumber,
         name: item.name,
         message: `Its price is not changed. ${priceError}.`,
       });
+    }
     return {
       ...plannedItem,
       item: revertDisabledChanges(

@@ -31,10 +31,12 @@ function mergeAvailability(
   { available, isHidden }: ItemState,
 ): Availability {
   if (isHidden) return HIDDEN;
-  if (storedAvailability.isHidden && isHidden === false)
+  if (storedAvailability.isHidden && isHidden === false) {
     return available === false ? SOLD_OUT : AVAILABLE;
-  if (available === undefined || available === storedAvailability.available)
+  }
+  if (available === undefined || available === storedAvailability.available) {
     return pick(storedAvailability, AVAILABILITY_FIELD_NAMES);
+  }
   return available ? AVAILABLE : SOLD_OUT;
 }
 
@@ -72,14 +74,16 @@ function mergeSharedFields(
 
 function findStoredSize({ sizeLabel }: ImportedItem, { items }: Dish): MenuItem | undefined {
   if (sizeLabel === '') {
-    if (items.length > 1)
+    if (items.length > 1) {
       throw new UserError('This item has sizes on your menu, but the row names no size.');
+    }
     return items[0];
   }
-  if (!items[0].variant)
+  if (!items[0].variant) {
     throw new UserError(
       'This item is on your menu without sizes. Add its sizes there, or delete it first.',
     );
+  }
   return items.find(
     ({ variant }) => normalizeName(variant?.label ?? '') === normalizeName(sizeLabel),
   );
@@ -100,8 +104,9 @@ export function mergeDish(
     if (storedItem) importedItemsByStoredItem.set(storedItem, importedItem);
     else newSizes.push(importedItem);
   }
-  if (newSizes.length > 0 && storedItems.length + newSizes.length > MAX_COUNT.sizes)
+  if (newSizes.length > 0 && storedItems.length + newSizes.length > MAX_COUNT.sizes) {
     throw new UserError(SIZE_LIMIT_MESSAGE);
+  }
 
   const sharedFields = mergeSharedFields(importedItems, storedItems[0], mergeContext);
   const dish = storedDish ?? {

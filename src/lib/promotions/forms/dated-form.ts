@@ -1,16 +1,22 @@
+import { daysInWeek, minutesInDay } from 'date-fns/constants';
 import Joi from 'joi';
 
 import { FieldError } from '@/src/lib/errors';
 import { createImageValue, imageSchema } from '@/src/lib/images';
 import { MAX_LENGTH } from '@/src/lib/limits';
+import { restoreLocalDateTime } from '@/src/lib/promotions/recurrence';
 import { hasEnded } from '@/src/lib/promotions/status';
-import { convertToInstant, convertToLocalDateTime } from '@/src/lib/time/zoned-time';
+import { countMinutesFromDate, getMinuteOfDay } from '@/src/lib/time/calendar';
+import { convertToInstant } from '@/src/lib/time/zoned-time';
 import { createRule, createTextSchema } from '@/src/lib/validation';
 import type { ImageValue } from '@/src/types/image';
 import type { Offer } from '@/src/types/promotion';
-import type { LocalDateTime } from '@/src/types/time';
+import type { LocalDate, LocalDateTime, LocalRange } from '@/src/types/time';
 
-type DatedFields = Pick<Offer, 'title' | 'description' | 'imageUrl' | 'startsAt' | 'endsAt'>;
+type DatedFields = Pick<
+  Offer,
+  'title' | 'description' | 'imageUrl' | 'startsAt' | 'endsAt' | 'recurrence'
+>;
 
 export interface DatedFormValues {
   title: string;
@@ -18,6 +24,8 @@ export interface DatedFormValues {
   image: ImageValue | null;
   start: LocalDateTime;
   end: LocalDateTime;
+  isWeekly: boolean;
+  untilDate: LocalDate | null;
 }
 
 export const titleSchema = createTextSchema(MAX_LENGTH.promotionTitle, 'Enter a title');
@@ -27,19 +35,43 @@ export function createDatedValues(fields: DatedFields, timeZone: string): DatedF
     title: fields.title,
     description: fields.description,
     image: createImageValue(fields.imageUrl),
-    start: convertToLocalDateTime(fields.startsAt, timeZone),
-    end: convertToLocalDateTime(fields.endsAt, timeZone),
+    start: restoreLocalDateTime(fields.startsAt, fields.recurrence?.startTime, timeZone),
+    end: restoreLocalDateTime(fields.endsAt, fields.recurrence?.endTime, timeZone),
+    isWeekly: fields.recurrence !== null,
+    untilDate: fields.recurrence?.untilDate ?? null,
   };
 }
 
+export function createEmptyDatedValues(range: LocalRange): DatedFormValues {
+  return { title: '', description: '', image: null, ...range, isWeekly: false, untilDate: null };
+}
+
 export function buildDatedFields(values: DatedFormValues, timeZone: string): DatedFields {
+  const { start, end, isWeekly, untilDate } = values;
   return {
     title: values.title,
     description: values.description,
     imageUrl: values.image?.uri ?? null,
-    startsAt: convertToInstant(values.start, timeZone),
-    endsAt: convertToInstant(values.end, timeZone),
+    startsAt: convertToInstant(start, timeZone),
+    endsAt: convertToInstant(end, timeZone),
+    recurrence: isWeekly
+      ? { frequency: 'weekly', startTime: start.time, endTime: end.time, untilDate }
+      : null,
   };
+}
+
+function validateWeekly(isWeekly: boolean, { start, end }: DatedFormValues): string | undefined {
+  const durationMinutes = countMinutesFromDate(start.date, end) - getMinuteOfDay(start.time);
+  return isWeekly && durationMinutes > daysInWeek * minutesInDay
+    ? 'To repeat weekly, it can last up to 7 days'
+    : undefined;
+}
+
+function validateUntilDate(
+  untilDate: LocalDate,
+  { start, isWeekly }: DatedFormValues,
+): string | undefined {
+  return isWeekly && untilDate < start.date ? 'The last day cannot be before the start' : undefined;
 }
 
 export function createDatedSchemaKeys(timeZone: string): Joi.SchemaMap<DatedFormValues> {
@@ -54,6 +86,8 @@ export function createDatedSchemaKeys(timeZone: string): Joi.SchemaMap<DatedForm
     image: imageSchema,
     start: Joi.object(),
     end: Joi.object().custom(createRule(validateEnd)),
+    isWeekly: Joi.boolean().custom(createRule(validateWeekly)),
+    untilDate: Joi.string().allow(null).custom(createRule(validateUntilDate)),
   };
 }
 

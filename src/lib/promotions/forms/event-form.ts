@@ -3,7 +3,7 @@ import Joi from 'joi';
 import { MAX_COUNT, MAX_LENGTH } from '@/src/lib/limits';
 import { addLocalDays } from '@/src/lib/time/calendar';
 import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
-import { createRule, createTextSchema, validateInteger, parseInteger } from '@/src/lib/validation';
+import { createRule, createTextSchema, parseInteger, validateInteger } from '@/src/lib/validation';
 import type { EventCategory, PromotionFields, RestaurantEvent } from '@/src/types/promotion';
 
 import {
@@ -11,6 +11,7 @@ import {
   buildDatedFields,
   createDatedSchemaKeys,
   createDatedValues,
+  createEmptyDatedValues,
   type DatedFormValues,
 } from './dated-form';
 import type { PromotionFormContext, PromotionFormDefinition } from './form-definition';
@@ -27,11 +28,10 @@ function createEmptyValues(formContext: PromotionFormContext, now: Date): EventF
     1,
   );
   return {
-    title: '',
-    description: '',
-    image: null,
-    start: { date: tomorrow, time: '19:00' },
-    end: { date: tomorrow, time: '22:00' },
+    ...createEmptyDatedValues({
+      start: { date: tomorrow, time: '19:00' },
+      end: { date: tomorrow, time: '22:00' },
+    }),
     category: 'gathering',
     venue: formContext.restaurantAddress,
     capacity: '',
@@ -56,7 +56,7 @@ function createSchema({
   return Joi.object({
     ...createDatedSchemaKeys(displaySettings.timeZone),
     category: Joi.string(),
-    venue: createTextSchema(MAX_LENGTH.address, 'Enter the venue'),
+    venue: createTextSchema(MAX_LENGTH.address),
     capacity: Joi.string()
       .trim()
       .allow('')
@@ -66,13 +66,13 @@ function createSchema({
 
 function buildFields(
   values: EventFormValues,
-  { displaySettings }: PromotionFormContext,
+  { displaySettings, restaurantAddress }: PromotionFormContext,
 ): PromotionFields<'event'> {
   return {
     ...buildDatedFields(values, displaySettings.timeZone),
     kind: 'event',
     category: values.category,
-    venue: values.venue,
+    venue: values.venue || restaurantAddress,
     capacity: values.capacity === '' ? null : parseInteger(values.capacity),
   };
 }

@@ -3,10 +3,10 @@ import Joi from 'joi';
 import { FieldError } from '@/src/lib/errors';
 import { MAX_COUNT, MAX_LENGTH, MAX_OFFER_PERCENT } from '@/src/lib/limits';
 import { formatPrice, formatPriceInput } from '@/src/lib/money/format-price';
-import { validatePrice, parseValidPrice } from '@/src/lib/money/price-input';
+import { parseValidPrice, validatePrice } from '@/src/lib/money/price-input';
 import { addLocalDays } from '@/src/lib/time/calendar';
 import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
-import { createRule, createTextSchema, validateInteger, parseInteger } from '@/src/lib/validation';
+import { createRule, createTextSchema, parseInteger, validateInteger } from '@/src/lib/validation';
 import type { DiscountType, Offer, OfferScope, PromotionFields } from '@/src/types/promotion';
 
 import {
@@ -14,6 +14,7 @@ import {
   buildDatedFields,
   createDatedSchemaKeys,
   createDatedValues,
+  createEmptyDatedValues,
   type DatedFormValues,
 } from './dated-form';
 import type { PromotionFormContext, PromotionFormDefinition } from './form-definition';
@@ -32,15 +33,21 @@ export interface OfferFormValues extends DatedFormValues {
 }
 
 const DEFAULT_DURATION_DAYS = 7;
+const DISCOUNT_FIELD_NAMES = {
+  percent: 'percent',
+  amount: 'amount',
+  text: 'discountText',
+} as const;
+/** A blank discount is valid in a draft, and `assertFieldsPublishable` rejects it otherwise. */
+const discountSchema = Joi.string().trim().allow('');
 
 function createEmptyValues({ displaySettings }: PromotionFormContext, now: Date): OfferFormValues {
   const start = convertToLocalDateTime(now, displaySettings.timeZone);
   return {
-    title: '',
-    description: '',
-    image: null,
-    start,
-    end: { date: addLocalDays(start.date, DEFAULT_DURATION_DAYS - 1), time: '23:59' },
+    ...createEmptyDatedValues({
+      start,
+      end: { date: addLocalDays(start.date, DEFAULT_DURATION_DAYS - 1), time: '23:59' },
+    }),
     discountType: 'percent',
     percent: '',
     amount: '',
@@ -56,8 +63,11 @@ function createValues(offer: Offer, { displaySettings }: PromotionFormContext): 
   return {
     ...createDatedValues(offer, displaySettings.timeZone),
     discountType,
-    percent: discountType === 'percent' ? String(discountValue) : '',
-    amount: discountType === 'amount' ? formatPriceInput(discountValue ?? 0, displaySettings) : '',
+    percent: discountType === 'percent' ? String(discountValue ?? '') : '',
+    amount:
+      discountType === 'amount' && discountValue
+        ? formatPriceInput(discountValue, displaySettings)
+        : '',
     discountText: discountText ?? '',
     scope,
     itemIds,
@@ -87,15 +97,17 @@ function createSchema({
     discountType: Joi.string(),
     percent: Joi.when('discountType', {
       is: 'percent',
-      then: Joi.custom(createRule((text: string) => validateInteger(text, MAX_OFFER_PERCENT))),
+      then: discountSchema.custom(
+        createRule((text: string) => validateInteger(text, MAX_OFFER_PERCENT)),
+      ),
     }),
     amount: Joi.when('discountType', {
       is: 'amount',
-      then: Joi.custom(createRule(validateAmount)),
+      then: discountSchema.custom(createRule(validateAmount)),
     }),
     discountText: Joi.when('discountType', {
       is: 'text',
-      then: createTextSchema(MAX_LENGTH.discountText, 'Say what diners get'),
+      then: createTextSchema(MAX_LENGTH.discountText),
     }),
     scope: Joi.any(),
     itemIds: Joi.array()
@@ -110,6 +122,7 @@ function parseDiscountValue(
   values: OfferFormValues,
   { displaySettings }: PromotionFormContext,
 ): number | null {
+  if (values[DISCOUNT_FIELD_NAMES[values.discountType]] === '') return null;
   if (values.discountType === 'percent') return parseInteger(values.percent);
   return values.discountType === 'amount' ? parseValidPrice(values.amount, displaySettings) : null;
 }
@@ -123,7 +136,7 @@ function buildFields(
     kind: 'offer',
     discountType: values.discountType,
     discountValue: parseDiscountValue(values, formContext),
-    discountText: values.discountType === 'text' ? values.discountText : null,
+    discountText: values.discountType === 'text' ? values.discountText || null : null,
     scope: values.scope,
     itemIds:
       values.scope === 'items'
@@ -134,6 +147,9 @@ function buildFields(
 }
 
 function assertFieldsPublishable(fields: PromotionFields<'offer'>, now: Date): void {
+  if (fields.discountValue === null && fields.discountText === null) {
+    throw new FieldError(DISCOUNT_FIELD_NAMES[fields.discountType], 'Enter the discount');
+  }
   if (fields.scope === null) throw new FieldError('scope', 'Choose what the offer applies to');
   if (fields.scope === 'items' && fields.itemIds.length === 0) {
     throw new FieldError('itemIds', 'Choose at least one item');
