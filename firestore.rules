@@ -160,12 +160,19 @@ service cloud.firestore {
         return isInteger(restaurant.happyHourRevision, storedRevision, storedRevision + 1);
       }
 
+      function isWebsiteUrl(value) {
+        return value == null || (isText(value, 1, 200) && value.matches('https?://[^ ]+'));
+      }
+
       function isValidRestaurant(restaurant) {
         return hasKeys(restaurant, [
             'id', 'ownerId', 'name', 'cuisineTags', 'phone', 'address', 'lat', 'lng', 'placeId',
             'logoUrl', 'coverUrl', 'openingHours', 'status', 'timeZone', 'currency',
             'happyHourRevision', 'updatedAt'
-          ], ['revision', 'specialHours'])
+          ], ['revision', 'specialHours', 'isPagePublic', 'description', 'websiteUrl'])
+          && restaurant.get('isPagePublic', false) is bool
+          && isText(restaurant.get('description', ''), 0, 300)
+          && isWebsiteUrl(restaurant.get('websiteUrl', null))
           && restaurant.get('revision', 0) is int
           && restaurant.id == id
           && restaurant.ownerId == id
@@ -395,6 +402,10 @@ service cloud.firestore {
         && (resource == null || isOwnFollower(resource.data))
         && isValidFollower(request.resource.data)
         && isPublished(request.resource.data.restaurantId);
+    }
+
+    match /restaurantStats/{id} {
+      allow get: if isOwner(id);
     }
 
     match /scheduledPushes/{id} {

@@ -4,6 +4,7 @@ import { ConnectionError, PhotoMissingError } from '@/src/lib/errors';
 import type { FileService } from '@/src/services/file-service';
 import type { FileUploader } from '@/src/services/media-store';
 import type { NetworkMonitor } from '@/src/services/network-monitor';
+import type { ShareService } from '@/src/services/share-service';
 
 export const browserNetworkMonitor: NetworkMonitor = {
   subscribe(listener) {
@@ -44,5 +45,15 @@ export const browserFileService: FileService = {
     link.href = URL.createObjectURL(new Blob([text], { type: 'text/csv' }));
     link.download = fileName;
     link.click();
+  },
+};
+
+export const browserShareService: ShareService = {
+  async shareText(text) {
+    window.prompt('A phone opens its share sheet with this text:', text);
+  },
+
+  async printHtml(html) {
+    window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
   },
 };

@@ -7,6 +7,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 import { deleteUnusedImages } from '@/functions/src/images/delete-images';
 import { sendScheduledPushes } from '@/functions/src/pushes/send-scheduled-pushes';
+import { recordFollowerCounts } from '@/functions/src/record-follower-counts';
 import { runStatusJob } from '@/functions/src/status-job';
 
 import { loggingPushSender } from './functions/logging-push-sender';
@@ -34,6 +35,7 @@ async function serveApp(hostType = 'localhost'): Promise<void> {
     (now) => sendScheduledPushes({ db: admin.db, pushSender: loggingPushSender }, now),
     millisecondsInMinute,
   );
+  scheduleJob((now) => recordFollowerCounts(admin.db, now), millisecondsInDay);
   scheduleJob((now) => deleteUnusedImages(admin.db, now), millisecondsInDay);
 
   console.log(`\nTest login: ${DEMO_LOGIN.email} / ${DEMO_LOGIN.password}`);

@@ -4,36 +4,9 @@ import { Kanit_700Bold } from '@expo-google-fonts/kanit/700Bold';
 import { StyleSheet } from 'react-native';
 import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 
-export const colors = {
-  primary: '#C2410C',
-  primaryDark: '#9A3412',
-  onPrimary: '#FFFFFF',
-  primaryContainer: '#FFF4E8',
-  onPrimaryContainer: '#AC3A0B',
-  background: '#FFFFFF',
-  surface: '#FFFFFF',
-  onSurface: '#21130C',
-  onBackground: '#3F2A20',
-  onSurfaceVariant: '#6B4636',
-  placeholder: '#8A6E5F',
-  outline: '#B96E3F',
-  outlineVariant: '#EFE7DF',
-  track: '#E4D8CD',
-  skeleton: '#F3ECE5',
-  error: '#B91C1C',
-  inversePrimary: '#FDBA74',
-};
+import { colors, tones } from '@/src/lib/palette';
 
-export const tones = {
-  brand: { color: colors.onPrimaryContainer, backgroundColor: colors.primaryContainer },
-  success: { color: '#047857', backgroundColor: '#ECFDF5' },
-  info: { color: '#0369A1', backgroundColor: '#E0F2FE' },
-  warning: { color: '#B45309', backgroundColor: '#FEF3C7' },
-  error: { color: colors.error, backgroundColor: '#FEF2F2' },
-  neutral: { color: '#475569', backgroundColor: '#F1F5F9' },
-  /** This tone is for content on `colors.primaryContainer`. */
-  inverse: { color: colors.onPrimaryContainer, backgroundColor: colors.surface },
-};
+export { colors, tones };
 
 export type Tone = keyof typeof tones;
 
@@ -47,6 +20,9 @@ export const sizes = {
   thumbnail: 56,
   contentWidth: 620,
 };
+
+/** The public page crops the cover photo to this ratio. */
+export const COVER_ASPECT_RATIO = 5 / 2;
 
 export const fontFiles = { Kanit_400Regular, Kanit_600SemiBold, Kanit_700Bold };
 export const fonts = {
@@ -62,6 +38,7 @@ export const typography = StyleSheet.create({
     lineHeight: 30,
     color: colors.onSurface,
   },
+  figure: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 40, color: colors.onSurface },
   heading: { fontFamily: fonts.semiBold, fontSize: 18, lineHeight: 26, color: colors.onSurface },
   cardTitle: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 25, color: colors.onSurface },
   rowTitle: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 22, color: colors.onSurface },

@@ -1,3 +1,4 @@
+import { DEMO_PROJECT_ID } from '@/dev/settings';
 import { createFunctions } from '@/functions/src/create-functions';
 
 import { loggingPushSender } from './logging-push-sender';
@@ -14,7 +15,15 @@ export const {
   cancelScheduledPush,
   uploadImage,
   getImage,
+  getRestaurantPage,
   startAccountDeletion,
   deleteAccountImages,
   deleteAccount,
-} = createFunctions({ pushSender: loggingPushSender });
+} = createFunctions({
+  pushSender: loggingPushSender,
+  pageSettings: {
+    // The `Host` header is used because a browser, a simulator and a phone each reach the emulator at another address.
+    getFunctionsUrl: (request) => `http://${request.get('Host')}/${DEMO_PROJECT_ID}/us-central1`,
+    dinerAppUrl: 'https://example.com/follow/{restaurantId}',
+  },
+});

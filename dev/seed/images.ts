@@ -1,8 +1,30 @@
-// The demo's images are SVG data URLs, so they load on any device without a server.
+import type { Firestore } from 'firebase-admin/firestore';
+import sharp from 'sharp';
 
-function createSvgUrl(viewBox: string, content: string): string {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${content}</svg>`;
-  return `data:image/svg+xml;base64,${Buffer.from(svg).toString('base64')}`;
+import { DEMO_PROJECT_ID } from '@/dev/settings';
+import firebaseConfig from '@/firebase.dev.json';
+import { saveImage } from '@/functions/src/images/image-storage';
+
+const IMAGE_WIDTH = 1200;
+
+function createSvg(viewBox: string, content: string): string {
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${content}</svg>`;
+}
+
+/** Stores `svg` as an upload of the restaurant, and resolves to its URL. */
+export async function storeDrawing(
+  db: Firestore,
+  restaurantId: string,
+  svg: string,
+): Promise<string> {
+  const bytes = await sharp(Buffer.from(svg)).resize(IMAGE_WIDTH).jpeg().toBuffer();
+  const imageId = await saveImage(
+    db,
+    restaurantId,
+    { contentType: 'image/jpeg', bytes },
+    new Date(),
+  );
+  return `http://localhost:${firebaseConfig.emulators.functions.port}/${DEMO_PROJECT_ID}/us-central1/getImage/${imageId}`;
 }
 
 function drawCircle(x: number, y: number, radius: number, fill: string): string {
@@ -38,7 +60,7 @@ const BACKGROUNDS = { bowl: '#2F6F6A', skewers: '#3B2A24', pieces: '#D9A441', gl
 export type DishShape = keyof typeof DISH_SHAPES;
 
 export function drawDish(shape: DishShape, color: string): string {
-  return createSvgUrl(
+  return createSvg(
     '0 0 100 100',
     `<path d="M0 0h100v100H0z" fill="${BACKGROUNDS[shape]}"/>${DISH_SHAPES[shape](color)}`,
   );
@@ -46,7 +68,7 @@ export function drawDish(shape: DishShape, color: string): string {
 
 export function drawLogo(): string {
   const cedar = 'M50 16l16 20h-8l16 17H63l17 18H54v13h-8V71H20l17-18H26l16-17h-8z';
-  return createSvgUrl(
+  return createSvg(
     '0 0 100 100',
     `<path d="M0 0h100v100H0z" fill="#FFFDF8"/><path d="${cedar}" fill="#2F6F4F"/>`,
   );
@@ -61,5 +83,5 @@ export function drawCover(): string {
   const table = dishes.map(
     (dish, index) => `<g transform="translate(${index * 100})">${dish.replace(HERBS, '')}</g>`,
   );
-  return createSvgUrl('0 0 300 100', `<path d="M0 0h300v100H0z" fill="#2F6F6A"/>${table.join('')}`);
+  return createSvg('0 0 300 100', `<path d="M0 0h300v100H0z" fill="#2F6F6A"/>${table.join('')}`);
 }

@@ -136,8 +136,18 @@ const SERVING_HOURS_BY_CATEGORY: Record<string, WeeklySchedule> = {
   'Weekend Brunch': { weekdays: [0, 6], startTime: '12:00', endTime: '15:00' },
 };
 
+/** Lists the name and the SVG drawing of each dish that has an image. */
+export function listDishDrawings(): { dishName: string; svg: string }[] {
+  return Object.values(DISHES_BY_CATEGORY)
+    .flatMap((dishes) => Object.entries(dishes))
+    .flatMap(([dishName, { image }]) => (image ? { dishName, svg: drawDish(...image) } : []));
+}
+
 /** The id of each record is its name in kebab case. */
-export function buildDemoMenu({ id: restaurantId, currency, updatedAt }: Restaurant): Menu {
+export function buildDemoMenu(
+  { id: restaurantId, currency, updatedAt }: Restaurant,
+  imageUrlsByDishName: Map<string, string>,
+): Menu {
   const createId = (name: string): string => kebabCase(deburr(name));
 
   function buildItems(
@@ -150,7 +160,6 @@ export function buildDemoMenu({ id: restaurantId, currency, updatedAt }: Restaur
       description,
       dietaryTags = [],
       allergens = null,
-      image,
       availability = AVAILABLE,
     } = dish;
     return Object.entries(prices).map(([sizeLabel, priceCents]) => ({
@@ -162,7 +171,7 @@ export function buildDemoMenu({ id: restaurantId, currency, updatedAt }: Restaur
       description,
       priceCents,
       currency,
-      imageUrl: image ? drawDish(...image) : null,
+      imageUrl: imageUrlsByDishName.get(dishName) ?? null,
       dietaryTags,
       allergens,
       updatedAt,

@@ -100,7 +100,12 @@ export function buildDemoEvents(restaurant: Restaurant, now: Date): RestaurantEv
       category: 'sale',
       ...getRange([-1, '12:00'], [1, '18:00']),
     }),
-    buildEvent('Flatbread workshop', 5, { category: 'workshop', capacity: 12 }),
+    buildEvent('Flatbread workshop', 5, {
+      category: 'workshop',
+      capacity: 12,
+      imageUrl: restaurant.coverUrl,
+      description: 'Knead, bake and eat with our baker.',
+    }),
     buildEvent('Live oud night', 6, {
       recurrence: { frequency: 'weekly', startTime: '19:00', endTime: '22:00', untilDate: null },
     }),

@@ -5,9 +5,13 @@ import { getPushLogId } from '@/src/lib/pushes/push-log';
 import { addLocalDays } from '@/src/lib/time/calendar';
 import { convertToInstant, convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import type { PushLog, ScheduledPush } from '@/src/types/push';
-import type { Restaurant } from '@/src/types/restaurant';
+import type { Restaurant, RestaurantStats } from '@/src/types/restaurant';
 
 const FOLLOWER_COUNT = 248;
+const PAST_FOLLOWER_COUNTS = [
+  196, 196, 197, 199, 202, 203, 203, 202, 204, 205, 209, 214, 216, 216, 217, 217, 219, 222, 226,
+  227, 227, 226, 228, 231, 236, 238, 239, 240, 241, 245,
+];
 const INVALID_TOKEN_COUNT = 3;
 
 export function buildDemoPushRecords(
@@ -46,5 +50,18 @@ export function buildDemoPushRecords(
     status: 'scheduled',
     failureReason: null,
   };
-  return { followers, pushLogs: [pushLog], scheduledPushes: [scheduledPush] };
+  const stats: RestaurantStats = {
+    id: restaurantId,
+    restaurantId,
+    followerCounts: PAST_FOLLOWER_COUNTS.map((count, index) => ({
+      date: addLocalDays(today, index - PAST_FOLLOWER_COUNTS.length),
+      count,
+    })),
+  };
+  return {
+    followers,
+    restaurantStats: [stats],
+    pushLogs: [pushLog],
+    scheduledPushes: [scheduledPush],
+  };
 }

@@ -1,4 +1,5 @@
 import { subDays } from 'date-fns/subDays';
+import type { Firestore } from 'firebase-admin/firestore';
 
 import { DEMO_LOGIN } from '@/dev/settings';
 import type { AdminServices } from '@/functions/src/admin';
@@ -6,8 +7,8 @@ import { addLocalDays } from '@/src/lib/time/calendar';
 import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import type { Owner, Restaurant } from '@/src/types/restaurant';
 
-import { drawCover, drawLogo } from './images';
-import { buildDemoMenu } from './menu';
+import { drawCover, drawLogo, storeDrawing } from './images';
+import { buildDemoMenu, listDishDrawings } from './menu';
 import { buildDemoEvents, buildDemoHappyHours, buildDemoOffers } from './promotions';
 import { buildDemoPushRecords } from './pushes';
 import { writeRecords } from './write-records';
@@ -17,20 +18,23 @@ const TIME_ZONE = 'Europe/London';
 /** The index is the weekday, and 0 is Sunday. */
 const CLOSING_TIMES = ['21:00', '22:30', '22:30', '22:30', '22:30', '01:00', '01:00'];
 
-function buildDemoRestaurant(now: Date): Restaurant {
+async function createDemoRestaurant(db: Firestore, now: Date): Promise<Restaurant> {
   const today = convertToLocalDateTime(now, TIME_ZONE).date;
   return {
     id: DEMO_UID,
     ownerId: DEMO_UID,
     name: 'Cedar & Sumac',
     cuisineTags: ['Middle Eastern', 'Mediterranean'],
+    description: 'Mezze, a charcoal grill and bread from our own oven, a minute from the market.',
     phone: '+44 20 7946 0321',
+    websiteUrl: 'https://example.com',
+    isPagePublic: false,
     address: '12 Market Street, London',
     lat: 51.5136,
     lng: -0.1365,
     placeId: null,
-    logoUrl: drawLogo(),
-    coverUrl: drawCover(),
+    logoUrl: await storeDrawing(db, DEMO_UID, drawLogo()),
+    coverUrl: await storeDrawing(db, DEMO_UID, drawCover()),
     openingHours: CLOSING_TIMES.map((close, weekday) => ({
       weekday,
       open: '12:00',
@@ -61,8 +65,6 @@ function buildDemoRestaurant(now: Date): Restaurant {
 }
 
 export async function seedDemoRestaurant({ db, auth }: AdminServices, now: Date): Promise<void> {
-  const restaurant = buildDemoRestaurant(now);
-  const menu = buildDemoMenu(restaurant);
   const createdAt = subDays(now, 90).getTime();
   const owner: Owner = {
     id: DEMO_UID,
@@ -72,9 +74,16 @@ export async function seedDemoRestaurant({ db, auth }: AdminServices, now: Date)
     createdAt,
     restaurantId: DEMO_UID,
   };
-  await auth.createUser({ uid: DEMO_UID, ...DEMO_LOGIN });
+  await auth.createUser({ uid: DEMO_UID, ...DEMO_LOGIN, emailVerified: true });
+  // `owner` is written first, because `storeDrawing` requires an active owner.
+  await writeRecords(db, { owners: [owner] });
+
+  const restaurant = await createDemoRestaurant(db, now);
+  const imageUrlsByDishName = new Map<string, string>();
+  for (const { dishName, svg } of listDishDrawings())
+    imageUrlsByDishName.set(dishName, await storeDrawing(db, DEMO_UID, svg));
+  const menu = buildDemoMenu(restaurant, imageUrlsByDishName);
   await writeRecords(db, {
-    owners: [owner],
     restaurants: [restaurant],
     menuCategories: menu.categories,
     menuItems: menu.items,

@@ -30,6 +30,10 @@ export const emptyRequestSchema = Joi.valid(null);
 /** Excludes slashes and Firestore's reserved names, so an id cannot alter a document path. */
 export const documentIdSchema = Joi.string().pattern(/^[A-Za-z0-9][\w-]{0,127}$/, 'document id');
 
+export function isDocumentId(text: string): boolean {
+  return !documentIdSchema.validate(text).error;
+}
+
 /** Creates a callable that requires a password sign-in and a payload that matches `schema`. */
 export function createCallable<TName extends keyof Callables>({
   options = {},

@@ -19,12 +19,14 @@ import { createCallable, documentIdSchema, emptyRequestSchema } from './callable
 import { deleteUnusedImages } from './images/delete-images';
 import { handleGetImage } from './images/get-image';
 import { handleUploadImage } from './images/upload-image';
+import { createPageHandler, type PageSettings } from './page/page-handler';
 import type { PushSender } from './pushes/push-sender';
 import { getPushStatus } from './pushes/push-status';
 import { cancelScheduledPush, schedulePush, scheduleRequestSchema } from './pushes/schedule-push';
 import { pushRequestSchema, sendPush } from './pushes/send-push';
 import { sendScheduledPushes } from './pushes/send-scheduled-pushes';
 import { readWorkbook, workbookRequestSchema } from './read-workbook';
+import { recordFollowerCounts } from './record-follower-counts';
 import { runStatusJob } from './status-job';
 import { coordinatesSchema, findTimeZone } from './time-zone';
 
@@ -33,12 +35,15 @@ interface FunctionDependencies {
   pushSender: PushSender | null;
   /** A function can read only the secrets that it declares, so this names those of `pushSender`. */
   pushSecretNames?: string[];
+  pageSettings: PageSettings;
 }
 
 type FunctionName =
   | keyof Callables
   | 'uploadImage'
   | 'getImage'
+  | 'getRestaurantPage'
+  | 'recordFollowerCounts'
   | 'runStatusJob'
   | 'sendScheduledPushes'
   | 'deleteUnusedImages';
@@ -48,6 +53,7 @@ const LONG_RUNNING_OPTIONS = { memory: '512MiB', timeoutSeconds: 540 } as const;
 export function createFunctions({
   pushSender,
   pushSecretNames = [],
+  pageSettings,
 }: FunctionDependencies): Record<FunctionName, HttpsFunction> {
   const app = initializeApp();
   const admin = { db: getFirestore(app), auth: getAuth(app) };
@@ -117,6 +123,12 @@ export function createFunctions({
     getImage: onRequest({ memory: '512MiB', concurrency: 20 }, (request, response) =>
       handleGetImage(db, request, response),
     ),
+    getRestaurantPage: onRequest({ memory: '512MiB' }, createPageHandler(db, pageSettings)),
+
+    recordFollowerCounts: onSchedule({ ...LONG_RUNNING_OPTIONS, schedule: 'every day 02:00' }, () =>
+      recordFollowerCounts(db, new Date()),
+    ),
+
     startAccountDeletion: createCallable<'startAccountDeletion'>({
       schema: emptyRequestSchema,
       handleRequest: (caller) => startAccountDeletion(db, caller, new Date()),

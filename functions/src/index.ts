@@ -1,6 +1,7 @@
-import { defineSecret } from 'firebase-functions/params';
+import { defineSecret, projectID } from 'firebase-functions/params';
 
 import { createFunctions } from './create-functions';
+import type { PageSettings } from './page/page-handler';
 import { createGatewayPushSender } from './pushes/gateway-push-sender';
 
 const gatewaySecret = defineSecret('PUSH_GATEWAY_SECRET');
@@ -9,6 +10,12 @@ const gatewayUrl = process.env.PUSH_GATEWAY_URL;
 const pushSender = gatewayUrl
   ? createGatewayPushSender({ url: gatewayUrl, getSecret: () => gatewaySecret.value() })
   : null;
+
+const pageSettings: PageSettings = {
+  getFunctionsUrl: () => `https://us-central1-${projectID.value()}.cloudfunctions.net`,
+  pageBaseUrl: process.env.PAGE_BASE_URL,
+  dinerAppUrl: process.env.DINER_APP_URL,
+};
 
 export const {
   createOwner,
@@ -22,9 +29,11 @@ export const {
   sendScheduledPushes,
   uploadImage,
   getImage,
+  getRestaurantPage,
+  recordFollowerCounts,
   startAccountDeletion,
   deleteAccountImages,
   deleteAccount,
   runStatusJob,
   deleteUnusedImages,
-} = createFunctions({ pushSender, pushSecretNames: [gatewaySecret.name] });
+} = createFunctions({ pushSender, pushSecretNames: [gatewaySecret.name], pageSettings });

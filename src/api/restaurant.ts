@@ -51,6 +51,7 @@ export function createRestaurant(client: ApiClient, fields: ZonedProfileFields):
       ownerId: id,
       status: getRestaurantStatus(fields),
       specialHours: [],
+      isPagePublic: false,
       revision: 0,
       happyHourRevision: 0,
     });
@@ -103,4 +104,10 @@ export function updateSpecialHours(client: ApiClient, change: SpecialHoursChange
       specialHours: applySpecialHoursChange(restaurant.specialHours, change, today),
     });
   });
+}
+
+export function updatePageVisibility(client: ApiClient, isPagePublic: boolean): Promise<void> {
+  return commitRestaurantWrites(client, async (transaction, { id }) =>
+    transaction.update('restaurants', id, { isPagePublic }),
+  );
 }

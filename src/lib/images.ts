@@ -1,6 +1,6 @@
 import Joi from 'joi';
 
-import type { ImagePurpose, ImageValue } from '@/src/types/image';
+import type { ImagePurpose, ImageValue, ThumbnailWidth } from '@/src/types/image';
 
 import { REJECTION_MESSAGES } from './error-messages';
 import { MAX_IMAGE_BYTES, MAX_IMAGE_SIDE_PIXELS } from './limits';
@@ -10,6 +10,10 @@ export interface ImageSize {
   width: number;
   height: number;
 }
+
+export const THUMBNAIL_WIDTHS: ThumbnailWidth[] = [200, 400, 800, 1200];
+/** This width is served as JPEG, which every link preview supports, and the others as WebP. */
+export const LINK_PREVIEW_WIDTH = 1200;
 
 // Android reports HEIC files as image/heif.
 const ACCEPTED_MIME_TYPES = ['image/jpeg', 'image/png', 'image/heic', 'image/heif'];
@@ -51,3 +55,13 @@ export const imageSchema = Joi.any<ImageValue | null>().custom(
     isPendingUpload(image) ? 'Wait for the upload, or remove the photo' : undefined,
   ),
 );
+
+/** Returns undefined unless `imageUrl` names a stored image. The result never has the host of `imageUrl`. */
+export function getThumbnailUrl(
+  functionsUrl: string,
+  imageUrl: string | null,
+  width: ThumbnailWidth,
+): string | undefined {
+  const imageId = /\/getImage\/([\da-f-]{36})$/.exec(imageUrl ?? '')?.[1];
+  return imageId && `${functionsUrl}/getImage/${imageId}?width=${width}`;
+}

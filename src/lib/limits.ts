@@ -8,6 +8,8 @@ export const MIN_RESTAURANT_NAME_LENGTH = 2;
 /** These lengths are in UTF-16 code units. */
 export const MAX_LENGTH = {
   restaurantName: 80,
+  restaurantDescription: 300,
+  websiteUrl: 200,
   tag: 30,
   phone: 30,
   address: 200,
@@ -49,6 +51,7 @@ export const MAX_IMPORT_BYTES = 2 * MEGABYTE;
 export const MAX_UNCOMPRESSED_WORKBOOK_BYTES = 20 * MEGABYTE;
 export const MAX_IMAGE_BYTES = 10 * MEGABYTE;
 export const MAX_IMAGE_SIDE_PIXELS = 1600;
+export const MAX_IMAGE_PIXEL_COUNT = 4096 * 4096;
 export const MAX_RESTAURANT_IMAGE_BYTES = 1000 * MEGABYTE;
 export const UNUSED_IMAGE_RETENTION_DAYS = 30;
 

@@ -6,6 +6,7 @@ import type { FirebaseServices } from './firebase';
 import type { MediaStore } from './media-store';
 import type { NetworkMonitor } from './network-monitor';
 import type { PlaceSearch } from './place-search';
+import type { ShareService } from './share-service';
 import type { Timeouts } from './timeouts';
 
 /** The picker is open while it is mounted. */
@@ -26,7 +27,12 @@ export interface Services {
   placeSearch: PlaceSearch;
   networkMonitor: NetworkMonitor;
   fileService: FileService;
+  shareService: ShareService;
   crashReporter: CrashReporter;
+  /** This is the base URL of the HTTP functions. */
+  functionsUrl: string;
+  /** The default is the URL of `getRestaurantPage`. */
+  pageBaseUrl?: string;
   privacyPolicyUrl: string;
   timeouts: Timeouts;
   DateTimePicker: ComponentType<DateTimePickerProps>;

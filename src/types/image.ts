@@ -16,3 +16,6 @@ export interface PhotoRequest {
   fieldName: string;
   source: PhotoSource;
 }
+
+/** `getImage` serves these widths, in pixels. */
+export type ThumbnailWidth = 200 | 400 | 800 | 1200;

@@ -1,7 +1,7 @@
 import type { MenuCategory, MenuItem } from './menu';
 import type { HappyHour, Offer, RestaurantEvent } from './promotion';
 import type { PushLog, ScheduledPush } from './push';
-import type { Owner, Restaurant } from './restaurant';
+import type { Owner, Restaurant, RestaurantStats } from './restaurant';
 
 /** Every document also stores its own id in the `id` field. */
 export interface RecordByCollection {
@@ -12,6 +12,7 @@ export interface RecordByCollection {
   offers: Offer;
   events: RestaurantEvent;
   happyHours: HappyHour;
+  restaurantStats: RestaurantStats;
   pushLogs: PushLog;
   scheduledPushes: ScheduledPush;
 }

@@ -40,8 +40,11 @@ export interface Restaurant {
   id: string;
   ownerId: string;
   name: string;
+  description: string;
   cuisineTags: string[];
   phone: string;
+  /** This starts with `http://` or `https://`. */
+  websiteUrl: string | null;
   address: string;
   /** `lat` and `lng` can be null only while `status` is `draft`. */
   lat: number | null;
@@ -53,6 +56,8 @@ export interface Restaurant {
   /** The entries are in date order and do not overlap. */
   specialHours: SpecialHours[];
   status: 'draft' | 'published';
+  /** `getRestaurantPage` serves the restaurant only while this is true and `status` is `published`. */
+  isPagePublic: boolean;
   /** This is an IANA name, such as `Europe/London`. */
   timeZone: string;
   /** This is an ISO 4217 code, such as `GBP`. */
@@ -69,8 +74,10 @@ export type RestaurantCalendar = Pick<Restaurant, 'openingHours' | 'specialHours
 export type ProfileFields = Pick<
   Restaurant,
   | 'name'
+  | 'description'
   | 'cuisineTags'
   | 'phone'
+  | 'websiteUrl'
   | 'currency'
   | 'address'
   | 'lat'
@@ -80,3 +87,16 @@ export type ProfileFields = Pick<
   | 'coverUrl'
   | 'openingHours'
 >;
+
+export interface FollowerCount {
+  date: LocalDate;
+  count: number;
+}
+
+export interface RestaurantStats {
+  /** This equals `restaurantId`. */
+  id: string;
+  restaurantId: string;
+  /** These are in date order, with at most one for each of the last 90 days. */
+  followerCounts: FollowerCount[];
+}

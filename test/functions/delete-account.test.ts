@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { without } from 'es-toolkit/array';
 import { BulkWriter } from 'firebase-admin/firestore';
 
@@ -18,7 +20,10 @@ const now = new Date();
 const IMAGE = { contentType: 'image/jpeg', bytes: Buffer.from('image') };
 
 async function seedCaller() {
-  const { uid } = await backend.seedAccount(buildRecordsOfEveryKind());
+  const { uid } = await backend.seedAccount({
+    ...buildRecordsOfEveryKind(),
+    imageThumbnails: [{ id: randomUUID() }],
+  });
   await saveImage(backend.db, uid, IMAGE, now);
   return { uid, signedInAt: now.getTime() };
 }
@@ -166,7 +171,12 @@ describe.each([
 
 test('deleteAccountImages deletes only the images', async () => {
   const caller = await seedCaller();
-  const expected = without(await listRemainingCollections(caller), 'images', 'imageChunks');
+  const expected = without(
+    await listRemainingCollections(caller),
+    'images',
+    'imageChunks',
+    'imageThumbnails',
+  );
 
   await deleteAccountImages(backend.db, caller, caller.uid, now);
 

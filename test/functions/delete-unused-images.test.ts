@@ -1,12 +1,14 @@
 import { deleteUnusedImages } from '@/functions/src/images/delete-images';
 import { loadImage, saveImage } from '@/functions/src/images/image-storage';
+import { loadThumbnail } from '@/functions/src/images/thumbnails';
 import { buildEvent, buildMenuItem, buildOffer } from '@/test/support/builders';
+import { createImageFile } from '@/test/support/images';
 import { backend } from '@/test/support/isolated-backend';
 import { DAY_MS } from '@/test/support/time';
 
 async function seedImage(ageDays, accountOptions) {
   const account = await backend.seedAccount(accountOptions);
-  const image = { contentType: 'image/jpeg', bytes: Buffer.from('image') };
+  const image = { contentType: 'image/jpeg', bytes: await createImageFile() };
   const imageId = await saveImage(
     backend.db,
     account.uid,
@@ -26,6 +28,15 @@ test('deletes an unused image over 30 days old', async () => {
 
   expect(await isStoredAfterJob(imageId)).toBe(false);
   expect(await backend.getRecord('images', imageId)).toBeUndefined();
+});
+
+test('deletes the thumbnails of a deleted image', async () => {
+  const { imageId } = await seedImage(31);
+  await loadThumbnail(backend.db, imageId, 200);
+
+  await deleteUnusedImages(backend.db, new Date());
+
+  expect(await loadThumbnail(backend.db, imageId, 200)).toBeUndefined();
 });
 
 test('deletes the old images of an abandoned setup', async () => {

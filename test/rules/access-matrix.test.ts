@@ -78,6 +78,12 @@ const MATRIX = [
     record: buildScheduledPush(),
     access: { get: [OWNER], list: [OWNER] },
   },
+  {
+    name: 'restaurantStats',
+    record: { ...SERVER_RECORD, id: OWNER, followerCounts: [] },
+    access: { get: [OWNER] },
+  },
+  { name: 'imageThumbnails', record: SERVER_RECORD, access: {} },
   { name: 'images', record: SERVER_RECORD, access: {} },
   { name: 'imageChunks', record: SERVER_RECORD, access: {} },
   { name: 'accountDeletions', record: { ...SERVER_RECORD, id: OWNER }, access: {} },

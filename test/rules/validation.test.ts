@@ -65,6 +65,7 @@ describe.each(Object.entries(RECORDS))('a record in %s', (collectionName, record
 
 test.each([
   ['restaurants', 'name', MAX_LENGTH.restaurantName],
+  ['restaurants', 'description', MAX_LENGTH.restaurantDescription],
   ['restaurants', 'phone', MAX_LENGTH.phone],
   ['restaurants', 'address', MAX_LENGTH.address],
   ['menuCategories', 'name', MAX_LENGTH.categoryName],
@@ -125,6 +126,12 @@ test.each([
   ['offers', { scope: 'menu', itemIds: [] }, { scope: 'items', itemIds: [] }],
   ['offers', { scope: null, itemIds: [], status: 'draft' }, { scope: null, itemIds: [] }],
   ['offers', { scope: 'items' }, { scope: 'menu' }],
+  [
+    'restaurants',
+    { websiteUrl: 'http://example.com' },
+    { websiteUrl: 'javascript:alert(1)//https://a' },
+  ],
+  ['restaurants', { isPagePublic: true }, { isPagePublic: 'yes' }],
   ['restaurants', { lat: -90 }, { lat: 90.1 }],
   ['restaurants', { lng: 180 }, { lng: -180.1 }],
   ['restaurants', { currency: 'EUR' }, { currency: 'euro' }],

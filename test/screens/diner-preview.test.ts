@@ -6,6 +6,7 @@ import {
   buildHappyHour,
   buildMenuItem,
   buildOffer,
+  buildSpecialHours,
   buildSpecialPriceItem,
 } from '@/test/support/builders';
 import { listTexts, pickDateOrTime } from '@/test/support/interactions';
@@ -15,6 +16,7 @@ beforeEach(async () => {
   const stew = buildMenuItem({ name: 'Stew', available: false });
   const kofta = buildMenuItem({ name: 'Kofta', priceCents: 1000 });
   await launchAppAsOwner('/preview', {
+    restaurant: { specialHours: [buildSpecialHours('2040-01-03')] },
     menuItems: [
       kofta,
       stew,
@@ -62,7 +64,7 @@ test('a promotion names only its available items', () => {
   expect(screen.getByText(/^5% off Kofta(?! and)/)).toBeVisible();
 });
 
-test.each(['Dine-in only', 'Six wines', 'Cancelled: Quiz'])(
+test.each(['Dine-in only', 'Six wines', 'Cancelled'])(
   'the promotions show %p',
   async (expected) => {
     expect(await screen.findByText(expected)).toBeVisible();
@@ -83,6 +85,19 @@ test('a chosen time shows whether the restaurant is open then', async () => {
   await previewMondayAfternoon();
 
   expect(screen.getByText('Open until 23:00')).toBeVisible();
+});
+
+test('a closure suspends the happy hour of its date', async () => {
+  await pickDateOrTime('Preview date', '2040-01-03');
+  await pickDateOrTime('Preview time', '16:00');
+
+  expect(screen.getByLabelText('$10.00')).toBeVisible();
+});
+
+test('a past date is not previewed', async () => {
+  await pickDateOrTime('Preview date', '2020-01-01');
+
+  expect(screen.getByText('What diners see now')).toBeVisible();
 });
 
 test('a chosen time includes items restocked by then', async () => {

@@ -1,12 +1,15 @@
 import assert from 'node:assert/strict';
-import { execSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { after, before, test } from 'node:test';
 
+import axe from 'axe-core';
 import { retry } from 'es-toolkit/function';
-import { chromium } from 'playwright-core';
+import jsQR from 'jsqr';
+import sharp from 'sharp';
 
 import { DEMO_LOGIN } from '@/dev/settings';
+import { launchChromium } from '@/test/support/chromium';
 
 // These tests drive `npm run dev` in Chromium, and a locator that finds no element fails them.
 
@@ -28,9 +31,8 @@ before(async () => {
     );
   });
   await retry(() => fetch(`${PREVIEW_URL}/status`), { retries: 120, delay: 1000 });
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? execSync('command -v chromium').toString().trim();
-  browser = await chromium.launch({ executablePath });
+  // `slowMo` keeps `useTapGuard` from reading two consecutive clicks as a double tap.
+  browser = await launchChromium({ slowMo: 550 });
 });
 
 after(async () => {
@@ -89,20 +91,76 @@ test('a new owner gets from sign-up to the push composer', async () => {
   await page.getByText('Nobody follows your restaurant yet').waitFor();
 
   await page.goto(PREVIEW_URL);
-  await page.locator('img[src*="/getImage/"]').evaluate((logo) => logo.decode());
+  await page
+    .locator('img[src*="/getImage/"]')
+    .first()
+    .evaluate((logo) => logo.decode());
 
   assert.deepEqual(uncaughtErrors, []);
 });
 
+async function openDemoRestaurant() {
+  const preview = await openPreview();
+  await preview.pressControls('I already have an account');
+  await preview.fillFields({ 'E-mail': DEMO_LOGIN.email, Password: DEMO_LOGIN.password });
+  await preview.pressControls('Sign in');
+  return preview;
+}
+
+async function readQrCode(locator) {
+  const { data, info } = await sharp(await locator.screenshot())
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return jsQR(new Uint8ClampedArray(data), info.width, info.height).data;
+}
+
 test('the demo restaurant pushes an offer and sees the counts', async () => {
-  const { page, uncaughtErrors, getControl, pressControls, fillFields } = await openPreview();
+  const { page, uncaughtErrors, getControl, pressControls } = await openDemoRestaurant();
   // "Send anyway" appears only during `QUIET_HOURS` in the demo restaurant's time zone.
   await page.addLocatorHandler(getControl('Send anyway'), (button) => button.click());
 
-  await fillFields({ 'E-mail': DEMO_LOGIN.email, Password: DEMO_LOGIN.password });
-  await pressControls('Sign in', 'Mezze week', 'Promote', 'Send');
+  await pressControls('Promotions tab', 'Mezze week', 'Promote', 'Send');
   await getControl('Sent: 245').waitFor();
   await getControl('Failed: 3').waitFor();
 
   assert.deepEqual(uncaughtErrors, []);
+});
+
+test('the public page', async (context) => {
+  const { page, getControl, pressControls, fillFields } = await openDemoRestaurant();
+  await pressControls('Profile tab', 'Share your restaurant', 'Public page');
+  const dinerPage = await browser.newPage({ viewport: page.viewportSize() });
+  await dinerPage.goto(await readQrCode(getControl('QR code of your page')));
+  const getDish = (name) =>
+    dinerPage.getByRole('listitem').filter({ has: dinerPage.getByRole('heading', { name }) });
+  await getDish('Baklava').waitFor();
+
+  await context.test('has no WCAG AA violation that axe detects', async () => {
+    await dinerPage.evaluate(axe.source);
+    const { violations } = await dinerPage.evaluate(() =>
+      window.axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'] }),
+    );
+
+    assert.deepEqual(
+      violations.map(({ id }) => id),
+      [],
+    );
+  });
+
+  await context.test('shows a new price and omits a sold-out dish', async () => {
+    await pressControls('Back', 'Menu tab', 'Baklava available');
+    await page.getByRole('button', { name: 'Lamb Kofta' }).click();
+    await fillFields({ Price: '14' });
+    await pressControls('Save');
+    await page.getByText('Lamb Kofta saved').waitFor();
+
+    // The function caches the records for 4 seconds, so the page is reloaded until they expire.
+    const deadline = Date.now() + 30_000;
+    while (Date.now() < deadline && !(await getDish('Lamb Kofta').innerText()).includes('£14.00'))
+      await dinerPage.reload();
+
+    assert.match(await getDish('Lamb Kofta').innerText(), /£14\.00/);
+    assert.equal(await getDish('Baklava').count(), 0);
+  });
 });

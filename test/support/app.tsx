@@ -12,7 +12,7 @@ import { DEMO_PRIVACY_POLICY_URL } from '@/dev/settings';
 import { AppRoot } from '@/src/components/app-root';
 import { createFirebaseServices } from '@/src/services/firebase';
 
-import { createTestTimeouts, EMULATOR_HOST, EMULATOR_PORTS } from './client';
+import { createTestTimeouts, EMULATOR_HOST, EMULATOR_PORTS, FUNCTIONS_URL } from './client';
 import { createFakeNetworkMonitor } from './fake-network-monitor';
 import { backend } from './shared-backend';
 
@@ -60,6 +60,8 @@ export async function launchApp({
     placeSearch: fakePlaceSearch,
     networkMonitor: createFakeNetworkMonitor(),
     fileService: { pickFile: jest.fn(), shareCsv: jest.fn() },
+    shareService: { shareText: jest.fn(), printHtml: jest.fn() },
+    functionsUrl: FUNCTIONS_URL,
     crashReporter: { reportError: jest.fn() },
     timeouts: createTestTimeouts(),
     privacyPolicyUrl: DEMO_PRIVACY_POLICY_URL,

@@ -23,6 +23,9 @@ export function buildRestaurant({ id = DEFAULT_RESTAURANT_ID, ...overrides } = {
     id,
     ownerId: id,
     name: 'Cedar Grill',
+    description: '',
+    websiteUrl: null,
+    isPagePublic: false,
     cuisineTags: ['Lebanese'],
     phone: '+44 20 7946 0000',
     address: '12 Market Street, London',
@@ -177,6 +180,7 @@ export function buildRecordsOfEveryKind() {
     followers: [buildFollower()],
     pushLogs: [buildPushLog()],
     scheduledPushes: [buildScheduledPush()],
+    restaurantStats: [{ id: randomUUID(), followerCounts: [] }],
   };
 }
 

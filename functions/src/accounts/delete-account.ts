@@ -25,6 +25,7 @@ const RESTAURANT_COLLECTIONS = [
   'followers',
   'pushLogs',
   'scheduledPushes',
+  'restaurantStats',
 ];
 
 const READS_PER_BATCH = 1000;

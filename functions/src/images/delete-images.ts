@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns/subDays';
-import { chunk } from 'es-toolkit/array';
+import { forEachAsync } from 'es-toolkit/array';
 import type { Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
@@ -14,7 +14,7 @@ const CONCURRENT_RESTAURANT_COUNT = 50;
 
 export async function deleteAllImages(db: Firestore, restaurantId: string): Promise<void> {
   await Promise.all(
-    ['imageChunks', 'images'].map((name) =>
+    ['imageChunks', 'imageThumbnails', 'images'].map((name) =>
       deleteDocuments(queryByRestaurant(db, name, restaurantId)),
     ),
   );
@@ -48,6 +48,7 @@ async function deleteUnusedRestaurantImages(
   for (const image of oldImages.docs.filter(({ id }) => !usedImageIds.has(id))) {
     // The chunks are deleted before `image`, because a later run can find them only through it.
     await deleteDocuments(queryChunks(db, image.id));
+    await deleteDocuments(db.collection('imageThumbnails').where('imageId', '==', image.id));
     await image.ref.delete();
   }
 }
@@ -56,12 +57,12 @@ export async function deleteUnusedImages(db: Firestore, now: Date): Promise<void
   const cutoff = subDays(now, UNUSED_IMAGE_RETENTION_DAYS);
   // This lists `owners`, because an abandoned setup has images but no `restaurants` document.
   const owners = await db.collection('owners').select().get();
-  for (const ownerBatch of chunk(owners.docs, CONCURRENT_RESTAURANT_COUNT)) {
-    const deletions = ownerBatch.map(({ id }) =>
+  await forEachAsync(
+    owners.docs,
+    ({ id }) =>
       deleteUnusedRestaurantImages(db, id, cutoff).catch((error) =>
         logger.error(`Deleting unused images of restaurant ${id} failed.`, error),
       ),
-    );
-    await Promise.all(deletions);
-  }
+    { concurrency: CONCURRENT_RESTAURANT_COUNT },
+  );
 }

@@ -3,19 +3,36 @@ import type { Response } from 'express';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Request } from 'firebase-functions/https';
 
+import { isDocumentId } from '@/functions/src/callable';
+import { THUMBNAIL_WIDTHS } from '@/src/lib/images';
+
 import { loadImage } from './image-storage';
+import { loadThumbnail } from './thumbnails';
+
+export const IMMUTABLE_CACHE_CONTROL = `public, max-age=${secondsInYear}, immutable`;
 
 export function extractImageId(imageUrl: string): string {
   return imageUrl.slice(imageUrl.lastIndexOf('/') + 1);
 }
 
-/** Handles `GET /{imageId}` without authentication, because `imageId` is unguessable. */
+/** Handles `GET /{imageId}[?width=]` without authentication, because `imageId` is unguessable. */
 export async function handleGetImage(
   db: Firestore,
   request: Request,
   response: Response,
 ): Promise<void> {
-  const image = await loadImage(db, extractImageId(request.path));
+  const width = THUMBNAIL_WIDTHS.find(
+    (thumbnailWidth) => String(thumbnailWidth) === request.query.width,
+  );
+  if (request.query.width !== undefined && !width) {
+    response.status(400).send(`width must be one of ${THUMBNAIL_WIDTHS.join(', ')}.`);
+    return;
+  }
+
+  const imageId = extractImageId(request.path);
+  const image =
+    isDocumentId(imageId) &&
+    (await (width ? loadThumbnail(db, imageId, width) : loadImage(db, imageId)));
   if (!image) {
     response.sendStatus(404);
     return;
@@ -23,7 +40,7 @@ export async function handleGetImage(
   response
     .set({
       'Content-Type': image.contentType,
-      'Cache-Control': `public, max-age=${secondsInYear}, immutable`,
+      'Cache-Control': IMMUTABLE_CACHE_CONTROL,
       'X-Content-Type-Options': 'nosniff',
     })
     .send(image.bytes);

@@ -10,7 +10,8 @@ import { ScrollContent } from '@/src/components/layout/scroll-content';
 import { Button } from '@/src/components/ui/button';
 import { IconButton } from '@/src/components/ui/icon-button';
 import { Typography } from '@/src/components/ui/typography';
-import { colors, commonStyles, radius, sizes, spacing } from '@/src/theme';
+import { colors } from '@/src/lib/palette';
+import { commonStyles, radius, sizes, spacing } from '@/src/theme';
 
 interface CredentialsScreenProps<TValues extends FieldValues> extends PropsWithChildren {
   title: string;

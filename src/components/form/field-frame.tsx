@@ -11,7 +11,8 @@ import { StyleSheet, View } from 'react-native';
 import { ScrollIntoViewContext } from '@/src/components/layout/scroll-content';
 import { AnnouncedText } from '@/src/components/ui/announced-text';
 import { Typography } from '@/src/components/ui/typography';
-import { colors, commonStyles, spacing } from '@/src/theme';
+import { colors } from '@/src/lib/palette';
+import { commonStyles, spacing } from '@/src/theme';
 
 interface FieldFrameProps extends PropsWithChildren {
   label?: string;

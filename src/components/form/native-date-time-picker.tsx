@@ -6,9 +6,9 @@ import { Platform, StyleSheet } from 'react-native';
 
 import { BottomSheet } from '@/src/components/ui/bottom-sheet';
 import { Button } from '@/src/components/ui/button';
+import { colors } from '@/src/lib/palette';
 import { convertToInstant, convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import type { DateTimePickerProps } from '@/src/services/services';
-import { colors } from '@/src/theme';
 
 // The pickers run in UTC, so the phone's zone and its DST gaps cannot alter a wall-clock value.
 const PICKER_TIME_ZONE = 'UTC';

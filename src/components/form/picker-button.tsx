@@ -4,7 +4,8 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/src/components/ui/icon';
 import { Touchable } from '@/src/components/ui/touchable';
 import { Typography } from '@/src/components/ui/typography';
-import { colors, commonStyles, radius, sizes, spacing } from '@/src/theme';
+import { colors } from '@/src/lib/palette';
+import { commonStyles, radius, sizes, spacing } from '@/src/theme';
 
 interface PickerButtonProps {
   label: string;

@@ -5,7 +5,8 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '@/src/components/ui/bottom-sheet';
 import { Button } from '@/src/components/ui/button';
-import { colors, commonStyles, sizes, spacing, typography } from '@/src/theme';
+import { colors } from '@/src/lib/palette';
+import { commonStyles, sizes, spacing, typography } from '@/src/theme';
 import type { Option } from '@/src/types/display';
 
 import { FieldFrame } from './field-frame';

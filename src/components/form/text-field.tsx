@@ -4,7 +4,8 @@ import { Platform, StyleSheet, type TextInput as NativeTextInput } from 'react-n
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { Typography } from '@/src/components/ui/typography';
-import { colors, radius, sizes, typography } from '@/src/theme';
+import { colors } from '@/src/lib/palette';
+import { radius, sizes, typography } from '@/src/theme';
 
 import { FieldFrame } from './field-frame';
 

@@ -7,7 +7,8 @@ import { getEditorRoute } from '@/src/components/promotions/routes';
 import { IconSquare, type IconName } from '@/src/components/ui/icon';
 import { Touchable } from '@/src/components/ui/touchable';
 import { Typography } from '@/src/components/ui/typography';
-import { colors, commonStyles, radius } from '@/src/theme';
+import { colors } from '@/src/lib/palette';
+import { commonStyles, radius } from '@/src/theme';
 
 const SHORTCUTS: { label: string; icon: IconName; route: Href }[] = [
   { label: 'Offer', icon: KIND_ICONS.offer, route: getEditorRoute('offer') },

@@ -6,8 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { IconButton } from '@/src/components/ui/icon-button';
+import { colors } from '@/src/lib/palette';
 import { useStores } from '@/src/providers/state-provider';
-import { colors, commonStyles, spacing } from '@/src/theme';
+import { commonStyles, spacing } from '@/src/theme';
 
 /** This many points below the caret stay visible, for the rest of the input and its error. */
 const CARET_BOTTOM_OFFSET = 56;

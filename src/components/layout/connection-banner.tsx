@@ -5,8 +5,9 @@ import { useStore } from 'zustand';
 import { Button } from '@/src/components/ui/button';
 import { Icon } from '@/src/components/ui/icon';
 import { Typography } from '@/src/components/ui/typography';
+import { tones } from '@/src/lib/palette';
 import { useIsOffline, useStores } from '@/src/providers/state-provider';
-import { commonStyles, spacing, tones } from '@/src/theme';
+import { commonStyles, spacing } from '@/src/theme';
 
 export function ConnectionBanner(): ReactNode {
   const isOffline = useIsOffline();

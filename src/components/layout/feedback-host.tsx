@@ -7,8 +7,9 @@ import { useStore } from 'zustand';
 import { AnnouncedText } from '@/src/components/ui/announced-text';
 import { ChoiceDialog } from '@/src/components/ui/choice-dialog';
 import { useTapGuard } from '@/src/components/ui/use-tap-guard';
+import { colors } from '@/src/lib/palette';
 import { useStores } from '@/src/providers/state-provider';
-import { colors, fonts, radius, sizes } from '@/src/theme';
+import { fonts, radius, sizes } from '@/src/theme';
 
 import { useActionBarHeight } from './bottom-action-bar';
 

@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/src/components/ui/icon-button';
 import { Typography } from '@/src/components/ui/typography';
-import { colors, commonStyles, sizes, spacing } from '@/src/theme';
+import { colors } from '@/src/lib/palette';
+import { commonStyles, sizes, spacing } from '@/src/theme';
 
 import { ConnectionBanner } from './connection-banner';
 

@@ -1,4 +1,4 @@
-import { colors } from '@/src/theme';
+import { colors } from '@/src/lib/palette';
 
 /** `headerShown` is false because `Screen` renders the header. */
 export const STACK_OPTIONS = {

@@ -8,11 +8,12 @@ import { Icon, IconSquare } from '@/src/components/ui/icon';
 import { Typography } from '@/src/components/ui/typography';
 import { listCategoryItems } from '@/src/lib/menu/categories';
 import { groupDishes } from '@/src/lib/menu/dishes';
+import { colors } from '@/src/lib/palette';
 import { formatCount } from '@/src/lib/text';
 import { describeWeeklyTimes } from '@/src/lib/time/format';
 import { useClockSettings } from '@/src/providers/restaurant-provider';
 import { useIsOffline } from '@/src/providers/state-provider';
-import { colors, commonStyles, spacing } from '@/src/theme';
+import { commonStyles, spacing } from '@/src/theme';
 import type { Menu } from '@/src/types/menu';
 
 import { useCategoryOrder } from './use-category-order';

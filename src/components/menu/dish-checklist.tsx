@@ -19,8 +19,9 @@ import {
   type MenuFilter,
   type MenuRow,
 } from '@/src/lib/menu/sections';
+import { colors } from '@/src/lib/palette';
 import { formatCount } from '@/src/lib/text';
-import { colors, commonStyles, sizes, spacing } from '@/src/theme';
+import { commonStyles, sizes, spacing } from '@/src/theme';
 import type { Dish, Menu, MenuItem } from '@/src/types/menu';
 
 import { MenuListFilters } from './menu-list-filters';

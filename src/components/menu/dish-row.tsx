@@ -10,8 +10,9 @@ import { Touchable } from '@/src/components/ui/touchable';
 import { Typography } from '@/src/components/ui/typography';
 import { formatSoldOutLabel, isSoldOut } from '@/src/lib/menu/availability';
 import { getMenuRowKey } from '@/src/lib/menu/sections';
+import { colors } from '@/src/lib/palette';
 import { useDisplaySettings } from '@/src/providers/restaurant-provider';
-import { colors, commonStyles, spacing } from '@/src/theme';
+import { commonStyles, spacing } from '@/src/theme';
 import type { Dish } from '@/src/types/menu';
 
 import { DishPrices } from './dish-prices';

@@ -2,7 +2,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/src/components/ui/typography';
-import { colors, commonStyles, spacing, tones } from '@/src/theme';
+import { colors, tones } from '@/src/lib/palette';
+import { commonStyles, spacing } from '@/src/theme';
 
 export interface PreviewRowProps extends PropsWithChildren {
   title: string;

@@ -5,7 +5,8 @@ import { Badge } from '@/src/components/ui/badge';
 import { Thumbnail } from '@/src/components/ui/thumbnail';
 import { Typography } from '@/src/components/ui/typography';
 import type { DinerDish, DinerPrice } from '@/src/lib/diner/diner-menu';
-import { colors, commonStyles, spacing, tones } from '@/src/theme';
+import { colors, tones } from '@/src/lib/palette';
+import { commonStyles, spacing } from '@/src/theme';
 
 function DinerPriceText({ sizeLabel, price, normalPrice }: DinerPrice): ReactNode {
   const priceText = normalPrice === null ? price : `${price} instead of ${normalPrice}`;

@@ -1,89 +1,79 @@
-import { Image } from 'expo-image';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import { uniqBy } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { SectionList, View } from 'react-native';
 
 import { DateTimeInput } from '@/src/components/form/date-time-input';
 import { FieldFrame } from '@/src/components/form/field-frame';
-import { Agenda } from '@/src/components/home/agenda';
 import { DraftRestaurantNotice } from '@/src/components/profile/draft-restaurant-notice';
-import { RestaurantHeader } from '@/src/components/profile/restaurant-header';
-import { Button } from '@/src/components/ui/button';
 import { EmptyState } from '@/src/components/ui/empty-state';
 import { LIST_PROPS } from '@/src/components/ui/list-props';
-import { Notice } from '@/src/components/ui/notice';
 import { SectionHeading } from '@/src/components/ui/section-heading';
+import { TextLink } from '@/src/components/ui/text-link';
 import { Typography } from '@/src/components/ui/typography';
 import type { Catalog } from '@/src/hooks/queries/catalog';
 import { useFinishedEvents } from '@/src/hooks/queries/promotions';
-import { useSummaryContext } from '@/src/hooks/use-summary-context';
-import { ALLERGEN_ADVICE, buildDinerMenu } from '@/src/lib/diner/diner-menu';
-import { isAvailableAt } from '@/src/lib/menu/availability';
-import { isRunning } from '@/src/lib/promotions/agenda';
-import { hasItemsToBuy, indexItemsById } from '@/src/lib/promotions/item-links';
-import { hasEnded } from '@/src/lib/promotions/status';
+import { useNow } from '@/src/hooks/use-now';
+import { ALLERGEN_ADVICE } from '@/src/lib/diner/diner-menu';
+import { buildDinerPage } from '@/src/lib/diner/diner-page';
+import { listTransitionInstants } from '@/src/lib/promotions/status';
 import { convertToInstant, convertToLocalDateTime } from '@/src/lib/time/zoned-time';
-import { useRestaurant } from '@/src/providers/restaurant-provider';
-import { colors, commonStyles, radius } from '@/src/theme';
+import { useDisplaySettings, useRestaurant } from '@/src/providers/restaurant-provider';
+import { useFeedback } from '@/src/providers/state-provider';
+import { commonStyles } from '@/src/theme';
 import type { LocalDateTime } from '@/src/types/time';
 
 import { DinerDishRow } from './diner-dish-row';
-import { DinerPromotionRow } from './diner-promotion-row';
+import { DinerProfile } from './diner-profile';
 
 export function DinerPreview({ catalog: { menu, promotions } }: { catalog: Catalog }): ReactNode {
   const restaurant = useRestaurant();
-  const { timeZone, coverUrl, cuisineTags, address, phone } = restaurant;
-  const liveContext = useSummaryContext(promotions);
-  const [selectedDateTime, setSelectedDateTime] = useState<LocalDateTime>();
-  const now = selectedDateTime
-    ? new Date(convertToInstant(selectedDateTime, timeZone))
-    : liveContext.now;
-  const runningPromotions = promotions.filter((promotion) => isRunning(promotion, now, restaurant));
-  const availableItems = menu.items.filter((item) => isAvailableAt(item, now));
+  const displaySettings = useDisplaySettings();
+  const { showToast } = useFeedback();
+  const liveNow = useNow(listTransitionInstants(promotions));
+  const [selectedInstant, setSelectedInstant] = useState(0);
+  const isFuture = selectedInstant > liveNow.getTime();
+  const now = isFuture ? new Date(selectedInstant) : liveNow;
 
-  const itemsById = indexItemsById(availableItems);
-  const cancelledEvents = useFinishedEvents()?.filter(
-    (event) => event.status === 'cancelled' && !hasEnded(event, now),
+  const cancelledEvents = useFinishedEvents()?.filter(({ status }) => status === 'cancelled') ?? [];
+  const page = buildDinerPage(
+    { restaurant, menu, promotions: uniqBy([...cancelledEvents, ...promotions], ({ id }) => id) },
+    now,
+    displaySettings,
   );
+
+  // A past date is rejected, because the records that diners saw then have since changed.
+  function selectDateTime(dateTime: LocalDateTime): void {
+    const instant = convertToInstant(dateTime, restaurant.timeZone);
+    if (instant < startOfMinute(liveNow).getTime())
+      showToast('The preview starts from now. Choose a later time.');
+    setSelectedInstant(instant);
+  }
 
   const header = (
     <View style={commonStyles.stack}>
-      <FieldFrame label={selectedDateTime ? 'What diners see on' : 'What diners see now'}>
+      <FieldFrame
+        label={isFuture ? 'What diners see on' : 'What diners see now'}
+        labelAccessory={
+          isFuture && <TextLink label="Back to now" onPress={() => setSelectedInstant(0)} />
+        }
+      >
         <DateTimeInput
           label="Preview"
-          value={convertToLocalDateTime(now, timeZone)}
-          onChange={setSelectedDateTime}
+          value={convertToLocalDateTime(now, restaurant.timeZone)}
+          onChange={selectDateTime}
         />
-        {selectedDateTime && (
-          <Button
-            label="Back to now"
-            variant="link"
-            onPress={() => setSelectedDateTime(undefined)}
-          />
-        )}
       </FieldFrame>
       <DraftRestaurantNotice />
-      {coverUrl !== null && <Image source={{ uri: coverUrl }} style={styles.cover} />}
-      <RestaurantHeader now={now} />
-      <Typography variant="detail">
-        {[cuisineTags.join(', '), address, phone].filter(Boolean).join('\n')}
-      </Typography>
-      {cancelledEvents?.map(({ id, title }) => (
-        <Notice key={id} tone="warning" message={`Cancelled: ${title}`} />
-      ))}
-      <Agenda
-        promotions={promotions.filter((promotion) => hasItemsToBuy(promotion, itemsById))}
-        summaryContext={{ ...liveContext, now, itemsById }}
-        Row={DinerPromotionRow}
-      />
-      <Typography variant="detail">{ALLERGEN_ADVICE}</Typography>
+      <DinerProfile page={page} />
+      {page.categories.length > 0 && <Typography variant="detail">{ALLERGEN_ADVICE}</Typography>}
     </View>
   );
+
   return (
     <SectionList
       {...LIST_PROPS}
-      sections={buildDinerMenu(menu, runningPromotions, now, liveContext.displaySettings).map(
-        (category) => ({ ...category, data: category.dishes }),
-      )}
+      sections={page.categories.map((category) => ({ ...category, data: category.dishes }))}
       stickySectionHeadersEnabled={false}
       renderSectionHeader={({ section }) => (
         <SectionHeading title={section.name} detail={section.servingText} isInList />
@@ -94,7 +84,3 @@ export function DinerPreview({ catalog: { menu, promotions } }: { catalog: Catal
     />
   );
 }
-
-const styles = StyleSheet.create({
-  cover: { aspectRatio: 3, borderRadius: radius.group, backgroundColor: colors.primaryContainer },
-});

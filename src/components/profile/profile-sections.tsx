@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ImageField } from '@/src/components/form/image-field';
+import { TextField } from '@/src/components/form/text-field';
 import { OpeningHoursField } from '@/src/components/hours/opening-hours-field';
 import { Card } from '@/src/components/ui/card';
 import { SectionHeading } from '@/src/components/ui/section-heading';
 import { Typography } from '@/src/components/ui/typography';
+import { MAX_LENGTH } from '@/src/lib/limits';
 import type { ProfilePage, ProfileSectionId } from '@/src/lib/restaurant/profile-sections';
 import { commonStyles } from '@/src/theme';
 
@@ -26,6 +28,24 @@ export function ProfileSections({ page, lockedCurrency }: ProfileSectionsProps):
     <>
       <View style={getSectionStyle('details')}>
         <DetailsFields lockedCurrency={lockedCurrency} />
+      </View>
+      <View style={getSectionStyle('about')}>
+        <Card icon="globe-outline" title="For your public page" detail="Optional">
+          <TextField
+            name="description"
+            label="About your restaurant"
+            multiline
+            counterLimit={MAX_LENGTH.restaurantDescription}
+          />
+          <TextField
+            name="website"
+            label="Website"
+            placeholder="www.example.com"
+            keyboardType="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+        </Card>
       </View>
       <View style={getSectionStyle('location')}>
         <LocationFields />

@@ -6,9 +6,10 @@ import { Badge } from '@/src/components/ui/badge';
 import { Thumbnail } from '@/src/components/ui/thumbnail';
 import { Touchable } from '@/src/components/ui/touchable';
 import { Typography } from '@/src/components/ui/typography';
+import { colors } from '@/src/lib/palette';
 import { describeOpeningState } from '@/src/lib/restaurant/opening-state';
 import { useDisplaySettings, useRestaurant } from '@/src/providers/restaurant-provider';
-import { colors, commonStyles, radius, spacing } from '@/src/theme';
+import { commonStyles, radius, spacing } from '@/src/theme';
 
 interface RestaurantHeaderProps {
   now: Date;

@@ -1,3 +1,4 @@
+import { upperFirst } from 'es-toolkit/string';
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
@@ -12,11 +13,12 @@ import { usePromotion } from '@/src/hooks/queries/promotions';
 import { useSummaryContext } from '@/src/hooks/use-summary-context';
 import type { PromotionFormDefinition } from '@/src/lib/promotions/forms/form-definition';
 import { KIND_NAMES } from '@/src/lib/promotions/kinds';
-import { getPromotionStatus } from '@/src/lib/promotions/status';
+import { getPromotionStatus, isPublishedAndUnfinished } from '@/src/lib/promotions/status';
 import type { Menu } from '@/src/types/menu';
 import type { PromotionByKind, PromotionKind } from '@/src/types/promotion';
 
-import { DeletePromotionButton, PromotionActions } from './promotion-actions';
+import { PromoteBar } from './promote-bar';
+import { DestructiveActions, PromotionActions } from './promotion-actions';
 import { PromotionRow } from './promotion-row';
 import { PublishBar } from './publish-bar';
 import { usePromotionEditor } from './use-promotion-editor';
@@ -45,17 +47,21 @@ function PromotionForm<TKind extends PromotionKind, TValues extends FieldValues>
   const summaryContext = useSummaryContext(promotion ? [promotion] : []);
   const status = promotion ? getPromotionStatus(promotion, summaryContext.now) : 'draft';
 
+  function renderFooter(): ReactNode {
+    if (status === 'cancelled') return null;
+    if (
+      promotion &&
+      isPublishedAndUnfinished(promotion, summaryContext.now) &&
+      !editor.form.formState.isDirty &&
+      !editor.isSaving
+    ) {
+      return <PromoteBar promotion={promotion} now={summaryContext.now} />;
+    }
+    return <PublishBar editor={editor} status={status} summaryContext={summaryContext} />;
+  }
+
   return (
-    <EditorScreen
-      title={status === 'cancelled' ? 'Event' : title}
-      editor={editor}
-      isDeleted={isDeleted}
-      footer={
-        status !== 'cancelled' && (
-          <PublishBar editor={editor} status={status} summaryContext={summaryContext} />
-        )
-      }
-    >
+    <EditorScreen title={title} editor={editor} isDeleted={isDeleted} footer={renderFooter()}>
       <DraftRestaurantNotice />
       {promotion && (
         <PromotionActions editor={editor} promotion={promotion} now={summaryContext.now} />
@@ -71,7 +77,9 @@ function PromotionForm<TKind extends PromotionKind, TValues extends FieldValues>
         <Fields menu={menu} />
       )}
       {promotion && <PromotionPushes promotionId={promotion.id} now={summaryContext.now} />}
-      {promotion && <DeletePromotionButton editor={editor} promotion={promotion} />}
+      {promotion && (
+        <DestructiveActions editor={editor} promotion={promotion} now={summaryContext.now} />
+      )}
     </EditorScreen>
   );
 }
@@ -83,7 +91,7 @@ export function PromotionEditor<TKind extends PromotionKind, TValues extends Fie
   const { kind } = props.formDefinition;
   const { id } = useLocalSearchParams<{ id?: string }>();
   const promotion = usePromotion(kind, id);
-  const title = `${id ? 'Edit' : 'New'} ${KIND_NAMES[kind]}`;
+  const title = id ? upperFirst(KIND_NAMES[kind]) : `New ${KIND_NAMES[kind]}`;
 
   return (
     <RecordLoader title={title} recordName={KIND_NAMES[kind]} id={id} liveRecord={promotion}>

@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 
-import type { PromotionKind } from '@/src/types/promotion';
+import type { Promotion, PromotionKind } from '@/src/types/promotion';
 
 const EDITOR_PATHS = {
   offer: '/promotions/offer',
@@ -16,4 +16,8 @@ export function getEditorRoute(kind: PromotionKind, id?: string): Href {
 /** With `requestId`, the composer edits that scheduled push. */
 export function getComposerRoute(kind: PromotionKind, id: string, requestId?: string): Href {
   return { pathname: '/pushes/new', params: { kind, id, ...(requestId && { requestId }) } };
+}
+
+export function getShareRoute({ kind, id }: Promotion): Href {
+  return { pathname: '/share', params: { kind, id } };
 }

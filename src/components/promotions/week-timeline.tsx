@@ -5,6 +5,7 @@ import { Card } from '@/src/components/ui/card';
 import { Icon } from '@/src/components/ui/icon';
 import { TimelineAxisLabels, TimelineTrack } from '@/src/components/ui/timeline';
 import { Typography } from '@/src/components/ui/typography';
+import { colors } from '@/src/lib/palette';
 import { buildWeekTimeline } from '@/src/lib/promotions/timeline';
 import { describePeriods } from '@/src/lib/restaurant/opening-hours';
 import { listPeriodsOnDate } from '@/src/lib/restaurant/opening-state';
@@ -12,7 +13,7 @@ import { getWeekday } from '@/src/lib/time/calendar';
 import { formatTimeRange, getShortWeekdayName, getWeekdayName } from '@/src/lib/time/format';
 import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import { useDisplaySettings, useRestaurant } from '@/src/providers/restaurant-provider';
-import { colors, commonStyles, spacing } from '@/src/theme';
+import { commonStyles, spacing } from '@/src/theme';
 import type { HappyHour } from '@/src/types/promotion';
 
 const DAY_LABEL_WIDTH = 56;

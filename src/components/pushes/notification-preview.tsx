@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Thumbnail } from '@/src/components/ui/thumbnail';
 import { Typography } from '@/src/components/ui/typography';
+import { colors } from '@/src/lib/palette';
 import { useRestaurant } from '@/src/providers/restaurant-provider';
-import { colors, commonStyles, radius, spacing } from '@/src/theme';
+import { commonStyles, radius, spacing } from '@/src/theme';
 import type { PushMessage } from '@/src/types/push';
 
 export function NotificationPreview(): ReactNode {

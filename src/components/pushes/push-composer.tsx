@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { EditorScreen } from '@/src/components/form/editor-screen';
 import { TextField } from '@/src/components/form/text-field';
 import { SubmitButton } from '@/src/components/form/write-buttons';
+import { getShareRoute } from '@/src/components/promotions/routes';
 import { Button, ButtonRow } from '@/src/components/ui/button';
 import { Icon, type IconName } from '@/src/components/ui/icon';
 import { Notice } from '@/src/components/ui/notice';
@@ -55,6 +57,7 @@ interface PushComposerProps {
 }
 
 export function PushComposer({ promotion, editedPush, isDeleted }: PushComposerProps): ReactNode {
+  const router = useRouter();
   const restaurant = useRestaurant();
   const now = useNow();
   const { editor, status, blockedMessage, rejectionReason, log, composeAgain } = usePushComposer(
@@ -82,7 +85,16 @@ export function PushComposer({ promotion, editedPush, isDeleted }: PushComposerP
   const footer = (
     <>
       {isBlocked && blockedMessage !== undefined && (
-        <Notice tone="warning" message={blockedMessage} />
+        <Notice tone="warning" message={blockedMessage}>
+          {rejectionReason === 'no-followers' && (
+            <Button
+              label="Share your restaurant"
+              isCompact
+              isStretched
+              onPress={() => router.navigate(getShareRoute(promotion))}
+            />
+          )}
+        </Notice>
       )}
       <ButtonRow>
         <Button

@@ -7,12 +7,12 @@ import { getComposerRoute } from '@/src/components/promotions/routes';
 import { useEditor, type Editor, type EditorExit } from '@/src/hooks/forms/use-editor';
 import { useMenuItems } from '@/src/hooks/queries/menu';
 import { usePushLog, usePushStatus, useScheduledPushes } from '@/src/hooks/queries/pushes';
+import { useDefaultMessage } from '@/src/hooks/use-default-message';
 import { useSummaryContext } from '@/src/hooks/use-summary-context';
 import { getErrorMessage, REJECTION_MESSAGES } from '@/src/lib/error-messages';
 import { ConflictError } from '@/src/lib/errors';
 import { indexAvailableItems } from '@/src/lib/menu/availability';
 import { hasItemsToBuy } from '@/src/lib/promotions/item-links';
-import { createDefaultMessage } from '@/src/lib/pushes/default-message';
 import { getPushRejectionReason } from '@/src/lib/pushes/eligibility';
 import {
   createPushSchema,
@@ -56,11 +56,7 @@ export function usePushComposer(
   const itemsById = indexAvailableItems(useMenuItems() ?? [], now);
   const { data: status, error: statusError, refetch: refetchStatus } = usePushStatus();
   const confirmSending = useSendConfirmation(promotion, editedPush);
-  const defaultMessage = createDefaultMessage(promotion, restaurant, {
-    displaySettings,
-    now,
-    itemsById,
-  });
+  const defaultMessage = useDefaultMessage(promotion);
   const record: PushMessage | ScheduledPush = editedPush ?? defaultMessage;
   const rejectionReason = status && getPushRejectionReason(restaurant, promotion, status, now);
 

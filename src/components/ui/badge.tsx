@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { commonStyles, radius, spacing, tones, type Tone } from '@/src/theme';
+import { tones } from '@/src/lib/palette';
+import { commonStyles, radius, spacing, type Tone } from '@/src/theme';
 
 import { Icon, type IconName } from './icon';
 import { Typography } from './typography';

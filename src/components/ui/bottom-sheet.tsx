@@ -4,7 +4,8 @@ import { ReactNativeModal } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, commonStyles, radius, spacing } from '@/src/theme';
+import { colors } from '@/src/lib/palette';
+import { commonStyles, radius, spacing } from '@/src/theme';
 
 import { Typography } from './typography';
 

@@ -2,7 +2,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
-import { colors, fonts, radius, sizes, spacing } from '@/src/theme';
+import { colors } from '@/src/lib/palette';
+import { fonts, radius, sizes, spacing } from '@/src/theme';
 
 import type { IconName } from './icon';
 import { useTapGuard } from './use-tap-guard';

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { colors, commonStyles, radius, sizes, spacing } from '@/src/theme';
+import { colors } from '@/src/lib/palette';
+import { commonStyles, radius, sizes, spacing } from '@/src/theme';
 
 import { Touchable } from './touchable';
 import { Typography } from './typography';

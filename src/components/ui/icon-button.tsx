@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton as PaperIconButton } from 'react-native-paper';
 
-import { colors, commonStyles, radius, sizes } from '@/src/theme';
+import { colors } from '@/src/lib/palette';
+import { commonStyles, radius, sizes } from '@/src/theme';
 
 import type { IconName } from './icon';
 import { useTapGuard } from './use-tap-guard';

@@ -2,7 +2,8 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ColorValue } from 'react-native';
 
-import { colors, tones, type Tone } from '@/src/theme';
+import { colors, tones } from '@/src/lib/palette';
+import type { Tone } from '@/src/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, commonStyles, sizes, spacing, type Tone } from '@/src/theme';
+import { colors } from '@/src/lib/palette';
+import { commonStyles, sizes, spacing, type Tone } from '@/src/theme';
 
 import { Icon, IconSquare, type IconName } from './icon';
 import { Touchable } from './touchable';

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { commonStyles, radius, spacing, tones } from '@/src/theme';
+import { tones } from '@/src/lib/palette';
+import { commonStyles, radius, spacing } from '@/src/theme';
 
 import { AnnouncedText } from './announced-text';
 import { ButtonRow } from './button';

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatPrice } from '@/src/lib/money/format-price';
+import { colors } from '@/src/lib/palette';
 import { useDisplaySettings } from '@/src/providers/restaurant-provider';
-import { colors, commonStyles } from '@/src/theme';
+import { commonStyles } from '@/src/theme';
 
 import { Typography } from './typography';
 

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Searchbar } from 'react-native-paper';
 
-import { colors, commonStyles, sizes, typography } from '@/src/theme';
+import { colors } from '@/src/lib/palette';
+import { commonStyles, sizes, typography } from '@/src/theme';
 
 interface SearchFieldProps {
   label: string;

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
 
-import { colors, fonts, radius } from '@/src/theme';
+import { colors } from '@/src/lib/palette';
+import { fonts, radius } from '@/src/theme';
 import type { Option } from '@/src/types/display';
 
 interface SegmentedControlProps<TValue extends string> {

@@ -8,7 +8,8 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { useHasElapsed } from '@/src/hooks/use-has-elapsed';
-import { colors, commonStyles, radius, sizes, spacing } from '@/src/theme';
+import { colors } from '@/src/lib/palette';
+import { commonStyles, radius, sizes, spacing } from '@/src/theme';
 
 /** The skeleton appears only after this delay, so that a fast load does not flash it. */
 const APPEARANCE_DELAY_MS = 120;

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, spacing } from '@/src/theme';
+import { colors } from '@/src/lib/palette';
+import { spacing } from '@/src/theme';
 
 import { Touchable } from './touchable';
 import { Typography } from './typography';

@@ -1,10 +1,14 @@
-import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, sizes } from '@/src/theme';
+import { colors } from '@/src/lib/palette';
+import { radius, sizes } from '@/src/theme';
 
 import { Icon, type IconName } from './icon';
+import { SizedImage } from './sized-image';
+
+/** Up to this width in points, a thumbnail of 200 pixels is sharp on a phone. */
+const MAX_SMALL_WIDTH = 76;
 
 interface ThumbnailProps {
   uri: string | null | undefined;
@@ -25,9 +29,10 @@ export function Thumbnail({
   return (
     <View style={[styles.frame, { width, height }]}>
       {uri && uri !== failedUri ? (
-        <Image
+        <SizedImage
           onError={() => setFailedUri(uri)}
-          source={{ uri }}
+          uri={uri}
+          thumbnailWidth={width > MAX_SMALL_WIDTH ? 400 : 200}
           accessibilityLabel={accessibilityLabel}
           style={StyleSheet.absoluteFill}
         />

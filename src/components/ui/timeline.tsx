@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { colors } from '@/src/lib/palette';
 import type { TimelineBar, TimelineRow } from '@/src/lib/promotions/timeline';
 import { formatTime } from '@/src/lib/time/format';
 import { useClockSettings } from '@/src/providers/restaurant-provider';
-import { colors, radius, spacing } from '@/src/theme';
+import { radius, spacing } from '@/src/theme';
 import type { LocalTime } from '@/src/types/time';
 
 import { Typography } from './typography';

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
-import { colors, commonStyles, sizes } from '@/src/theme';
+import { colors } from '@/src/lib/palette';
+import { commonStyles, sizes } from '@/src/theme';
 
 import { Touchable } from './touchable';
 import { Typography } from './typography';

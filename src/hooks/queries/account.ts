@@ -1,11 +1,11 @@
 import { subscribeToRecord } from '@/src/api/listeners';
 import { openDocumentCopy } from '@/src/storage/offline-copy';
 import type { RecordByCollection } from '@/src/types/records';
-import type { Owner, Restaurant } from '@/src/types/restaurant';
+import type { Owner, Restaurant, RestaurantStats } from '@/src/types/restaurant';
 
 import { useLiveQuery } from './use-live-query';
 
-function useOwnDocument<TName extends 'owners' | 'restaurants'>(
+function useOwnDocument<TName extends 'owners' | 'restaurants' | 'restaurantStats'>(
   collectionName: TName,
 ): RecordByCollection[TName] | null | undefined {
   return useLiveQuery({
@@ -24,4 +24,9 @@ export function useOwner(): Owner | null | undefined {
 /** Returns undefined while loading, and null before the setup. Screens after it use `useRestaurant`. */
 export function useOptionalRestaurant(): Restaurant | null | undefined {
   return useOwnDocument('restaurants');
+}
+
+/** Returns undefined while loading, and null until `recordFollowerCounts` has run for the restaurant. */
+export function useRestaurantStats(): RestaurantStats | null | undefined {
+  return useOwnDocument('restaurantStats');
 }

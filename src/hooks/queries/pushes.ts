@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { millisecondsInSecond } from 'date-fns/constants';
+import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import { useIsFocused } from 'expo-router';
 
 import { subscribeToRecord } from '@/src/api/listeners';
 import {
@@ -19,6 +20,7 @@ import { useLiveQuery } from './use-live-query';
 import { usePagedQuery, type PagedList } from './use-paged-query';
 
 const STATUS_RETRY_INTERVAL_MS = 5000;
+const FOLLOWER_COUNT_INTERVAL_MS = 5 * millisecondsInMinute;
 
 export function useLastPush(): PushLog | undefined {
   const name = 'pushLogs-last';
@@ -45,6 +47,23 @@ export function usePushLog(requestId: string): PushLog | null | undefined {
     subscribe: (client, observer) =>
       subscribeToRecord(client, 'pushLogs', getPushLogId(client.restaurantId, requestId), observer),
   });
+}
+
+/** Returns null after a failure, which neither marks the app as offline nor is shown to the owner. */
+export function useFollowerCount(): number | null | undefined {
+  const client = useApiClient();
+  const isFocused = useIsFocused();
+  return useQuery({
+    queryKey: [client.restaurantId, 'followerCount'],
+    queryFn: () =>
+      fetchPushStatus(client).then(
+        ({ followerCount }) => followerCount,
+        () => null,
+      ),
+    enabled: !useIsOffline() && isFocused,
+    staleTime: FOLLOWER_COUNT_INTERVAL_MS,
+    refetchInterval: FOLLOWER_COUNT_INTERVAL_MS,
+  }).data;
 }
 
 /** Fetches again after a failure, and at `nextSlotAt`. */

@@ -53,3 +53,7 @@ export function hasKind<TKind extends PromotionKind>(
 ): promotion is PromotionByKind[TKind] {
   return promotion.kind === kind;
 }
+
+export function getPromotionImageUrl(promotion: Promotion): string | null {
+  return promotion.kind === 'happyHour' ? null : promotion.imageUrl;
+}

@@ -1,4 +1,6 @@
-import { compact } from 'es-toolkit/array';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { compact, uniqBy } from 'es-toolkit/array';
 import { upperFirst } from 'es-toolkit/string';
 
 import { formatPrice } from '@/src/lib/money/format-price';
@@ -12,7 +14,7 @@ import {
 import { convertToLocalDateTime, convertToLocalRange } from '@/src/lib/time/zoned-time';
 import type { DisplaySettings } from '@/src/types/display';
 import type { MenuItem } from '@/src/types/menu';
-import type { HappyHour, Offer, Promotion } from '@/src/types/promotion';
+import type { HappyHour, HappyHourItem, Offer, Promotion } from '@/src/types/promotion';
 import type { InstantRange } from '@/src/types/time';
 
 import { listLinkedItems } from './item-links';
@@ -25,6 +27,13 @@ export interface SummaryContext {
   displaySettings: DisplaySettings;
   now: Date;
   itemsById: Map<string, MenuItem>;
+  restaurantAddress: string;
+}
+
+/** A row without a photo leads with this, such as "20%" above "off", or "14" above "Jan". */
+export interface PromotionHighlight {
+  headline: string;
+  caption: string;
 }
 
 function describeLinkedItems(promotion: Promotion, { itemsById }: SummaryContext): string {
@@ -42,22 +51,61 @@ function describeOffer(offer: Offer, summaryContext: SummaryContext): string {
     : `${formatPrice(offer.discountValue, summaryContext.displaySettings)} off ${linkedItems ?? 'the bill'}`;
 }
 
+/** Returns undefined unless every item of `happyHour` has the same discount. */
+function findSharedDiscount({ items }: HappyHour): HappyHourItem | undefined {
+  return uniqBy(
+    items,
+    ({ discountPercent, specialPriceCents }) => `${discountPercent}/${specialPriceCents}`,
+  ).length === 1
+    ? items[0]
+    : undefined;
+}
+
 function describeHappyHour(happyHour: HappyHour, summaryContext: SummaryContext): string {
-  const [firstEntry] = happyHour.items;
-  if (!firstEntry) return 'No items';
-  const percent = firstEntry.discountPercent;
-  const isUniform =
-    percent !== null && happyHour.items.every((entry) => entry.discountPercent === percent);
-  const discount = isUniform ? `${percent}% off` : 'Special prices on';
+  if (happyHour.items.length === 0) return 'No items';
+  const percent = findSharedDiscount(happyHour)?.discountPercent;
+  const discount = percent ? `${percent}% off` : 'Special prices on';
   return `${discount} ${describeLinkedItems(happyHour, summaryContext)}`;
 }
 
-/** For example "20% off Hummus" and "Workshop at 12 Market Street". */
+/** For example "20% off Hummus" and "Workshop at the town hall". */
 export function describeBenefit(promotion: Promotion, summaryContext: SummaryContext): string {
   if (isOffer(promotion)) return describeOffer(promotion, summaryContext);
   if (isHappyHour(promotion)) return describeHappyHour(promotion, summaryContext);
   const categoryName = promotion.category === 'other' ? 'Event' : upperFirst(promotion.category);
-  return `${categoryName} at ${promotion.venue}`;
+  return promotion.venue === summaryContext.restaurantAddress
+    ? categoryName
+    : `${categoryName} at ${promotion.venue}`;
+}
+
+export function getPromotionHighlight(
+  promotion: Promotion,
+  displaySettings: DisplaySettings,
+): PromotionHighlight {
+  if (promotion.kind === 'happyHour') {
+    const discount = findSharedDiscount(promotion);
+    if (discount?.discountPercent)
+      return { headline: `${discount.discountPercent}%`, caption: 'off' };
+    if (discount?.specialPriceCents)
+      return {
+        headline: formatPrice(discount.specialPriceCents, displaySettings),
+        caption: 'each',
+      };
+    return { headline: String(promotion.items.length), caption: 'deals' };
+  }
+  if (promotion.kind === 'offer' && promotion.discountValue !== null) {
+    const isPercent = promotion.discountType === 'percent';
+    return {
+      headline: isPercent
+        ? `${promotion.discountValue}%`
+        : formatPrice(promotion.discountValue, displaySettings),
+      caption: 'off',
+    };
+  }
+  const startDate = parseISO(
+    convertToLocalDateTime(promotion.startsAt, displaySettings.timeZone).date,
+  );
+  return { headline: format(startDate, 'd'), caption: format(startDate, 'MMM') };
 }
 
 function describeRange(

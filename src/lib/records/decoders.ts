@@ -20,7 +20,14 @@ function decodeOwner(fields: DocumentFields): Owner {
 }
 
 function decodeRestaurant(fields: DocumentFields): Restaurant {
-  const restaurant = decodeInstants<Restaurant>({ revision: 0, specialHours: [], ...fields });
+  const restaurant = decodeInstants<Restaurant>({
+    revision: 0,
+    specialHours: [],
+    isPagePublic: false,
+    description: '',
+    websiteUrl: null,
+    ...fields,
+  });
   return {
     ...restaurant,
     cuisineTags: restaurant.cuisineTags.filter(isString),
@@ -93,6 +100,7 @@ const DECODERS: { [Name in CollectionName]: (fields: DocumentFields) => RecordBy
     offers: decodeOffer,
     events: decodeEvent,
     happyHours: decodeHappyHour,
+    restaurantStats: decodeInstants,
     pushLogs: decodePushLog,
     scheduledPushes: decodeInstants,
   };

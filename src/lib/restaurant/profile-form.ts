@@ -13,11 +13,14 @@ import type { OpeningPeriod, ProfileFields, Restaurant } from '@/src/types/resta
 import { formatCoordinates, parseCoordinates } from './coordinates';
 import { describeLockedCurrency } from './currency-lock';
 import { createDefaultHours, validateHours } from './opening-hours';
+import { parseWebsiteUrl } from './website';
 
 export interface ProfileFormValues {
   name: string;
+  description: string;
   cuisineTags: string[];
   phone: string;
+  website: string;
   currency: string;
   address: string;
   coordinates: string;
@@ -27,6 +30,15 @@ export interface ProfileFormValues {
   openingHours: OpeningPeriod[];
 }
 
+const UNCONVERTED_FIELD_NAMES = [
+  'name',
+  'description',
+  'cuisineTags',
+  'phone',
+  'currency',
+  'address',
+  'placeId',
+] as const;
 const FALLBACK_CURRENCY = 'USD';
 /** Matches a number without separators, with an optional extension such as "x12". */
 const PHONE_PATTERN = /^\+?\d{5,15}((,?(x|ext|extension)|[#,;]+)\d{1,6})?$/i;
@@ -35,8 +47,10 @@ export function createEmptyProfileValues(localeCurrency: string | null): Profile
   const currencyOption = CURRENCY_OPTIONS.find(({ value }) => value === localeCurrency);
   return {
     name: '',
+    description: '',
     cuisineTags: [],
     phone: '',
+    website: '',
     currency: currencyOption?.value ?? FALLBACK_CURRENCY,
     address: '',
     coordinates: '',
@@ -48,15 +62,11 @@ export function createEmptyProfileValues(localeCurrency: string | null): Profile
 }
 
 export function createProfileValues(restaurant: Restaurant): ProfileFormValues {
-  const { name, cuisineTags, phone, currency, address, lat, lng, placeId } = restaurant;
+  const { lat, lng } = restaurant;
   return {
-    name,
-    cuisineTags,
-    phone,
-    currency,
-    address,
+    ...pick(restaurant, UNCONVERTED_FIELD_NAMES),
+    website: restaurant.websiteUrl ?? '',
     coordinates: lat === null || lng === null ? '' : formatCoordinates({ lat, lng }),
-    placeId,
     logo: createImageValue(restaurant.logoUrl),
     cover: createImageValue(restaurant.coverUrl),
     openingHours: restaurant.openingHours,
@@ -66,7 +76,8 @@ export function createProfileValues(restaurant: Restaurant): ProfileFormValues {
 export function buildProfileFields(values: ProfileFormValues): ProfileFields {
   const { coordinates, logo, cover, openingHours } = values;
   return {
-    ...pick(values, ['name', 'cuisineTags', 'phone', 'currency', 'address', 'placeId']),
+    ...pick(values, UNCONVERTED_FIELD_NAMES),
+    websiteUrl: parseWebsiteUrl(values.website),
     openingHours: sortBy(openingHours, ['weekday', 'open']),
     ...(parseCoordinates(coordinates) ?? { lat: null, lng: null }),
     logoUrl: logo?.uri ?? null,
@@ -82,6 +93,10 @@ function validateName(name: string): string | undefined {
 function validatePhone(phone: string): string | undefined {
   const compactPhone = normalizeDigits(phone).replace(/[\s()./\p{Pd}]/gu, '');
   return PHONE_PATTERN.test(compactPhone) ? undefined : 'Enter a phone number diners can call';
+}
+
+function validateWebsite(text: string): string | undefined {
+  return parseWebsiteUrl(text) ? undefined : 'Enter an address like www.example.com';
 }
 
 /** A published restaurant (`isPublished`) must keep its coordinates and an image. */
@@ -118,6 +133,8 @@ export function createProfileSchema(
     phone: createTextSchema(MAX_LENGTH.phone, 'Enter a phone number').custom(
       createRule(validatePhone),
     ),
+    description: createTextSchema(MAX_LENGTH.restaurantDescription),
+    website: createTextSchema(MAX_LENGTH.websiteUrl).custom(createRule(validateWebsite)),
     currency: lockedCurrency
       ? Joi.valid(lockedCurrency).messages({
           'any.only': describeLockedCurrency(lockedCurrency),

@@ -2,7 +2,7 @@ import { intersection } from 'es-toolkit/array';
 
 import type { ProfileFormValues } from './profile-form';
 
-export type ProfileSectionId = 'details' | 'location' | 'photos' | 'hours';
+export type ProfileSectionId = 'details' | 'about' | 'location' | 'photos' | 'hours';
 
 /** A page is one tab of the profile editor, or one step of the setup. */
 export interface ProfilePage {
@@ -12,22 +12,22 @@ export interface ProfilePage {
 
 const FIELD_NAMES_BY_SECTION: Record<ProfileSectionId, (keyof ProfileFormValues)[]> = {
   details: ['name', 'cuisineTags', 'phone', 'currency'],
+  about: ['description', 'website'],
   location: ['address', 'coordinates', 'placeId'],
   photos: ['logo', 'cover'],
   hours: ['openingHours'],
 };
 
-const DETAILS_PAGE: ProfilePage = { title: 'Details', sectionIds: ['details'] };
 const LOCATION_PAGE: ProfilePage = { title: 'Location', sectionIds: ['location'] };
 
 export const SETUP_PAGES: ProfilePage[] = [
-  DETAILS_PAGE,
+  { title: 'Details', sectionIds: ['details'] },
   LOCATION_PAGE,
   { title: 'Photos & hours', sectionIds: ['photos', 'hours'] },
 ];
 
 export const EDITOR_PAGES: ProfilePage[] = [
-  DETAILS_PAGE,
+  { title: 'Details', sectionIds: ['details', 'about'] },
   LOCATION_PAGE,
   { title: 'Photos', sectionIds: ['photos'] },
   { title: 'Hours', sectionIds: ['hours'] },

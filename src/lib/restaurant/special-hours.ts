@@ -1,13 +1,15 @@
-import { differenceWith, sortBy, uniq } from 'es-toolkit/array';
+import { compact, differenceWith, sortBy, uniq } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { ConflictError, FieldError, UserError } from '@/src/lib/errors';
 import { MAX_COUNT } from '@/src/lib/limits';
 import { addLocalDays, createMinuteRange } from '@/src/lib/time/calendar';
 import { formatAbsoluteDate } from '@/src/lib/time/format';
+import type { ClockSettings } from '@/src/types/display';
 import type { RestaurantCalendar, SpecialHours, TimePeriod } from '@/src/types/restaurant';
 import type { LocalDate, LocalTime } from '@/src/types/time';
 
+import { describePeriods } from './opening-hours';
 import { findSpecialHours, getBusinessDate } from './opening-state';
 
 /** Swapping the two lists reverses the change. */
@@ -21,6 +23,14 @@ export function formatSpecialDates({ startDate, endDate }: SpecialHours, today: 
   return uniq([startDate, endDate])
     .map((date) => formatAbsoluteDate(date, today))
     .join(' to ');
+}
+
+/** For example "Closed · Christmas". */
+export function describeSpecialHours(
+  { periods, note }: SpecialHours,
+  clockSettings: ClockSettings,
+): string {
+  return compact([describePeriods(periods, clockSettings), note]).join(' · ');
 }
 
 export function listCurrentSpecialHours(calendar: RestaurantCalendar, now: Date): SpecialHours[] {
@@ -44,22 +54,25 @@ export function applySpecialHoursChange(
       ),
     );
   // A stale change whose result is already stored is a repeated request, and so is no conflict.
-  if (isStale && (missingEntries.length > 0 || findOverlappingEntry(removedEntries)))
-    {throw new ConflictError();}
+  if (isStale && (missingEntries.length > 0 || findOverlappingEntry(removedEntries))) {
+    throw new ConflictError();
+  }
 
   const overlappingEntry = findOverlappingEntry(addedEntries);
-  if (overlappingEntry)
-    {throw new FieldError(
+  if (overlappingEntry) {
+    throw new FieldError(
       'endDate',
       `You already have special hours for ${formatSpecialDates(overlappingEntry, today)}`,
-    );}
+    );
+  }
 
   // An entry that ended yesterday is kept, because it decides whether last night's period is running.
   const entries = [...keptEntries, ...addedEntries].filter(
     ({ endDate }) => endDate >= addLocalDays(today, -1),
   );
-  if (entries.length > MAX_COUNT.specialHours)
-    {throw new UserError(`You can have up to ${MAX_COUNT.specialHours} closures and special hours.`);}
+  if (entries.length > MAX_COUNT.specialHours) {
+    throw new UserError(`You can have up to ${MAX_COUNT.specialHours} closures and special hours.`);
+  }
   return sortBy(entries, ['startDate']);
 }
 
@@ -92,7 +105,8 @@ export function truncatePeriods(periods: TimePeriod[], closingTime: LocalTime): 
     if (startMinute >= closingMinute) return [];
     return endMinute > closingMinute ? { ...period, close: closingTime } : period;
   });
-  if (isEqual(truncatedPeriods, periods))
-    {throw new UserError('Choose a time within today’s opening hours.');}
+  if (isEqual(truncatedPeriods, periods)) {
+    throw new UserError('Choose a time within today’s opening hours.');
+  }
   return truncatedPeriods;
 }

@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/src/components/ui/icon';
 import { usePhotoRecovery } from '@/src/hooks/forms/use-photo-recovery';
-import { colors, fonts, sizes } from '@/src/theme';
+import { colors } from '@/src/lib/palette';
+import { fonts, sizes } from '@/src/theme';
 
 const TABS = [
   { name: 'index', title: 'Home', icon: 'home' },

@@ -9,7 +9,7 @@ import { HomeHeader } from '@/src/components/home/home-header';
 import { ConnectionBanner } from '@/src/components/layout/connection-banner';
 import { LoadingState } from '@/src/components/layout/loading-state';
 import { useCatalog } from '@/src/hooks/queries/catalog';
-import { colors } from '@/src/theme';
+import { colors } from '@/src/lib/palette';
 
 export default function HomeRoute(): ReactNode {
   const insets = useSafeAreaInsets();

@@ -21,7 +21,8 @@ import { commonStyles } from '@/src/theme';
 export default function ProfileRoute(): ReactNode {
   const router = useRouter();
   const now = useNow();
-  const { phone, currency, cuisineTags, address, timeZone, openingHours } = useRestaurant();
+  const { phone, currency, cuisineTags, address, timeZone, openingHours, isPagePublic } =
+    useRestaurant();
   const editSection = (section: ProfileSectionId): void =>
     router.navigate({ pathname: '/profile/edit', params: { section } });
 
@@ -61,6 +62,15 @@ export default function ProfileRoute(): ReactNode {
             title="Closures"
             detail="Close today, or plan holidays and special hours"
             onPress={() => router.navigate('/hours')}
+          />
+        </RowGroup>
+        <SectionHeading title="Diners" />
+        <RowGroup>
+          <ListRow
+            icon="qr-code-outline"
+            title="Share your restaurant"
+            detail={`Link, QR code and table cards · ${isPagePublic ? 'On' : 'Off'}`}
+            onPress={() => router.navigate('/share')}
           />
           <ListRow
             icon="eye-outline"

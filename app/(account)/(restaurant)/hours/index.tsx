@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit/array';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -11,9 +10,12 @@ import { RowGroup } from '@/src/components/ui/row-group';
 import { SectionHeading } from '@/src/components/ui/section-heading';
 import { useScheduledPushes } from '@/src/hooks/queries/pushes';
 import { useNow } from '@/src/hooks/use-now';
-import { describePeriods } from '@/src/lib/restaurant/opening-hours';
 import { describeOpeningState } from '@/src/lib/restaurant/opening-state';
-import { formatSpecialDates, listCurrentSpecialHours } from '@/src/lib/restaurant/special-hours';
+import {
+  describeSpecialHours,
+  formatSpecialDates,
+  listCurrentSpecialHours,
+} from '@/src/lib/restaurant/special-hours';
 import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import { useDisplaySettings, useRestaurant } from '@/src/providers/restaurant-provider';
 import { useIsOffline } from '@/src/providers/state-provider';
@@ -52,9 +54,7 @@ export default function SpecialHoursRoute(): ReactNode {
               icon={entry.periods.length === 0 ? 'lock-closed-outline' : 'alarm-outline'}
               tone="warning"
               title={formatSpecialDates(entry, today)}
-              detail={compact([describePeriods(entry.periods, displaySettings), entry.note]).join(
-                ' · ',
-              )}
+              detail={describeSpecialHours(entry, displaySettings)}
               onPress={() =>
                 router.navigate({ pathname: '/hours/edit', params: { startDate: entry.startDate } })
               }
