@@ -17,6 +17,7 @@ export default function RootLayout(): ReactNode {
         </Stack.Protected>
         <Stack.Protected guard={!isSignedIn}>
           <Stack.Screen name="welcome" />
+          <Stack.Screen name="sign-in" />
           <Stack.Screen name="sign-up" />
           <Stack.Screen name="reset-password" />
         </Stack.Protected>

@@ -21,7 +21,7 @@ export default function ResetPasswordRoute(): ReactNode {
     mutationFn: (typedEmail: string) => requestPasswordReset(client, typedEmail),
     onSuccess(_result, typedEmail) {
       showToast(`If ${typedEmail} has an account, a reset link is on its way.`);
-      router.dismissTo('/welcome');
+      router.dismissTo('/sign-in');
     },
   });
   const submitEmail = form.handleSubmit((values) => resetMutation.mutate(values.email));

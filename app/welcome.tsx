@@ -1,68 +1,68 @@
-import { useRouter } from 'expo-router';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useIsFocused, useRouter } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { signIn } from '@/src/api/auth';
-import { CredentialsScreen } from '@/src/components/auth/credentials-screen';
-import { EmailField, PasswordField } from '@/src/components/form/credential-fields';
+import { WelcomeIllustration } from '@/src/components/auth/welcome-illustration';
 import { Button } from '@/src/components/ui/button';
-import { Card } from '@/src/components/ui/card';
-import { useValidatedForm } from '@/src/hooks/forms/use-validated-form';
-import { useExclusiveMutation } from '@/src/hooks/use-exclusive-mutation';
-import { signInSchema, type Credentials } from '@/src/lib/credentials';
-import { useAuthClient } from '@/src/providers/services-provider';
+import { Typography } from '@/src/components/ui/typography';
+import { colors } from '@/src/lib/palette';
+import { commonStyles, radius, spacing } from '@/src/theme';
 
 export default function WelcomeRoute(): ReactNode {
   const router = useRouter();
-  const client = useAuthClient();
-  const form = useValidatedForm(() => signInSchema, { defaultValues: { email: '', password: '' } });
-  const signInMutation = useExclusiveMutation({
-    mutationKey: ['signIn'],
-    mutationFn: (credentials: Credentials) => signIn(client, credentials),
-  });
-  const submitCredentials = form.handleSubmit((values) => signInMutation.mutate(values));
-  const openWithEmail = (pathname: '/reset-password' | '/sign-up'): void =>
-    router.navigate({ pathname, params: { email: form.getValues('email') } });
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
 
   return (
-    <CredentialsScreen
-      title="Welcome"
-      message="Run your menu, offers and happy hours, and tell your followers."
-      form={form}
-      isTopLevel
-      submitLabel="Sign in"
-      isSubmitting={signInMutation.isPending}
-      onSubmit={submitCredentials}
-    >
-      <EmailField
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <PasswordField onSubmitEditing={submitCredentials} />
-      <View style={styles.resetLink}>
+    <ScrollView bounces={false} contentContainerStyle={styles.screen}>
+      {isFocused && <StatusBar style="light" />}
+      <LinearGradient
+        colors={[colors.primaryDark, colors.primary]}
+        style={[styles.header, { paddingTop: insets.top + spacing.xxl }]}
+      >
+        <View style={styles.illustration}>
+          <View style={StyleSheet.absoluteFill}>
+            <WelcomeIllustration />
+          </View>
+        </View>
+        <Typography
+          variant="figure"
+          role="heading"
+          aria-label="Welcome to Platebell"
+          color={colors.onPrimary}
+          style={commonStyles.centeredText}
+        >
+          Platebell
+        </Typography>
+        <Typography variant="input" color={colors.onPrimary} style={commonStyles.centeredText}>
+          Run your menu, offers and happy hours with one hand, and tell your followers.
+        </Typography>
+      </LinearGradient>
+      <View style={[styles.buttons, { paddingBottom: insets.bottom + spacing.xl }]}>
+        <Button label="Create an account" onPress={() => router.navigate('/sign-up')} />
         <Button
-          label="Forgot your password?"
-          variant="link"
-          isCompact
-          onPress={() => openWithEmail('/reset-password')}
+          label="I already have an account"
+          variant="secondary"
+          onPress={() => router.navigate('/sign-in')}
         />
       </View>
-      <Card
-        icon="storefront-outline"
-        title="New to Platebell?"
-        detail="Set up your restaurant in three steps"
-      >
-        <Button
-          label="Create an account"
-          variant="secondary"
-          onPress={() => openWithEmail('/sign-up')}
-        />
-      </Card>
-    </CredentialsScreen>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  resetLink: { alignItems: 'flex-end' },
+  screen: { flexGrow: 1 },
+  header: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xxl,
+    paddingBottom: 40,
+    borderBottomLeftRadius: radius.sheet,
+    borderBottomRightRadius: radius.sheet,
+  },
+  illustration: { flexGrow: 1, minHeight: 160 },
+  buttons: { ...commonStyles.gutter, gap: spacing.sm, paddingTop: spacing.xl },
 });

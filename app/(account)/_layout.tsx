@@ -5,7 +5,7 @@ import { DeletionProgressScreen } from '@/src/components/account/deletion-progre
 import { useSignOut } from '@/src/components/account/use-sign-out';
 import { LoadingScreen } from '@/src/components/layout/loading-state';
 import { STACK_OPTIONS } from '@/src/components/layout/stack-options';
-import { IconButton } from '@/src/components/ui/icon-button';
+import { Button } from '@/src/components/ui/button';
 import { useOptionalRestaurant, useOwner } from '@/src/hooks/queries/account';
 import { useAccountSync } from '@/src/hooks/sync/use-account-sync';
 import { useLastDefined } from '@/src/hooks/use-last-defined';
@@ -27,9 +27,7 @@ function AccountStack(): ReactNode {
       <LoadingScreen
         title="Platebell"
         isTopLevel
-        actions={
-          isOffline && <IconButton icon="log-out-outline" label="Sign out" onPress={signOut} />
-        }
+        actions={isOffline && <Button variant="link" label="Sign out" onPress={signOut} />}
       />
     );
   }

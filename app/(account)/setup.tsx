@@ -7,7 +7,6 @@ import { SubmitButton } from '@/src/components/form/write-buttons';
 import { ProfileSections } from '@/src/components/profile/profile-sections';
 import { useProfileSetup } from '@/src/components/profile/use-profile-setup';
 import { Button } from '@/src/components/ui/button';
-import { IconButton } from '@/src/components/ui/icon-button';
 import { ProgressBar } from '@/src/components/ui/progress-bar';
 import { useAndroidBack } from '@/src/hooks/use-android-back';
 import { SETUP_PAGES } from '@/src/lib/restaurant/profile-sections';
@@ -27,10 +26,10 @@ export default function SetupRoute(): ReactNode {
       isTopLevel={stepIndex === 0}
       onBack={showPreviousStep}
       actions={
-        <IconButton
-          icon="person-outline"
+        <Button
           label="Account"
-          variant="raised"
+          variant="link"
+          isCompact
           onPress={() => router.navigate('/account')}
         />
       }

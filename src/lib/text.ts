@@ -44,7 +44,7 @@ export function truncateText(text: string, maxLength: number): string {
 /** For example "Soup", "Soup and Pie" and "Soup, Pie and 3 more". */
 export function formatNames(names: string[]): string {
   if (names.length <= 2) return names.join(' and ');
-  return `${names[0]}, ${names[1]} and ${names.length - 2} more`;
+  return `${names[0]}, ${names[1]} and ${names.length === 3 ? names[2] : `${names.length - 2} more`}`;
 }
 
 /** Unicode encodes the digits of each script in order, so a digit's value is its offset from zero. */

@@ -41,6 +41,7 @@ test('11. a deleted account cannot sign in and leaves no records or images', asy
   await fillField('Type DELETE to confirm', 'DELETE');
   await pressButton('Delete everything');
   await screen.findByText('Your account and data have been deleted');
+  await pressButton('I already have an account');
   await fillFields({ 'E-mail': account.email, Password: account.password });
   await pressButton('Sign in');
 

@@ -69,5 +69,5 @@ test('a second device returns to Welcome, even from a form with changes', async 
 
   await deleteAccount(backend, { uid: account.uid, signedInAt: Date.now() }, new Date());
 
-  expect(await screen.findByText('Welcome')).toBeVisible();
+  expect(await screen.findByLabelText('Welcome to Platebell')).toBeVisible();
 });

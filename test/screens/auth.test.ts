@@ -7,6 +7,7 @@ import { fillField, fillFields, pressButton, pressTab } from '@/test/support/int
 import { backend } from '@/test/support/shared-backend';
 
 async function signIn({ email, password }) {
+  await pressButton('I already have an account');
   await fillFields({ 'E-mail': email, Password: password });
   await pressButton('Sign in');
 }
@@ -14,7 +15,7 @@ async function signIn({ email, password }) {
 async function signOut() {
   await pressButton('Sign out');
   await pressButton('Yes, sign out');
-  await screen.findByText('Welcome');
+  await screen.findByLabelText('Welcome to Platebell');
 }
 
 test('signing in opens the Dashboard, however the e-mail is spaced or capitalized', async () => {
@@ -68,6 +69,7 @@ test('a password reset sends a link to the typed e-mail', async () => {
   const { email } = await backend.seedAccount();
   await launchApp();
 
+  await pressButton('I already have an account');
   await fillField('E-mail', email);
   await pressButton('Forgot your password?');
   await pressButton('Send reset link');
@@ -96,7 +98,7 @@ describe('a deep link', () => {
     async (route) => {
       await launchApp({ route });
 
-      expect(await screen.findByText('Welcome')).toBeVisible();
+      expect(await screen.findByLabelText('Welcome to Platebell')).toBeVisible();
     },
   );
 

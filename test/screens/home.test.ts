@@ -2,8 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { launchAppAsOwner } from '@/test/support/app';
 import { buildEvent, buildHappyHour, buildMenuItem, buildOffer } from '@/test/support/builders';
-import { listTexts, pressButton } from '@/test/support/interactions';
+import { expectTextRemoval, findButton, listTexts, pressButton } from '@/test/support/interactions';
 import { buildPushLog } from '@/test/support/push-builders';
+import { backend } from '@/test/support/shared-backend';
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 const buildPushLogs = () => [
@@ -42,10 +43,10 @@ test('a tile opens its segment', async () => {
 
 test('running and upcoming promotions are in separate sections', async () => {
   await launchAppAsOwner('/', { offers: [buildOffer()], events: [buildEvent()] });
-  await screen.findByText('Running now');
+  await screen.findByText('Coming up');
 
-  expect(listTexts(/^(Running now|Coming up|Lunch deal|Wine tasting)$/)).toEqual([
-    'Running now',
+  expect(listTexts(/^(Today|Coming up|Lunch deal|Wine tasting)$/)).toEqual([
+    'Today',
     'Lunch deal',
     'Coming up',
     'Wine tasting',
@@ -57,7 +58,7 @@ test('the sold-out row opens the menu with only those items', async () => {
     menuItems: [buildMenuItem({ name: 'Tea' }), buildMenuItem({ name: 'Stew', available: false })],
   });
 
-  await pressButton('1 item sold out');
+  await pressButton('1 sold out');
   await screen.findByLabelText('Search the menu');
 
   await waitFor(() => expect(listTexts(/^(Tea|Stew)$/)).toEqual(['Stew']));
@@ -68,6 +69,7 @@ test.each([
   ['Create event', 'New event'],
   ['Create happy hour', 'New happy hour'],
   ['Create menu item', 'New item'],
+  ['Add your first menu item', 'New item'],
 ])('the shortcut %p opens its editor', async (shortcutLabel, expected) => {
   await launchAppAsOwner('/');
 
@@ -86,7 +88,19 @@ test('the last push is shown with its counts', async () => {
 test('the push history lists the newest push first', async () => {
   await launchAppAsOwner('/', { pushLogs: buildPushLogs() });
 
-  await pressButton('Push history');
+  await pressButton('Last push');
 
   await waitFor(() => expect(listTexts(/^(Older|Newer)$/)).toEqual(['Newer', 'Older']));
+});
+
+test('the checklist disappears once every step is done', async () => {
+  const { account } = await launchAppAsOwner('/', {
+    menuItems: [buildMenuItem()],
+    offers: [buildOffer()],
+  });
+  await findButton('Get your QR code');
+
+  await backend.updateRecord('restaurants', account.uid, { isPagePublic: true });
+
+  await expectTextRemoval('Get started');
 });

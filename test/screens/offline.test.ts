@@ -108,7 +108,7 @@ describe.each(['reset', 'stalled'])('with connections %s', (fault) => {
 
   test('signing in shows "No connection"', async () => {
     injectFault();
-    await launchApp({ ports: proxy.ports, timeouts });
+    await launchApp({ route: '/sign-in', ports: proxy.ports, timeouts });
 
     await fillFields({ 'E-mail': 'owner@example.com', Password: 'password' });
     await pressButton('Sign in');

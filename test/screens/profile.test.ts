@@ -5,6 +5,7 @@ import { expectRecord } from '@/test/support/assertions';
 import { buildEvent, buildHappyHour, buildMenuItem } from '@/test/support/builders';
 import {
   fillField,
+  listTexts,
   pickDateOrTime,
   pressButton,
   pressControl,
@@ -128,7 +129,7 @@ test('the currency cannot change once another device has added a price', async (
   const { account } = await launchAppAsOwner('/profile/edit');
   await selectOption('Currency', 'JPY · Yen');
   await backend.addRecords(account, { menuItems: [buildMenuItem({ available: false })] });
-  await screen.findByText('1 item sold out', { includeHiddenElements: true });
+  await screen.findByText('1 sold out', { includeHiddenElements: true });
 
   await pressButton('Save');
 
@@ -137,6 +138,7 @@ test('the currency cannot change once another device has added a price', async (
 
 test('selects the first section that has a validation error', async () => {
   await launchAppAsOwner('/profile/edit?section=location');
+  await pressButton('Enter coordinates');
   await fillField('Map location', '');
   await pressControl('radio', 'Details');
 
@@ -156,4 +158,18 @@ test('adding the first image publishes a draft restaurant', async () => {
   await pressButton('Save');
 
   await expectRecord('restaurants', account.uid, { status: 'published' });
+});
+
+test('an overlap is reported under its own day', async () => {
+  await launchAppAsOwner('/profile/edit?section=hours');
+
+  await pressButton('Sunday');
+  await pickDateOrTime('Sunday opens', '13:00');
+  await pickDateOrTime('Sunday closes', '12:00');
+
+  expect(listTexts(/^(Monday|Sunday)/)).toEqual([
+    'Monday',
+    'Sunday',
+    'Sunday’s hours overlap Monday’s',
+  ]);
 });

@@ -51,6 +51,18 @@ test('the setup publishes the restaurant in the time zone of its address', async
   await expectRecord('owners', uid, { restaurantId: uid });
 });
 
+test.each([
+  ['viet', 'Vietnamese'],
+  ['georgian', 'Georgian'],
+])('typing the cuisine %p offers %p', async (searchText, expected) => {
+  await launchAppAsOwner('/', { restaurant: null });
+
+  await fillField('Search or type another', searchText);
+  await pressControl('checkbox', expected);
+
+  expect(screen.getByRole('checkbox', { name: expected })).toBeChecked();
+});
+
 test('an invalid step shows its errors and does not advance', async () => {
   await launchAppAsOwner('/', { restaurant: null });
 
@@ -83,6 +95,7 @@ test('the current location fills in the address', async () => {
 test('typed coordinates show their time zone', async () => {
   await openLocationStep();
 
+  await pressButton('Enter coordinates');
   await fillField('Map location', '40.7, 74.0');
 
   expect(await screen.findByText(/will use Bishkek time/)).toBeVisible();
@@ -123,7 +136,11 @@ describe('with the location permission denied', () => {
 
   test('pasted coordinates publish the restaurant', async () => {
     const { uid } = await openLocationStep({ placeSearch: deniedPlaceSearch });
-    await fillFields({ Address: 'Dam 1', 'Map location': '52.373, 4.893' });
+    await fillFields({
+      'Search for your address': 'Dam 1',
+      Address: 'Dam 1',
+      'Map location': '52.373, 4.893',
+    });
 
     await saveProfileWithLogo();
 

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { gzipSync } from 'node:zlib';
+import { constants, gzipSync } from 'node:zlib';
 
 import type { Response } from 'express';
 import type { Firestore } from 'firebase-admin/firestore';
@@ -60,7 +60,9 @@ function sendPage(
   });
   // Cloud Functions does not compress a response itself.
   if (request.acceptsEncodings('gzip'))
-    response.set('Content-Encoding', 'gzip').send(gzipSync(html));
+    response
+      .set('Content-Encoding', 'gzip')
+      .send(gzipSync(html, { level: constants.Z_BEST_SPEED }));
   else response.send(html);
 }
 

@@ -20,7 +20,6 @@ interface CredentialsScreenProps<TValues extends FieldValues> extends PropsWithC
   submitLabel: string;
   isSubmitting: boolean;
   onSubmit(): void;
-  isTopLevel?: boolean;
 }
 
 export function CredentialsScreen<TValues extends FieldValues>({
@@ -30,7 +29,6 @@ export function CredentialsScreen<TValues extends FieldValues>({
   submitLabel,
   isSubmitting,
   onSubmit,
-  isTopLevel,
   children,
 }: CredentialsScreenProps<TValues>): ReactNode {
   const router = useRouter();
@@ -43,14 +41,12 @@ export function CredentialsScreen<TValues extends FieldValues>({
         >
           <View style={styles.column}>
             <View style={commonStyles.row}>
-              {!isTopLevel && (
-                <IconButton
-                  icon="chevron-back"
-                  label="Back"
-                  variant="raised"
-                  onPress={() => router.dismissTo('/welcome')}
-                />
-              )}
+              <IconButton
+                icon="chevron-back"
+                label="Back"
+                variant="raised"
+                onPress={() => (router.canGoBack() ? router.back() : router.replace('/welcome'))}
+              />
               <Image source={appIcon} style={styles.logo} />
               <Typography variant="screenTitle" color={colors.primary}>
                 Platebell

@@ -1,20 +1,17 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { Linking, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 
 import { Button, ButtonRow } from '@/src/components/ui/button';
-import { IconButton } from '@/src/components/ui/icon-button';
 import { Notice } from '@/src/components/ui/notice';
 import { ProgressBar } from '@/src/components/ui/progress-bar';
-import { Thumbnail } from '@/src/components/ui/thumbnail';
 import { useIsOffline } from '@/src/providers/state-provider';
 import { commonStyles } from '@/src/theme';
 import type { ImagePurpose, ImageValue } from '@/src/types/image';
 
 import { FieldFrame } from './field-frame';
+import { ImagePreview } from './image-preview';
 import { useImageUpload } from './use-image-upload';
-
-const PREVIEW_SIZE = 72;
 
 const SOURCE_OPTIONS = [
   { value: 'library', label: 'Library' },
@@ -51,14 +48,9 @@ export function ImageField({ name, label, purpose }: ImageFieldProps): ReactNode
       focusRef={ref}
     >
       <View style={commonStyles.stack}>
-        <View style={commonStyles.row}>
-          <Thumbnail
-            uri={image?.uri}
-            accessibilityLabel={`${label} preview`}
-            placeholderIcon="image-outline"
-            width={PREVIEW_SIZE}
-          />
-          <View style={commonStyles.fill}>
+        <View style={styles.row}>
+          <ImagePreview uri={image?.uri} label={label} purpose={purpose} />
+          <View style={styles.buttons}>
             <ButtonRow>
               {SOURCE_OPTIONS.map((source) => (
                 <Button
@@ -71,11 +63,18 @@ export function ImageField({ name, label, purpose }: ImageFieldProps): ReactNode
                   onPress={() => choosePhoto(source.value)}
                 />
               ))}
+              {image && (
+                <Button
+                  label="Remove"
+                  accessibilityLabel={`${label}: Remove`}
+                  variant="link"
+                  isCompact
+                  isStretched
+                  onPress={removePhoto}
+                />
+              )}
             </ButtonRow>
           </View>
-          {image && (
-            <IconButton icon="trash-outline" label={`${label}: Remove`} onPress={removePhoto} />
-          )}
         </View>
         {progress !== undefined && (
           <ProgressBar label={`Uploading… ${Math.round(progress * 100)}%`} fraction={progress} />
@@ -105,3 +104,8 @@ export function ImageField({ name, label, purpose }: ImageFieldProps): ReactNode
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { ...commonStyles.row, flexWrap: 'wrap' },
+  buttons: { flexGrow: 1, flexBasis: 120 },
+});

@@ -4,6 +4,7 @@ import { Platform, StyleSheet, type TextInput as NativeTextInput } from 'react-n
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { Typography } from '@/src/components/ui/typography';
+import { resetTapGuard } from '@/src/components/ui/use-tap-guard';
 import { colors } from '@/src/lib/palette';
 import { radius, sizes, typography } from '@/src/theme';
 
@@ -64,6 +65,7 @@ export function TextField({
         aria-label={label}
         value={value}
         onChangeText={(text) => {
+          resetTapGuard();
           onChange(text);
           onChangeText?.(text);
         }}

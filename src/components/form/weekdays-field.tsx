@@ -8,6 +8,7 @@ import { Button } from '@/src/components/ui/button';
 import { Chip } from '@/src/components/ui/chip';
 import { WEEKDAYS } from '@/src/lib/time/calendar';
 import { getShortWeekdayName, getWeekdayName } from '@/src/lib/time/format';
+import { spacing } from '@/src/theme';
 import type { WeeklySchedule } from '@/src/types/time';
 
 const PRESETS = [
@@ -23,7 +24,7 @@ export function WeekdaysField(): ReactNode {
   } = useController<WeeklySchedule, 'weekdays'>({ name: 'weekdays' });
   return (
     <FieldFrame label="Days" error={fieldState.error?.message} focusRef={ref}>
-      <View style={styles.row}>
+      <View style={styles.weekdays}>
         {WEEKDAYS.map((weekday) => (
           <Chip
             isStretched
@@ -51,5 +52,7 @@ export function WeekdaysField(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // The negative margin uses the padding of the card, so that seven chips fit one row at 320 points.
+  weekdays: { flexDirection: 'row', marginHorizontal: -spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap' },
 });

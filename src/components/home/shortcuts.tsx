@@ -4,11 +4,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { KIND_ICONS } from '@/src/components/promotions/appearance';
 import { getEditorRoute } from '@/src/components/promotions/routes';
-import { IconSquare, type IconName } from '@/src/components/ui/icon';
+import { Icon, type IconName } from '@/src/components/ui/icon';
 import { Touchable } from '@/src/components/ui/touchable';
 import { Typography } from '@/src/components/ui/typography';
 import { colors } from '@/src/lib/palette';
-import { commonStyles, radius } from '@/src/theme';
+import { commonStyles, radius, spacing } from '@/src/theme';
 
 const SHORTCUTS: { label: string; icon: IconName; route: Href }[] = [
   { label: 'Offer', icon: KIND_ICONS.offer, route: getEditorRoute('offer') },
@@ -16,11 +16,11 @@ const SHORTCUTS: { label: string; icon: IconName; route: Href }[] = [
   { label: 'Happy hour', icon: KIND_ICONS.happyHour, route: getEditorRoute('happyHour') },
   { label: 'Menu item', icon: 'restaurant-outline', route: '/menu/item' },
 ];
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
+const MIN_SHORTCUT_WIDTH = 64;
 
 export function Shortcuts(): ReactNode {
   const router = useRouter();
-  const flexBasis = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%';
+  const flexBasis = MIN_SHORTCUT_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.grid}>
       {SHORTCUTS.map(({ label, icon, route }) => (
@@ -30,8 +30,11 @@ export function Shortcuts(): ReactNode {
           onPress={() => router.navigate(route)}
           style={[styles.shortcut, { flexBasis }]}
         >
-          <IconSquare name={icon} tone="inverse" />
-          <Typography variant="rowTitle" style={commonStyles.fill}>
+          <View style={styles.icons}>
+            <Icon name="add" size={16} color={colors.onPrimaryContainer} />
+            <Icon name={icon} size={22} color={colors.onPrimaryContainer} />
+          </View>
+          <Typography variant="caption" color={colors.onSurface} style={commonStyles.centeredText}>
             {label}
           </Typography>
         </Touchable>
@@ -41,13 +44,13 @@ export function Shortcuts(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  icons: { flexDirection: 'row', alignItems: 'center' },
   shortcut: {
-    ...commonStyles.row,
     flexGrow: 1,
-    gap: 10,
-    minHeight: 60,
-    padding: 10,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 10,
     borderRadius: radius.card,
     backgroundColor: colors.primaryContainer,
   },

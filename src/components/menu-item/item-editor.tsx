@@ -34,6 +34,7 @@ export function ItemEditor({
       {!dish && (
         <SubmitButton
           label="Save and add another"
+          isCompact
           variant="secondary"
           isLoading={editor.savingIntent === 'addAnother'}
           onPress={() => editor.submitForm('addAnother')}
@@ -41,6 +42,7 @@ export function ItemEditor({
       )}
       <SubmitButton
         label="Save"
+        isCompact={!dish}
         isLoading={editor.savingIntent === 'save'}
         onPress={() => editor.submitForm('save')}
       />
@@ -54,6 +56,7 @@ export function ItemEditor({
       isDeleted={isDeleted}
       footer={footer}
     >
+      <ImageField name="image" label="Photo" purpose="menuItem" />
       {/* A new `key` remounts the fields after "Save and add another", which focuses Name again. */}
       <Card key={editor.newRecordId}>
         <TextField
@@ -88,8 +91,7 @@ export function ItemEditor({
         )}
         <AvailabilityFields canHide={dish !== undefined} />
       </Card>
-      <Card icon="document-text-outline" title="Details" detail="Optional">
-        <ImageField name="image" label="Photo" purpose="menuItem" />
+      <Card>
         <TextField
           name="description"
           label="Description"

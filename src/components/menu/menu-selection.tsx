@@ -1,5 +1,6 @@
 import { partition, uniqBy } from 'es-toolkit/array';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { commitLargeMenuChange } from '@/src/api/menu/commit-menu-change';
 import { WriteButton } from '@/src/components/form/write-buttons';
@@ -15,6 +16,7 @@ import { buildMenuSections } from '@/src/lib/menu/sections';
 import { formatCount } from '@/src/lib/text';
 import { useApiClient } from '@/src/providers/account-provider';
 import { useFeedback } from '@/src/providers/state-provider';
+import { commonStyles, spacing } from '@/src/theme';
 import type { Availability, MenuChange, MenuItem } from '@/src/types/menu';
 
 import { createDeletionConfirmation } from './deletion-confirmation';
@@ -83,12 +85,22 @@ export function MenuSelection({ catalog }: { catalog: Catalog }): ReactNode {
         onChange={setSelectedIds}
       />
       <BottomActionBar>
-        <Typography variant="label">
-          {changeMutation.isPending && 'Saving… '}
-          {dishes.length > 0
-            ? `${formatCount(dishes.length, 'item')} selected`
-            : 'Tick items, or a whole category'}
-        </Typography>
+        <View style={styles.summary}>
+          <Typography variant="label" style={commonStyles.fill}>
+            {changeMutation.isPending && 'Saving… '}
+            {dishes.length > 0
+              ? `${formatCount(dishes.length, 'item')} selected`
+              : 'Tick items, or a whole category'}
+          </Typography>
+          <WriteButton
+            label="Delete"
+            accessibilityLabel="Delete selected items"
+            variant="destructiveLink"
+            isCompact
+            isDisabled={isDisabled}
+            onPress={deleteDishes}
+          />
+        </View>
         <ButtonRow>
           {isAllSoldOut ? (
             <WriteButton
@@ -126,14 +138,6 @@ export function MenuSelection({ catalog }: { catalog: Catalog }): ReactNode {
             isDisabled={isDisabled}
             onPress={() => setIsMoveDialogOpen(true)}
           />
-          <WriteButton
-            {...BUTTON_PROPS}
-            label="Delete"
-            accessibilityLabel="Delete selected items"
-            variant="destructiveLink"
-            isDisabled={isDisabled}
-            onPress={deleteDishes}
-          />
         </ButtonRow>
       </BottomActionBar>
       <MoveDialog
@@ -146,3 +150,7 @@ export function MenuSelection({ catalog }: { catalog: Catalog }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: { ...commonStyles.row, marginVertical: -spacing.sm },
+});

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { TextField } from '@/src/components/form/text-field';
@@ -10,19 +10,15 @@ import { Notice } from '@/src/components/ui/notice';
 import { RowGroup } from '@/src/components/ui/row-group';
 import { SearchField } from '@/src/components/ui/search-field';
 import { SHOULD_DIRTY } from '@/src/hooks/forms/use-validated-form';
-import { useTimeZoneAt } from '@/src/hooks/queries/time-zone';
 import { formatCoordinates } from '@/src/lib/restaurant/coordinates';
 import type { ProfileFormValues } from '@/src/lib/restaurant/profile-form';
-import { formatTimeZone } from '@/src/lib/time/format';
 import type { Place } from '@/src/services/place-search';
 
+import { CoordinatesField } from './coordinates-field';
 import { usePlaceSuggestions } from './use-place-suggestions';
 
 export function LocationFields(): ReactNode {
-  const { control, setValue } = useFormContext<ProfileFormValues>();
-  const coordinatesText = useWatch({ control, name: 'coordinates' });
-  const hasCoordinates = coordinatesText !== '';
-  const timeZone = useTimeZoneAt(coordinatesText);
+  const { setValue } = useFormContext<ProfileFormValues>();
   const [searchText, setSearchText] = useState('');
 
   function selectPlace(place: Place): void {
@@ -38,7 +34,7 @@ export function LocationFields(): ReactNode {
   );
 
   return (
-    <Card icon="location-outline" title="Where diners find you">
+    <Card>
       <SearchField
         label="Search for your address"
         value={searchText}
@@ -66,22 +62,7 @@ export function LocationFields(): ReactNode {
         onPress={locateDevice}
       />
       <TextField name="address" label="Address" multiline autoComplete="street-address" />
-      <TextField
-        name="coordinates"
-        label="Map location"
-        placeholder="Latitude, longitude"
-        autoCorrect={false}
-        keyboardType="numbers-and-punctuation"
-        onChangeText={() => setValue('placeId', null, SHOULD_DIRTY)}
-        hint={
-          hasCoordinates
-            ? 'Editing the address does not move this. If you have moved, search for the new address.'
-            : 'Filled in by the search, or paste it from a maps app. Without it, your restaurant stays a draft.'
-        }
-      />
-      {timeZone !== undefined && (
-        <Notice message={`Your hours and promotions will use ${formatTimeZone(timeZone)}.`} />
-      )}
+      <CoordinatesField hasSearchFailed={errorMessage !== undefined} />
     </Card>
   );
 }

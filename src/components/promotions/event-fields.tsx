@@ -6,7 +6,6 @@ import { Card } from '@/src/components/ui/card';
 import type { Option } from '@/src/types/display';
 import type { EventCategory } from '@/src/types/promotion';
 
-import { KIND_ICONS } from './appearance';
 import { DateRangeCard, DescriptionCard } from './dated-fields';
 
 const CATEGORY_OPTIONS: Option<EventCategory>[] = [
@@ -20,7 +19,7 @@ const CATEGORY_OPTIONS: Option<EventCategory>[] = [
 export function EventFields(): ReactNode {
   return (
     <>
-      <Card icon={KIND_ICONS.event} title="Event">
+      <Card>
         <TextField name="title" label="Title" placeholder="Wine tasting evening" />
         <SelectField name="category" label="Category" options={CATEGORY_OPTIONS} />
         <TextField name="venue" label="Venue" />

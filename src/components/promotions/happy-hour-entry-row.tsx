@@ -3,9 +3,9 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { PercentField, PriceField } from '@/src/components/form/number-fields';
-import { IconButton } from '@/src/components/ui/icon-button';
 import { PriceText } from '@/src/components/ui/price-text';
 import { SegmentedControl } from '@/src/components/ui/segmented-control';
+import { TextLink } from '@/src/components/ui/text-link';
 import { Typography } from '@/src/components/ui/typography';
 import { SHOULD_DIRTY } from '@/src/hooks/forms/use-validated-form';
 import { formatPriceInput } from '@/src/lib/money/format-price';
@@ -67,15 +67,15 @@ export const HappyHourEntryRow = memo(function HappyHourEntryRow({
           <PriceText priceCents={happyPrice} previousPriceCents={item.priceCents} />
         </View>
         {entry.mode === 'shared' ? (
-          <IconButton
-            icon="create-outline"
-            label={`Set a different discount for ${item.name}`}
+          <TextLink
+            label="Change"
+            accessibilityLabel={`Set a different discount for ${item.name}`}
             onPress={() => changeMode('price')}
           />
         ) : (
-          <IconButton
-            icon="arrow-undo-outline"
-            label={`Use the shared discount for ${item.name}`}
+          <TextLink
+            label="Reset"
+            accessibilityLabel={`Use the shared discount for ${item.name}`}
             onPress={() => changeMode('shared')}
           />
         )}

@@ -6,17 +6,15 @@ import { FieldFrame } from '@/src/components/form/field-frame';
 import { PercentField, PriceField } from '@/src/components/form/number-fields';
 import { TextField } from '@/src/components/form/text-field';
 import { TimeWindowField } from '@/src/components/form/time-window-field';
+import { TimeZoneNote } from '@/src/components/form/time-zone-note';
 import { WeekdaysField } from '@/src/components/form/weekdays-field';
 import { Card } from '@/src/components/ui/card';
 import { useItemsById } from '@/src/hooks/queries/menu';
 import { MAX_COUNT } from '@/src/lib/limits';
 import { createSharedEntry } from '@/src/lib/promotions/forms/happy-hour-entry';
 import type { HappyHourFormValues } from '@/src/lib/promotions/forms/happy-hour-form';
-import { formatTimeZone } from '@/src/lib/time/format';
-import { useDisplaySettings } from '@/src/providers/restaurant-provider';
 import type { Menu } from '@/src/types/menu';
 
-import { KIND_ICONS } from './appearance';
 import { HappyHourEntryRow } from './happy-hour-entry-row';
 import { OpeningHoursWarning, ValidityCard } from './happy-hour-schedule-fields';
 import { ItemPicker } from './item-picker';
@@ -68,13 +66,13 @@ function ItemsCard({ menu }: { menu: Menu }): ReactNode {
 }
 
 export function HappyHourFields({ menu }: { menu: Menu }): ReactNode {
-  const { timeZone } = useDisplaySettings();
   return (
     <>
-      <Card icon={KIND_ICONS.happyHour} title="Happy hour" detail={formatTimeZone(timeZone)}>
+      <Card>
         <TextField name="title" label="Title" placeholder="After-work drinks" />
         <WeekdaysField />
         <TimeWindowField />
+        <TimeZoneNote />
         <OpeningHoursWarning />
       </Card>
       <ItemsCard menu={menu} />

@@ -24,7 +24,7 @@ import { getEditorRoute } from './routes';
 import { WeekTimeline } from './week-timeline';
 
 const EMPTY_MESSAGES: Record<PromotionKind, string> = {
-  offer: 'A title and a discount are all it takes.',
+  offer: 'Pick a discount and how long it runs. That is all it takes.',
   event: 'Announce a tasting, a workshop or a party.',
   happyHour: 'Fill your quiet hours with lower prices on chosen dishes.',
 };

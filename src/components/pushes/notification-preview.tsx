@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Thumbnail } from '@/src/components/ui/thumbnail';
@@ -9,9 +8,8 @@ import { useRestaurant } from '@/src/providers/restaurant-provider';
 import { commonStyles, radius, spacing } from '@/src/theme';
 import type { PushMessage } from '@/src/types/push';
 
-export function NotificationPreview(): ReactNode {
+export function NotificationPreview({ title, body }: PushMessage): ReactNode {
   const { logoUrl, coverUrl } = useRestaurant();
-  const { title, body } = useWatch<PushMessage>();
   return (
     <View accessible aria-label={`Notification preview: ${title}. ${body}`} style={styles.backdrop}>
       <View style={styles.notification}>

@@ -8,7 +8,7 @@ import { TextField } from '@/src/components/form/text-field';
 import { SubmitButton } from '@/src/components/form/write-buttons';
 import { getShareRoute } from '@/src/components/promotions/routes';
 import { Button, ButtonRow } from '@/src/components/ui/button';
-import { Icon, type IconName } from '@/src/components/ui/icon';
+import { LabelledCount } from '@/src/components/ui/labelled-count';
 import { Notice } from '@/src/components/ui/notice';
 import { Typography } from '@/src/components/ui/typography';
 import { SHOULD_DIRTY } from '@/src/hooks/forms/use-validated-form';
@@ -32,24 +32,6 @@ const OUTDATED_TEXT_CONFLICT = {
   overwriteLabel: 'Send mine',
 };
 
-function AudienceCount({
-  icon,
-  label,
-  count,
-}: {
-  icon: IconName;
-  label: string;
-  count: number | undefined;
-}): ReactNode {
-  const text = `${label}: ${count?.toLocaleString('en') ?? '–'}`;
-  return (
-    <View accessible aria-label={text} style={commonStyles.wrappingRow}>
-      <Icon name={icon} size={18} />
-      <Typography variant="label">{text}</Typography>
-    </View>
-  );
-}
-
 interface PushComposerProps {
   promotion: Promotion;
   editedPush: ScheduledPush | undefined;
@@ -64,7 +46,11 @@ export function PushComposer({ promotion, editedPush, isDeleted }: PushComposerP
     promotion,
     editedPush,
   );
-  const isScheduling = useWatch({ control: editor.form.control, name: 'sendTime' }) !== null;
+  const [title, body, sendTime] = useWatch({
+    control: editor.form.control,
+    name: ['title', 'body', 'sendTime'],
+  });
+  const isScheduling = sendTime !== null;
   if (log) {
     return (
       <PushResultScreen log={log} followerCount={status?.followerCount} onRetry={composeAgain} />
@@ -78,8 +64,8 @@ export function PushComposer({ promotion, editedPush, isDeleted }: PushComposerP
   const isBlocked = isScheduling ? !canSchedule : !status || blockedMessage !== undefined;
 
   function toggleScheduling(): void {
-    const sendTime = convertToLocalDateTime(suggestions[0]?.value ?? now, restaurant.timeZone);
-    editor.form.setValue('sendTime', isScheduling ? null : sendTime, SHOULD_DIRTY);
+    const suggestedTime = convertToLocalDateTime(suggestions[0]?.value ?? now, restaurant.timeZone);
+    editor.form.setValue('sendTime', isScheduling ? null : suggestedTime, SHOULD_DIRTY);
   }
 
   const footer = (
@@ -124,12 +110,12 @@ export function PushComposer({ promotion, editedPush, isDeleted }: PushComposerP
       footer={footer}
     >
       <SendTimeCard suggestions={suggestions} />
-      <NotificationPreview />
+      <NotificationPreview title={title} body={body} />
       <TextField name="title" label="Title" counterLimit={MAX_LENGTH.pushTitle} />
       <TextField name="body" label="Message" multiline counterLimit={MAX_LENGTH.pushBody} />
       <View style={styles.counts}>
-        <AudienceCount icon="people-outline" label="Followers" count={status?.followerCount} />
-        <AudienceCount
+        <LabelledCount icon="people-outline" label="Followers" count={status?.followerCount} />
+        <LabelledCount
           icon="notifications-outline"
           label="Pushes left"
           count={status?.remainingCount}

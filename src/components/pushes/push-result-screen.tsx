@@ -1,19 +1,22 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/src/components/layout/screen';
 import { ScrollContent } from '@/src/components/layout/scroll-content';
 import { Button, ButtonRow } from '@/src/components/ui/button';
-import { CountTile, CountTileRow } from '@/src/components/ui/count-tile';
 import { EmptyState } from '@/src/components/ui/empty-state';
 import type { IconName } from '@/src/components/ui/icon';
+import { LabelledCount } from '@/src/components/ui/labelled-count';
 import { ProgressBar } from '@/src/components/ui/progress-bar';
 import { useNow } from '@/src/hooks/use-now';
 import { describeDelivery } from '@/src/lib/pushes/describe-delivery';
 import { getPushLogStatus } from '@/src/lib/pushes/push-log';
 import { formatCount } from '@/src/lib/text';
-import type { Tone } from '@/src/theme';
+import { commonStyles, spacing, type Tone } from '@/src/theme';
 import type { PushLog, PushLogStatus } from '@/src/types/push';
+
+import { NotificationPreview } from './notification-preview';
 
 interface PushResultScreenProps {
   log: PushLog;
@@ -60,11 +63,23 @@ export function PushResultScreen({
             fraction={processedCount / Math.max(1, followerCount)}
           />
         )}
-        <CountTileRow>
-          <CountTile icon="checkmark" tone="success" label="Sent" count={log.sentCount} />
-          <CountTile icon="close" tone="neutral" label="Failed" count={log.failedCount} />
-        </CountTileRow>
+        {status !== 'rejected' && (
+          <View style={styles.counts}>
+            <LabelledCount icon="checkmark" label="Sent" count={log.sentCount} />
+            <LabelledCount icon="close" label="Failed" count={log.failedCount} />
+          </View>
+        )}
+        <NotificationPreview title={log.title} body={log.body} />
       </ScrollContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  counts: {
+    ...commonStyles.wrappingRow,
+    justifyContent: 'center',
+    columnGap: spacing.xl,
+    paddingBottom: spacing.md,
+  },
+});

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     paddingVertical: 7,
     paddingHorizontal: spacing.md,
   },
-  stretchedTarget: { flex: 1, maxWidth: 52, paddingVertical: 2 },
+  stretchedTarget: { flex: 1, minWidth: 0, maxWidth: 52, paddingVertical: 2 },
   stretchedCapsule: {
     marginHorizontal: 1,
     paddingHorizontal: 0,

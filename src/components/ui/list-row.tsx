@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/src/lib/palette';
@@ -8,8 +8,9 @@ import { Icon, IconSquare, type IconName } from './icon';
 import { Touchable } from './touchable';
 import { Typography } from './typography';
 
-interface ListRowProps {
-  icon: IconName;
+interface ListRowProps extends PropsWithChildren {
+  /** A name is rendered in an `IconSquare`, and an element in its place. */
+  icon: IconName | ReactElement;
   title: string;
   detail?: string;
   tone?: Tone;
@@ -27,15 +28,17 @@ export function ListRow({
   trailing,
   onPress,
   isDisabled,
+  children,
 }: ListRowProps): ReactNode {
   const content = (
     <>
-      <IconSquare name={icon} tone={tone} />
+      {typeof icon === 'string' ? <IconSquare name={icon} tone={tone} /> : icon}
       <View style={commonStyles.fill}>
         <Typography variant="rowTitle" color={tone === 'error' ? colors.error : undefined}>
           {title}
         </Typography>
         {Boolean(detail) && <Typography variant="detail">{detail}</Typography>}
+        {children}
       </View>
       {trailing ?? (onPress && <Icon name="chevron-forward" size={16} />)}
     </>

@@ -16,10 +16,12 @@ interface SectionHeadingProps {
 export function SectionHeading({ title, count, detail, isInList }: SectionHeadingProps): ReactNode {
   return (
     <View style={[styles.heading, isInList && styles.listHeading]}>
-      <Typography variant="heading" role="heading" style={commonStyles.shrink}>
-        {title}
-      </Typography>
-      {count !== undefined && <Typography variant="label">{count}</Typography>}
+      <View style={styles.title}>
+        <Typography variant="heading" role="heading" style={commonStyles.shrink}>
+          {title}
+        </Typography>
+        {count !== undefined && <Typography variant="label">{count}</Typography>}
+      </View>
       {Boolean(detail) && (
         <Typography variant="detail" style={styles.detail}>
           {detail}
@@ -37,6 +39,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingTop: spacing.sm,
   },
+  title: { flexDirection: 'row', flexShrink: 1, alignItems: 'baseline', gap: spacing.sm },
   detail: { marginLeft: 'auto' },
   listHeading: { paddingTop: spacing.xl, paddingBottom: spacing.xs },
 });

@@ -6,6 +6,11 @@ const DOUBLE_TAP_RADIUS = 24;
 
 let lastTap = { actionId: '', tappedAt: 0, pageX: 0, pageY: 0 };
 
+/** Two taps with text input between them, such as an autofill, are not a double tap. */
+export function resetTapGuard(): void {
+  lastTap.tappedAt = 0;
+}
+
 /**
  * Wraps `onPress` to ignore the second tap of a double tap if the first tap hit another action,
  * which has since been replaced by this one. A new `actionName` makes a control another action.

@@ -1,4 +1,5 @@
 import { partition, uniq } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
 
 import { formatAllergens } from '@/src/lib/menu/allergens';
 import { isAvailableAt } from '@/src/lib/menu/availability';
@@ -61,6 +62,9 @@ export function buildDinerMenu(
   const statesAllergens = availableItems.some(({ allergens }) => allergens !== null);
   const localNow = convertToLocalDateTime(now, displaySettings.timeZone);
 
+  // A menu repeats few prices, and `Intl.NumberFormat` is the slowest step for each dish.
+  const formatMenuPrice = memoize((priceCents: number) => formatPrice(priceCents, displaySettings));
+
   function buildDish({ id, name, items: sizes }: Dish): DinerDish {
     const [{ description, imageUrl, dietaryTags, allergens }] = sizes;
     const pricedSizes = sizes.map((item) => ({
@@ -76,8 +80,8 @@ export function buildDinerMenu(
       allergenText: statesAllergens ? describeAllergens(allergens) : '',
       prices: pricedSizes.map(({ item, priceCents, promotion }) => ({
         sizeLabel: item.variant?.label ?? '',
-        price: formatPrice(priceCents, displaySettings),
-        normalPrice: promotion && formatPrice(item.priceCents, displaySettings),
+        price: formatMenuPrice(priceCents),
+        normalPrice: promotion && formatMenuPrice(item.priceCents),
       })),
       promotionTitles: uniq(pricedSizes.flatMap(({ promotion }) => promotion?.title ?? [])),
     };

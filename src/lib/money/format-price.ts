@@ -47,6 +47,10 @@ export function getCurrencySymbol(moneySettings: MoneySettings): string {
   return formatPrice(0, moneySettings).replace(/\p{Nd}([.,٫]\p{Nd}+)?|[\s\p{Cf}]/gu, '');
 }
 
+export function isSymbolBeforeAmount(moneySettings: MoneySettings): boolean {
+  return !/^\p{Cf}*\p{Nd}/u.test(formatPrice(0, moneySettings));
+}
+
 /** Returns a sample price for error messages, such as "12.50". */
 export function formatExamplePrice(moneySettings: MoneySettings): string {
   const hasFraction = countFractionDigits(0, moneySettings.currency) > 0;

@@ -1,6 +1,6 @@
-import { sortBy } from 'es-toolkit/array';
+import { partition, sortBy } from 'es-toolkit/array';
 
-import { isClosureDate } from '@/src/lib/restaurant/opening-state';
+import { getBusinessDate, isClosureDate } from '@/src/lib/restaurant/opening-state';
 import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
 import type { HappyHour, Promotion, PromotionKind, PromotionStatus } from '@/src/types/promotion';
 import type { RestaurantCalendar } from '@/src/types/restaurant';
@@ -20,6 +20,17 @@ export interface StatusGroup {
   promotions: Promotion[];
 }
 
+export interface UpcomingPromotion {
+  promotion: Promotion;
+  startsAt: Instant;
+}
+
+export interface Agenda {
+  runningPromotions: Promotion[];
+  laterToday: UpcomingPromotion[];
+  afterToday: UpcomingPromotion[];
+}
+
 /** A happy hour does not run on the date of a closure. */
 export function isRunning(promotion: Promotion, now: Date, calendar: RestaurantCalendar): boolean {
   if (!isHappyHour(promotion)) {
@@ -37,7 +48,7 @@ export function listUpcomingPromotions(
   promotions: Promotion[],
   now: Date,
   calendar: RestaurantCalendar,
-): { promotion: Promotion; startsAt: Instant }[] {
+): UpcomingPromotion[] {
   const upcomingRows = promotions
     .filter(
       (promotion) =>
@@ -50,6 +61,24 @@ export function listUpcomingPromotions(
       return startsAt === undefined ? [] : { promotion, startsAt };
     });
   return sortBy(upcomingRows, ['startsAt']);
+}
+
+/** The running promotions are ordered by their end, with happy hours first. */
+export function buildAgenda(
+  promotions: Promotion[],
+  now: Date,
+  calendar: RestaurantCalendar,
+): Agenda {
+  const today = getBusinessDate(calendar, now);
+  const [laterToday, afterToday] = partition(
+    listUpcomingPromotions(promotions, now, calendar),
+    ({ startsAt }) => getBusinessDate(calendar, new Date(startsAt)) === today,
+  );
+  const runningPromotions = sortBy(
+    promotions.filter((promotion) => isRunning(promotion, now, calendar)),
+    [(promotion) => (isHappyHour(promotion) ? 0 : promotion.endsAt)],
+  );
+  return { runningPromotions, laterToday, afterToday };
 }
 
 /** Includes a window that started yesterday and is still running. */

@@ -140,14 +140,17 @@ export function describeSchedule(promotion: Promotion, summaryContext: SummaryCo
   return parts.join(', ');
 }
 
-/** For example "Ends today at 17:00". */
+/** For example "until 17:00" and "until Tue 12 Jan". */
 export function describeEnd(
   promotion: Promotion,
   { displaySettings, now }: SummaryContext,
 ): string {
-  return isHappyHour(promotion)
-    ? `Ends at ${formatTime(promotion.endTime, displaySettings)}`
-    : `Ends ${formatInstant(promotion.endsAt, now, displaySettings)}`;
+  if (isHappyHour(promotion)) return `until ${formatTime(promotion.endTime, displaySettings)}`;
+  const { start, end } = convertToLocalRange(
+    { startsAt: now.getTime(), endsAt: promotion.endsAt },
+    displaySettings.timeZone,
+  );
+  return `until ${start.date === end.date ? formatTime(end.time, displaySettings) : formatRelativeDate(end.date, start.date)}`;
 }
 
 /** For example "20% off the whole menu · Now until 17:00". */

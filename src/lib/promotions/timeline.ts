@@ -1,11 +1,17 @@
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { clamp } from 'es-toolkit/math';
 
-import { listOpeningRanges } from '@/src/lib/restaurant/opening-state';
-import { convertMinuteToDateTime, createMinuteRange, listWeekDates } from '@/src/lib/time/calendar';
-import type { HappyHour } from '@/src/types/promotion';
+import { getBusinessDate, listOpeningRanges } from '@/src/lib/restaurant/opening-state';
+import {
+  convertMinuteToDateTime,
+  countMinutesFromDate,
+  createMinuteRange,
+  listWeekDates,
+} from '@/src/lib/time/calendar';
+import { convertToLocalDateTime } from '@/src/lib/time/zoned-time';
+import type { HappyHour, Promotion } from '@/src/types/promotion';
 import type { RestaurantCalendar } from '@/src/types/restaurant';
-import type { LocalDate, LocalTime, MinuteRange } from '@/src/types/time';
+import type { Instant, LocalDate, LocalTime, MinuteRange } from '@/src/types/time';
 
 import { isHeldOnDate } from './happy-hour-schedule';
 
@@ -30,6 +36,11 @@ interface TimelineAxis extends MinuteRange {
 export interface WeekTimelineLayout {
   axisTimes: LocalTime[];
   days: (TimelineRow & { date: LocalDate; happyHours: HappyHour[] })[];
+}
+
+export interface DayTimelineLayout extends TimelineRow {
+  axisTimes: LocalTime[];
+  nowOffset: number;
 }
 
 /** Returns an axis of whole hours that covers `ranges`, or one day if there are none. */
@@ -91,5 +102,40 @@ export function buildWeekTimeline(
       openingBars: createBars(axis, listOpeningRanges(calendar, day.date)),
       promotionBars: createBars(axis, day.happyHours.map(getHappyHourRange)),
     })),
+  };
+}
+
+/** Lays out the business date of `now`. A promotion of over 24 hours has no bar, because it would cover the others. */
+export function buildDayTimeline(
+  calendar: RestaurantCalendar,
+  todayPromotions: Promotion[],
+  now: Date,
+): DayTimelineLayout {
+  const date = getBusinessDate(calendar, now);
+  const getMinute = (instant: Instant | Date): number =>
+    countMinutesFromDate(date, convertToLocalDateTime(instant, calendar.timeZone));
+  const openingRanges = listOpeningRanges(calendar, date);
+  const promotionRanges = todayPromotions
+    .flatMap((promotion) => {
+      if (promotion.kind !== 'happyHour')
+        return {
+          startMinute: getMinute(promotion.startsAt),
+          endMinute: getMinute(promotion.endsAt),
+        };
+      return isHeldOnDate(promotion, date, calendar) ? getHappyHourRange(promotion) : [];
+    })
+    .filter(({ startMinute, endMinute }) => endMinute - startMinute <= minutesInDay);
+
+  const nowMinute = getMinute(now);
+  const axis = createAxis(date, [
+    ...openingRanges,
+    ...promotionRanges,
+    { startMinute: nowMinute, endMinute: nowMinute + 1 },
+  ]);
+  return {
+    axisTimes: axis.times,
+    openingBars: createBars(axis, openingRanges),
+    promotionBars: createBars(axis, promotionRanges),
+    nowOffset: getAxisOffset(axis, nowMinute),
   };
 }

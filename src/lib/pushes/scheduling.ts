@@ -98,10 +98,8 @@ export function pickScheduledFields({
   return { title, body, sendAt };
 }
 
-/** Lists the pushes that have failed within `FAILURE_NOTICE_MS`, and then the next pending one. */
-export function listNotablePushes(scheduledPushes: ScheduledPush[], now: Date): ScheduledPush[] {
-  const recentFailures = scheduledPushes.filter(
+export function listRecentFailures(scheduledPushes: ScheduledPush[], now: Date): ScheduledPush[] {
+  return scheduledPushes.filter(
     ({ status, sendAt }) => status === 'failed' && now.getTime() - sendAt < FAILURE_NOTICE_MS,
   );
-  return [...recentFailures, ...listPendingPushes(scheduledPushes).slice(0, 1)];
 }

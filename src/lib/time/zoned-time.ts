@@ -60,3 +60,8 @@ export function convertToInstantRange({ start, end }: LocalRange, timeZone: stri
     endsAt: startsAt + convertToInstant(end, 'UTC') - convertToInstant(start, 'UTC'),
   };
 }
+
+/** Returns true if the clock of this device shows the same time at `now` as one in `timeZone`. */
+export function matchesDeviceClock(timeZone: string, now: Date): boolean {
+  return tzOffset(timeZone, now) === -now.getTimezoneOffset();
+}

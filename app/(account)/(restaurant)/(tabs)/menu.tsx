@@ -7,6 +7,7 @@ import { EmptyMenu } from '@/src/components/menu/empty-menu';
 import { MenuList } from '@/src/components/menu/menu-list';
 import { MenuListFilters } from '@/src/components/menu/menu-list-filters';
 import { useMenuFilter } from '@/src/components/menu/use-menu-filter';
+import { Button } from '@/src/components/ui/button';
 import { IconButton } from '@/src/components/ui/icon-button';
 import { useMenu } from '@/src/hooks/queries/menu';
 
@@ -17,10 +18,12 @@ export default function MenuRoute(): ReactNode {
 
   const actions = (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label="Menu tools"
-        variant="raised"
+      <Button
+        label="Tools"
+        accessibilityLabel="Menu tools"
+        icon="construct-outline"
+        variant="link"
+        isCompact
         onPress={() => router.navigate('/menu/tools')}
       />
       <IconButton

@@ -15,6 +15,7 @@ import { useNow } from '@/src/hooks/use-now';
 import { describeOpenDays } from '@/src/lib/restaurant/opening-hours';
 import type { ProfileSectionId } from '@/src/lib/restaurant/profile-sections';
 import { formatTimeZone } from '@/src/lib/time/format';
+import { matchesDeviceClock } from '@/src/lib/time/zoned-time';
 import { useRestaurant } from '@/src/providers/restaurant-provider';
 import { commonStyles } from '@/src/theme';
 
@@ -42,7 +43,11 @@ export default function ProfileRoute(): ReactNode {
           <ListRow
             icon="location-outline"
             title="Location"
-            detail={`${address} · ${formatTimeZone(timeZone)}`}
+            detail={
+              matchesDeviceClock(timeZone, now)
+                ? address
+                : `${address} · ${formatTimeZone(timeZone)}`
+            }
             onPress={() => editSection('location')}
           />
           <ListRow
