@@ -80,8 +80,9 @@ export async function seedDemoRestaurant({ db, auth }: AdminServices, now: Date)
 
   const restaurant = await createDemoRestaurant(db, now);
   const imageUrlsByDishName = new Map<string, string>();
-  for (const { dishName, svg } of listDishDrawings())
+  for (const { dishName, svg } of listDishDrawings()) {
     imageUrlsByDishName.set(dishName, await storeDrawing(db, DEMO_UID, svg));
+  }
   const menu = buildDemoMenu(restaurant, imageUrlsByDishName);
   await writeRecords(db, {
     restaurants: [restaurant],

@@ -24,8 +24,9 @@ test('each date has one count, by the date in the restaurant’s zone', async ()
 test('only the last 90 days are kept', async () => {
   const { uid } = await backend.seedAccount();
 
-  for (const dayCount of [90, 89, 0])
+  for (const dayCount of [90, 89, 0]) {
     await recordFollowerCounts(backend.db, subDays(now, dayCount));
+  }
 
   expect(await backend.getRecord('restaurantStats', uid)).toMatchObject({
     followerCounts: [{ date: '2027-03-04' }, { date: '2027-06-01' }],

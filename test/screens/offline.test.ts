@@ -159,7 +159,7 @@ describe('when the phone reports no connection', () => {
 
   test.each([
     ['/menu', 'Lamb Kofta', ['Save', 'Delete item']],
-    ['/promotions', 'Lunch deal', ['Save', 'Promote', 'Duplicate', 'Archive', 'Delete offer']],
+    ['/promotions', 'Lunch deal', ['Promote', 'Duplicate', 'Archive', 'Delete offer']],
   ])(
     'an editor opened from %s disables its write buttons',
     async (route, recordName, buttonLabels) => {

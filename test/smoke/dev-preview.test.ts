@@ -157,8 +157,9 @@ test('the public page', async (context) => {
 
     // The function caches the records for 4 seconds, so the page is reloaded until they expire.
     const deadline = Date.now() + 30_000;
-    while (Date.now() < deadline && !(await getDish('Lamb Kofta').innerText()).includes('£14.00'))
+    while (Date.now() < deadline && !(await getDish('Lamb Kofta').innerText()).includes('£14.00')) {
       await dinerPage.reload();
+    }
 
     assert.match(await getDish('Lamb Kofta').innerText(), /£14\.00/);
     assert.equal(await getDish('Baklava').count(), 0);

@@ -23,13 +23,20 @@ const FIREBASE_APP_NAME = 'phone';
 const routes = getMockContext('./app');
 for (const routePath of routes.keys()) routes(routePath);
 
+let rootElement;
+
 /**
  * Unmounts the app and deletes its Firebase app, but keeps AsyncStorage, as a process exit does.
  */
 export async function killApp() {
   const app = getApps().find(({ name }) => name === FIREBASE_APP_NAME);
   if (!app) return;
-  if (!screen.isDetached) screen.unmount();
+  if (!screen.isDetached) {
+    // expo-router queues navigation in a module variable, which would reach the next launch unless
+    // this render flushed it.
+    screen.rerender(rootElement);
+    screen.unmount();
+  }
   await deleteApp(app);
 }
 
@@ -68,7 +75,8 @@ export async function launchApp({
     DateTimePicker: TextDateTimePicker,
     ...overrides,
   };
-  render(<AppRoot services={services} routes={routes} />);
+  rootElement = <AppRoot services={services} routes={routes} />;
+  render(rootElement);
   return services;
 }
 

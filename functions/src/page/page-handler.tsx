@@ -59,11 +59,11 @@ function sendPage(
     Vary: 'Accept-Encoding, Accept-Language',
   });
   // Cloud Functions does not compress a response itself.
-  if (request.acceptsEncodings('gzip'))
+  if (request.acceptsEncodings('gzip')) {
     response
       .set('Content-Encoding', 'gzip')
       .send(gzipSync(html, { level: constants.Z_BEST_SPEED }));
-  else response.send(html);
+  } else response.send(html);
 }
 
 /** Creates the handler of `GET /{restaurantId}[?promotion={id}]` and of the page's font files. */

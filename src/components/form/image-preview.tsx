@@ -19,7 +19,7 @@ interface ImagePreviewProps {
 /** A cover takes a whole row, with the crop that diners see. */
 export function ImagePreview({ uri, label, purpose }: ImagePreviewProps): ReactNode {
   const accessibilityLabel = `${label} preview`;
-  if (uri && purpose === 'cover')
+  if (uri && purpose === 'cover') {
     return (
       <SizedImage
         uri={uri}
@@ -28,6 +28,7 @@ export function ImagePreview({ uri, label, purpose }: ImagePreviewProps): ReactN
         style={styles.cover}
       />
     );
+  }
   return (
     <Thumbnail
       uri={uri}

@@ -45,8 +45,9 @@ export function DinerPreview({ catalog: { menu, promotions } }: { catalog: Catal
   // A past date is rejected, because the records that diners saw then have since changed.
   function selectDateTime(dateTime: LocalDateTime): void {
     const instant = convertToInstant(dateTime, restaurant.timeZone);
-    if (instant < startOfMinute(liveNow).getTime())
+    if (instant < startOfMinute(liveNow).getTime()) {
       showToast('The preview starts from now. Choose a later time.');
+    }
     setSelectedInstant(instant);
   }
 

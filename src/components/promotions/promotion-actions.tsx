@@ -31,8 +31,12 @@ function WithdrawButton<TValues extends FieldValues>({
   now,
 }: ActionProps<TValues>): ReactNode {
   const { isPending, start } = useWithdrawAction(editor, promotion);
-  if (!isPublishedAndUnfinished(promotion, now) && getPromotionStatus(promotion, now) !== 'expired')
+  if (
+    !isPublishedAndUnfinished(promotion, now) &&
+    getPromotionStatus(promotion, now) !== 'expired'
+  ) {
     return null;
+  }
   return (
     <WriteButton
       label={WITHDRAW_LABELS[promotion.kind]}

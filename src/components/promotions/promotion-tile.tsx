@@ -21,8 +21,9 @@ export function PromotionTile({
   highlight,
   tone = 'brand',
 }: PromotionTileProps): ReactNode {
-  if (imageUrl)
+  if (imageUrl) {
     return <Thumbnail uri={imageUrl} width={TILE_SIZE} placeholderIcon="image-outline" />;
+  }
   const { color, backgroundColor } = tones[tone];
 
   return (

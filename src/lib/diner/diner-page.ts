@@ -106,8 +106,9 @@ function advanceToCurrentWeek(promotion: Promotion, now: Date, timeZone: string)
   if (
     promotion.kind === 'happyHour' ||
     !['expired', 'ended'].includes(getPromotionStatus(promotion, now))
-  )
+  ) {
     return promotion;
+  }
   return createSuccessor(promotion, promotion.id, now, timeZone) ?? promotion;
 }
 

@@ -50,17 +50,19 @@ export function listContactLinks({
     },
   ];
   // In "+44 (0)20…", the zero is dialled only without the country code.
-  if (phone)
+  if (phone) {
     links.push({
       kind: 'phone',
       text: phone,
       url: getPhoneUrl(phone.replace(/^(\+[\d ]+)\(0\)/, '$1')),
     });
-  if (websiteUrl)
+  }
+  if (websiteUrl) {
     links.push({
       kind: 'website',
       text: websiteUrl.replace(/^https?:\/\/|\/$/g, ''),
       url: websiteUrl,
     });
+  }
   return links;
 }

@@ -84,13 +84,15 @@ export function getPromotionHighlight(
 ): PromotionHighlight {
   if (promotion.kind === 'happyHour') {
     const discount = findSharedDiscount(promotion);
-    if (discount?.discountPercent)
+    if (discount?.discountPercent) {
       return { headline: `${discount.discountPercent}%`, caption: 'off' };
-    if (discount?.specialPriceCents)
+    }
+    if (discount?.specialPriceCents) {
       return {
         headline: formatPrice(discount.specialPriceCents, displaySettings),
         caption: 'each',
       };
+    }
     return { headline: String(promotion.items.length), caption: 'deals' };
   }
   if (promotion.kind === 'offer' && promotion.discountValue !== null) {

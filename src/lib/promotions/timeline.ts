@@ -117,11 +117,12 @@ export function buildDayTimeline(
   const openingRanges = listOpeningRanges(calendar, date);
   const promotionRanges = todayPromotions
     .flatMap((promotion) => {
-      if (promotion.kind !== 'happyHour')
+      if (promotion.kind !== 'happyHour') {
         return {
           startMinute: getMinute(promotion.startsAt),
           endMinute: getMinute(promotion.endsAt),
         };
+      }
       return isHeldOnDate(promotion, date, calendar) ? getHappyHourRange(promotion) : [];
     })
     .filter(({ startMinute, endMinute }) => endMinute - startMinute <= minutesInDay);
