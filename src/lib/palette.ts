@@ -27,6 +27,4 @@ export const tones = {
   warning: { color: '#B45309', backgroundColor: '#FEF3C7' },
   error: { color: colors.error, backgroundColor: '#FEF2F2' },
   neutral: { color: '#475569', backgroundColor: '#F1F5F9' },
-  /** This tone is for content on `colors.primaryContainer`. */
-  inverse: { color: colors.onPrimaryContainer, backgroundColor: colors.surface },
 };

@@ -9,7 +9,7 @@ import { findButton, pressButton } from '@/test/support/interactions';
 
 /** The list is virtualized, so its props hold more records than it renders. */
 function countLoadedRecords() {
-  return screen.UNSAFE_getByType(SectionList).props.sections[0].data.length;
+  return screen.UNSAFE_getAllByType(SectionList)[0].props.sections[0].data.length;
 }
 
 beforeEach(async () => {

@@ -10,7 +10,7 @@ const CACHE_TTL_MS = 4000;
 const MAX_CACHED_RESTAURANTS = 100;
 
 /** The Admin SDK bypasses the rules, so these are the queries of docs/consumer-contract.md. */
-export async function loadDinerRecords(
+async function loadDinerRecords(
   db: Firestore,
   restaurantId: string,
   now: Date,

@@ -29,7 +29,7 @@ const EXCLUDED_ALLERGENS_BY_TAG = new Map<string, Allergen[]>([
   ['dairy-free', ['milk']],
 ]);
 
-export function getAllergenName(allergen: Allergen): string {
+function getAllergenName(allergen: Allergen): string {
   return allergen.replace('-', ' ');
 }
 

@@ -26,7 +26,7 @@ export type HappyHourSchedule = Pick<
 >;
 
 /** An overnight window belongs to the date on which it starts. */
-export function startsOnDate(schedule: HappyHourSchedule, date: LocalDate): boolean {
+function startsOnDate(schedule: HappyHourSchedule, date: LocalDate): boolean {
   const { weekdays, validFrom, validUntil } = schedule;
   const isValid = date >= validFrom && (validUntil === null || date <= validUntil);
   return isValid && weekdays.includes(getWeekday(date));

@@ -29,12 +29,12 @@ export function createWeeklyWindow(
   };
 }
 
-export function getMinuteOfWeek({ date, time }: LocalDateTime): number {
+function getMinuteOfWeek({ date, time }: LocalDateTime): number {
   return getWeekday(date) * minutesInDay + getMinuteOfDay(time);
 }
 
 /** Counts forward from one minute of the week to the next occurrence of another. */
-export function countMinutesForward(fromMinute: number, toMinute: number): number {
+function countMinutesForward(fromMinute: number, toMinute: number): number {
   return (toMinute - fromMinute + MINUTES_IN_WEEK) % MINUTES_IN_WEEK;
 }
 

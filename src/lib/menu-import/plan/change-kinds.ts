@@ -5,7 +5,7 @@ import { areFieldsEqual } from '@/src/lib/records/conflicts';
 import type { MenuItem, NewMenuItem } from '@/src/types/menu';
 
 /** The owner can turn each kind of change to stored items on or off. */
-export const FIELD_NAMES_BY_CHANGE_KIND = {
+const FIELD_NAMES_BY_CHANGE_KIND = {
   price: ['priceCents'],
   category: ['categoryId'],
   description: ['description'],
