@@ -24,7 +24,7 @@ a { color: ${colors.onPrimaryContainer}; }
 ul { list-style: none; }
 img { flex: none; object-fit: cover; background: ${colors.primaryContainer}; }
 main, footer, .profile { padding: 0 16px; }
-footer, .message { padding-block: 32px; text-align: center; }
+footer, .message { display: grid; gap: 12px; padding-block: 32px; text-align: center; }
 .muted, s { color: ${colors.onSurfaceVariant}; font-size: .875rem; }
 
 .cover { display: block; width: 100%; height: 88px; border-radius: 0 0 28px 28px; background: linear-gradient(${colors.primaryDark}, ${colors.primary}); }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/src/components/ui/badge';
 import { DraggableTouchable } from '@/src/components/ui/draggable-list';
@@ -17,6 +17,9 @@ import type { Dish } from '@/src/types/menu';
 
 import { DishPrices } from './dish-prices';
 import { useAvailability } from './use-availability';
+
+/** A narrower window has no room for a name between the photo and the sold-out badge. */
+const MIN_WIDTH_FOR_PHOTO_AND_BADGE = 360;
 
 interface DishRowProps {
   dish: Dish;
@@ -35,7 +38,10 @@ export const DishRow = memo(function DishRow({ dish, isOffline, onMove }: DishRo
     isAvailable && restockAt === null
       ? `${soldOutItems.length} sold out`
       : formatSoldOutLabel(restockAt, displaySettings);
-  const [{ imageUrl }] = dish.items;
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForPhoto =
+    soldOutItems.length === 0 || width >= MIN_WIDTH_FOR_PHOTO_AND_BADGE * fontScale;
+  const imageUrl = hasRoomForPhoto ? dish.items[0].imageUrl : null;
 
   return (
     <View style={styles.row}>
