@@ -8,8 +8,9 @@ export const loggingPushSender: PushSender = {
     logger.info(
       `Push about ${sourceType} ${sourceId} to ${tokens.length} followers: ${title} | ${body}`,
     );
-    if (tokens.includes(REJECTED_TOKEN))
-      {throw new PushRejectedError(`tokens includes "${REJECTED_TOKEN}".`);}
+    if (tokens.includes(REJECTED_TOKEN)) {
+      throw new PushRejectedError(`tokens includes "${REJECTED_TOKEN}".`);
+    }
     const failed = tokens.filter((token) => token.startsWith(INVALID_TOKEN_PREFIX)).length;
     return { sent: tokens.length - failed, failed };
   },

@@ -89,8 +89,9 @@ async function createSuccessors(
       { recurrence: null, status: getPromotionStatus(promotion, now) },
       { lastUpdateTime: snapshot.updateTime },
     );
-    if (successor)
-      {batch.create(successorReference, encodeRecord(await reconcileWithMenu(db, successor, now)));}
+    if (successor) {
+      batch.create(successorReference, encodeRecord(await reconcileWithMenu(db, successor, now)));
+    }
   }
   await batch.commit();
 }
@@ -106,8 +107,9 @@ export async function repeatEndedPromotions(db: Firestore, now: Date): Promise<v
     Object.entries(weeksByRestaurant),
     ([restaurantId, weeks]) =>
       createSuccessors(db, restaurantId, weeks, now).catch((error) => {
-        if (error.code !== GrpcStatus.FAILED_PRECONDITION)
-          {logger.error(`Repeating the promotions of restaurants/${restaurantId} failed.`, error);}
+        if (error.code !== GrpcStatus.FAILED_PRECONDITION) {
+          logger.error(`Repeating the promotions of restaurants/${restaurantId} failed.`, error);
+        }
       }),
     { concurrency: MAX_CONCURRENT_RESTAURANTS },
   );

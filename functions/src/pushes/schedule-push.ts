@@ -36,10 +36,12 @@ async function assertWithinLimits(db: Firestore, push: ScheduledPush): Promise<v
   const scheduledInstants = readRecords('scheduledPushes', snapshot)
     .filter(({ id }) => id !== push.id)
     .map(({ sendAt }) => sendAt);
-  if (scheduledInstants.length >= MAX_COUNT.scheduledPushes)
-    {throw createRejectionError('schedule-full');}
-  if (exceedsPushLimit(push.sendAt, [...quotaInstants, ...scheduledInstants]))
-    {throw createRejectionError('push-limit-reached');}
+  if (scheduledInstants.length >= MAX_COUNT.scheduledPushes) {
+    throw createRejectionError('schedule-full');
+  }
+  if (exceedsPushLimit(push.sendAt, [...quotaInstants, ...scheduledInstants])) {
+    throw createRejectionError('push-limit-reached');
+  }
 }
 
 /** Creates or edits the scheduled push of `requestId`. Repeating a request changes nothing. */
@@ -63,8 +65,9 @@ export async function schedulePush(
   await runWithPushContext(db, restaurantId, id, async ({ batch, existingLog, scheduledPush }) => {
     if (existingLog) throw createRejectionError('push-already-sent');
     const storedFields = scheduledPush ? pickScheduledFields(scheduledPush) : null;
-    if (!isEqual(storedFields, baseFields) && !isEqual(storedFields, pickScheduledFields(push)))
-      {throw createRejectionError('push-changed');}
+    if (!isEqual(storedFields, baseFields) && !isEqual(storedFields, pickScheduledFields(push))) {
+      throw createRejectionError('push-changed');
+    }
     await assertWithinLimits(db, push);
     await batch.set(db.collection('scheduledPushes').doc(id), encodeRecord(push)).commit();
   });

@@ -25,11 +25,12 @@ async function sendDuePush(
   } catch (error) {
     const failureReason = getRejectionReason(error);
     if (!failureReason) throw error;
-    if (failureReason !== 'push-changed')
-      {await snapshot.ref.update(
+    if (failureReason !== 'push-changed') {
+      await snapshot.ref.update(
         { status: 'failed', failureReason },
         { lastUpdateTime: snapshot.updateTime },
-      );}
+      );
+    }
   }
 }
 

@@ -56,8 +56,9 @@ export function TodayActions({ now }: { now: Date }): ReactNode {
       const newPeriods = closingTime ? truncatePeriods(periods, closingTime) : [];
       if (
         !(await confirmClosure({ startDate: date, endDate: date, periods: newPeriods, note: '' }))
-      )
-        {return;}
+      ) {
+        return;
+      }
       const change = planDateChange(restaurant.specialHours, date, newPeriods);
       await updateSpecialHours(client, change);
       showToast(

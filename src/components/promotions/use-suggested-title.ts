@@ -19,8 +19,9 @@ export function useSuggestedTitle(): void {
 
   useEffect(() => {
     const title = getValues('title');
-    if (title !== suggestedTitle && ['', previousSuggestion.current].includes(title))
-      {setValue('title', suggestedTitle, SHOULD_DIRTY);}
+    if (title !== suggestedTitle && ['', previousSuggestion.current].includes(title)) {
+      setValue('title', suggestedTitle, SHOULD_DIRTY);
+    }
     previousSuggestion.current = suggestedTitle;
   }, [suggestedTitle, getValues, setValue]);
 }

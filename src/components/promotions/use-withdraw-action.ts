@@ -134,11 +134,12 @@ export function useWithdrawAction(
       ? createCancellationRequest(promotion, name, now, timeZone)
       : undefined;
     const withdrawal = await requestWithdrawal(feedback, promotion, cancellationRequest);
-    if (withdrawal)
-      {mutate({
+    if (withdrawal) {
+      mutate({
         isThisWeekOnly: withdrawal.isThisWeekOnly,
         pushRequest: withdrawal.shouldTellFollowers ? cancellationRequest : undefined,
-      });}
+      });
+    }
   }
 
   return { isPending, start: startWithdrawal };

@@ -42,8 +42,9 @@ export function ScheduledPushRow({ push, now }: { push: ScheduledPush; now: Date
       ],
       cancelLabel: 'Close',
     });
-    if (action === 'edit')
-      {router.navigate(getComposerRoute(push.sourceType, push.sourceId, push.requestId));}
+    if (action === 'edit') {
+      router.navigate(getComposerRoute(push.sourceType, push.sourceId, push.requestId));
+    }
     if (action === 'cancel') cancelMutation.mutate();
   }
 

@@ -129,8 +129,9 @@ export function describeOpeningState(
   clockSettings: ClockSettings,
 ): OpeningState {
   const localNow = convertToLocalDateTime(now, calendar.timeZone);
-  if (!isRestaurantOpen(calendar, now))
-    {return { isOpen: false, text: describeNextOpening(calendar, localNow, clockSettings) };}
+  if (!isRestaurantOpen(calendar, now)) {
+    return { isOpen: false, text: describeNextOpening(calendar, localNow, clockSettings) };
+  }
 
   const closing = findNextClosing(calendar, localNow);
   const isAllDay =

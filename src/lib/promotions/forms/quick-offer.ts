@@ -51,8 +51,9 @@ function describeDiscountInput(
   moneySettings: MoneySettings,
 ): string {
   if (discountType === 'text') return discountText.trim();
-  if (discountType === 'percent')
-    {return parseInteger(percent) ? `${parseInteger(percent)}% off` : '';}
+  if (discountType === 'percent') {
+    return parseInteger(percent) ? `${parseInteger(percent)}% off` : '';
+  }
   const amountCents = parsePrice(amount, moneySettings.currency, moneySettings.locale);
   return amountCents ? `${formatPrice(amountCents, moneySettings)} off` : '';
 }
