@@ -14,7 +14,15 @@ import type { RejectionReason } from '@/src/types/callables';
 
 import type { ApiClient } from './client';
 
-const TRANSPORT_ERROR_CODES = ['auth/network-request-failed', 'unavailable', 'deadline-exceeded'];
+/** Firestore reports a connection that closes during a request as `cancelled`, `internal` or `unknown` too. */
+const TRANSPORT_ERROR_CODES = [
+  'auth/network-request-failed',
+  'cancelled',
+  'deadline-exceeded',
+  'internal',
+  'unavailable',
+  'unknown',
+];
 
 /** The Functions SDK appends the HTTP status to `message`, and uses 0 if there was no response. */
 function getHttpStatus(error: unknown): number | undefined {
