@@ -55,11 +55,11 @@ async function reconcileWithMenu(
   const snapshots = await db.getAll(
     ...listLinkedItemIds(successor).map((itemId) => db.collection('menuItems').doc(itemId)),
   );
-  return unlinkDeletedItems(
-    successor,
-    indexItemsById(snapshots.flatMap((snapshot) => readRecord('menuItems', snapshot) ?? [])),
-    now,
-  );
+  // The Admin SDK bypasses the rules, so `itemIds` could otherwise reveal another restaurant's prices.
+  const ownItems = snapshots
+    .flatMap((snapshot) => readRecord('menuItems', snapshot) ?? [])
+    .filter(({ restaurantId }) => restaurantId === successor.restaurantId);
+  return unlinkDeletedItems(successor, indexItemsById(ownItems), now);
 }
 
 /** The preconditions make this commit fail after a write by the owner or by an overlapping run. */

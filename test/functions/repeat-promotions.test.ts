@@ -3,7 +3,7 @@ import { range } from 'es-toolkit/math';
 
 import { repeatEndedPromotions } from '@/functions/src/repeat-promotions';
 import { runStatusJob } from '@/functions/src/status-job';
-import { buildEvent, buildOffer, buildRecurrence } from '@/test/support/builders';
+import { buildEvent, buildMenuItem, buildOffer, buildRecurrence } from '@/test/support/builders';
 import { backend } from '@/test/support/isolated-backend';
 
 const now = new Date('2027-03-25T22:03Z');
@@ -96,4 +96,16 @@ test('a successor whose only item has been deleted is a draft', async () => {
     status: 'draft',
     scope: 'items',
   });
+});
+
+test('an item of another restaurant does not keep a successor published', async () => {
+  const otherItem = buildMenuItem();
+  await backend.seedAccount({ menuItems: [otherItem] });
+  const account = await backend.seedAccount({
+    offers: [buildOffer({ ...ENDED_WEEK, itemIds: [otherItem.id] })],
+  });
+
+  await repeatEndedPromotions(backend.db, now);
+
+  expect((await listWeeks('offers', account))[1]).toMatchObject({ status: 'draft', itemIds: [] });
 });
