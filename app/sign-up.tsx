@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 
@@ -13,10 +12,9 @@ import { MIN_PASSWORD_LENGTH } from '@/src/lib/limits';
 import { useAuthClient, useServices } from '@/src/providers/services-provider';
 
 export default function SignUpRoute(): ReactNode {
-  const { email = '' } = useLocalSearchParams<{ email?: string }>();
   const client = useAuthClient();
   const { privacyPolicyUrl } = useServices();
-  const form = useValidatedForm(() => signUpSchema, { defaultValues: { email, password: '' } });
+  const form = useValidatedForm(() => signUpSchema, { defaultValues: { email: '', password: '' } });
   const signUpMutation = useExclusiveMutation({
     mutationKey: ['signUp'],
     mutationFn: (credentials: Credentials) => signUp(client, credentials),

@@ -1,7 +1,7 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import sharp from 'sharp';
 
-import { DEMO_PROJECT_ID } from '@/dev/settings';
+import { getEmulatorFunctionsUrl } from '@/dev/emulators';
 import firebaseConfig from '@/firebase.dev.json';
 import { saveImage } from '@/functions/src/images/image-storage';
 
@@ -24,7 +24,7 @@ export async function storeDrawing(
     { contentType: 'image/jpeg', bytes },
     new Date(),
   );
-  return `http://localhost:${firebaseConfig.emulators.functions.port}/${DEMO_PROJECT_ID}/us-central1/getImage/${imageId}`;
+  return `${getEmulatorFunctionsUrl('localhost', firebaseConfig.emulators)}/getImage/${imageId}`;
 }
 
 function drawCircle(x: number, y: number, radius: number, fill: string): string {

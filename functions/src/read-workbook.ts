@@ -13,9 +13,6 @@ export const workbookRequestSchema = Joi.object({
   base64: Joi.string().max(Math.ceil(MAX_IMPORT_BYTES / 3) * 4),
 });
 
-/** read-excel-file allocates every cell up to a sheet's last row and column, even the empty ones. */
-const MAX_CELL_COUNT = MAX_COUNT.workbookCells;
-
 /** `unzipSync` never writes more than the declared size of a file, so the sum bounds the memory. */
 function unzipXmlFiles(bytes: Uint8Array): Unzipped {
   let byteCount = 0;
@@ -60,7 +57,8 @@ function formatCell(value: unknown): string {
 export async function readWorkbook(bytes: Uint8Array): Promise<Worksheet[]> {
   try {
     const xmlFiles = unzipXmlFiles(bytes);
-    if (sumBy(Object.values(xmlFiles), countGridCells) > MAX_CELL_COUNT) {
+    // `readExcelFile` allocates every cell up to a sheet's last row and column, even the empty ones.
+    if (sumBy(Object.values(xmlFiles), countGridCells) > MAX_COUNT.workbookCells) {
       throw createRejectionError('workbook-too-large');
     }
     const sheets = await readExcelFile(Buffer.from(zipSync(xmlFiles, { level: 0 })));

@@ -145,7 +145,8 @@ export function withdrawPromotion(
   return commitRestaurantWrites(client, async (transaction, { timeZone }) => {
     const storedPromotion = await transaction.get(collectionName, promotion.id);
     if (!storedPromotion) throw new RecordDeletedError();
-    // The owner's choice about later weeks is void if `recurrence` has been added or has moved on.
+    // The owner chose `successorId` for `promotion`, so a `recurrence` that has since been added or
+    // removed is a conflict.
     if (isRepeating(storedPromotion) !== isRepeating(promotion)) throw new ConflictError();
     transaction.updateChangedFields(collectionName, storedPromotion, {
       status: WITHDRAWN_STATUSES[promotion.kind],

@@ -7,7 +7,7 @@ import type { ThumbnailWidth } from '@/src/types/image';
 
 import type { StoredImage } from './image-storage';
 
-// `FILE_SIGNATURES` keeps an upload away from every decoder of sharp but these two.
+// An upload must match one of `FILE_SIGNATURES`, so that sharp runs only its JPEG and PNG decoders.
 const FILE_SIGNATURES = [
   { format: 'jpeg', hexPrefix: 'ffd8ff' },
   { format: 'png', hexPrefix: '89504e470d0a1a0a' },

@@ -1,5 +1,4 @@
 import { Image } from 'expo-image';
-import { useRouter } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { ScrollContent } from '@/src/components/layout/scroll-content';
 import { Button } from '@/src/components/ui/button';
 import { IconButton } from '@/src/components/ui/icon-button';
 import { Typography } from '@/src/components/ui/typography';
+import { useBackAction } from '@/src/hooks/use-back-action';
 import { colors } from '@/src/lib/palette';
 import { commonStyles, radius, sizes, spacing } from '@/src/theme';
 
@@ -31,7 +31,7 @@ export function CredentialsScreen<TValues extends FieldValues>({
   onSubmit,
   children,
 }: CredentialsScreenProps<TValues>): ReactNode {
-  const router = useRouter();
+  const goBack = useBackAction('/welcome');
   const insets = useSafeAreaInsets();
   return (
     <View style={[commonStyles.fill, { paddingTop: insets.top }]}>
@@ -41,12 +41,7 @@ export function CredentialsScreen<TValues extends FieldValues>({
         >
           <View style={styles.column}>
             <View style={commonStyles.row}>
-              <IconButton
-                icon="chevron-back"
-                label="Back"
-                variant="raised"
-                onPress={() => (router.canGoBack() ? router.back() : router.replace('/welcome'))}
-              />
+              <IconButton icon="chevron-back" label="Back" variant="raised" onPress={goBack} />
               <Image source={appIcon} style={styles.logo} />
               <Typography variant="screenTitle" color={colors.primary}>
                 Platebell

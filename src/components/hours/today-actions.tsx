@@ -27,7 +27,7 @@ import { useClosureConfirmation } from './use-closure-confirmation';
 
 const EARLY_CLOSING_MINUTES = 60;
 
-/** After midnight, both buttons apply to the period that is still running, as `getBusinessDate` does. */
+/** Both buttons change the hours of `getBusinessDate`, which is yesterday during an overnight period. */
 export function TodayActions({ now }: { now: Date }): ReactNode {
   const router = useRouter();
   const isFocused = useFocusCheck();
@@ -54,11 +54,8 @@ export function TodayActions({ now }: { now: Date }): ReactNode {
     mutationKey: ['todayHours'],
     async mutationFn(closingTime: LocalTime | null) {
       const newPeriods = closingTime ? truncatePeriods(periods, closingTime) : [];
-      if (
-        !(await confirmClosure({ startDate: date, endDate: date, periods: newPeriods, note: '' }))
-      ) {
-        return;
-      }
+      const entry = { startDate: date, endDate: date, periods: newPeriods, note: '' };
+      if (!(await confirmClosure(entry))) return;
       const change = planDateChange(restaurant.specialHours, date, newPeriods);
       await updateSpecialHours(client, change);
       showToast(

@@ -39,7 +39,10 @@ export function PublishBar<TValues extends FieldValues>({
   const { savingIntent, submitForm } = editor;
   const restaurant = useRestaurant();
   const isRestaurantPublished = restaurant.status === 'published';
-  const preview = editor.createPreview(useWatch() as TValues);
+  const { saveLabel, publishLabel } = BUTTON_LABELS[status];
+  const values = useWatch() as TValues;
+  // `createPreview` validates the whole form at each keystroke, so it runs only with a `publishLabel`.
+  const preview = publishLabel ? editor.createPreview(values) : undefined;
   const hasEventStarted =
     preview?.kind === 'event' && preview.startsAt <= summaryContext.now.getTime();
   const canPush = isRestaurantPublished && !hasEventStarted;
@@ -47,7 +50,6 @@ export function PublishBar<TValues extends FieldValues>({
   // form.
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [shouldPush, setShouldPush] = useState(false);
-  const { saveLabel, publishLabel } = BUTTON_LABELS[status];
 
   return (
     <>

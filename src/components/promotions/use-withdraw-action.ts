@@ -21,7 +21,8 @@ import type { EditorControls, PromotionAction } from './use-promotion-actions';
 
 interface Withdrawal {
   isThisWeekOnly: boolean;
-  shouldTellFollowers: boolean;
+  /** This push tells followers about the cancellation, if the owner wants that. */
+  pushRequest?: PushRequest;
 }
 
 const WITHDRAWN_MESSAGES = {
@@ -42,7 +43,7 @@ async function requestWithdrawal(
   promotion: Promotion,
   cancellationRequest: PushRequest | undefined,
 ): Promise<Withdrawal | undefined> {
-  const withdrawal = { isThisWeekOnly: false, shouldTellFollowers: false };
+  let isThisWeekOnly = false;
   if (isRepeating(promotion)) {
     const scope = await requestChoice({
       title: `“${promotion.title}” repeats weekly`,
@@ -54,7 +55,7 @@ async function requestWithdrawal(
       cancelLabel: 'Keep it',
     });
     if (!scope) return undefined;
-    withdrawal.isThisWeekOnly = scope === 'week';
+    isThisWeekOnly = scope === 'week';
   }
 
   if (cancellationRequest) {
@@ -66,17 +67,18 @@ async function requestWithdrawal(
         { value: 'noPush', label: 'Cancel without a push', variant: 'secondary' },
       ],
     });
-    return answer && { ...withdrawal, shouldTellFollowers: answer === 'push' };
+    return (
+      answer && { isThisWeekOnly, pushRequest: answer === 'push' ? cancellationRequest : undefined }
+    );
   }
 
-  if (promotion.kind !== 'event' || isRepeating(promotion)) return withdrawal;
-  return (await requestConfirmation({
+  if (promotion.kind !== 'event' || isRepeating(promotion)) return { isThisWeekOnly };
+  const isConfirmed = await requestConfirmation({
     ...CANCEL_EVENT_CHOICE,
     confirmLabel: 'Yes, cancel it',
     isDestructive: true,
-  }))
-    ? withdrawal
-    : undefined;
+  });
+  return isConfirmed ? { isThisWeekOnly } : undefined;
 }
 
 function describePushFailure(error: unknown): string {
@@ -97,13 +99,7 @@ export function useWithdrawAction(
 
   const { mutate, isPending } = useExclusiveMutation({
     mutationKey,
-    async mutationFn({
-      isThisWeekOnly,
-      pushRequest,
-    }: {
-      isThisWeekOnly: boolean;
-      pushRequest: PushRequest | undefined;
-    }) {
+    async mutationFn({ isThisWeekOnly, pushRequest }: Withdrawal) {
       // The push starts first, because the server rejects a push for a cancelled event.
       const pushOutcome =
         pushRequest &&
@@ -134,12 +130,7 @@ export function useWithdrawAction(
       ? createCancellationRequest(promotion, name, now, timeZone)
       : undefined;
     const withdrawal = await requestWithdrawal(feedback, promotion, cancellationRequest);
-    if (withdrawal) {
-      mutate({
-        isThisWeekOnly: withdrawal.isThisWeekOnly,
-        pushRequest: withdrawal.shouldTellFollowers ? cancellationRequest : undefined,
-      });
-    }
+    if (withdrawal) mutate(withdrawal);
   }
 
   return { isPending, start: startWithdrawal };

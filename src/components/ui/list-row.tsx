@@ -9,7 +9,7 @@ import { Touchable } from './touchable';
 import { Typography } from './typography';
 
 interface ListRowProps extends PropsWithChildren {
-  /** A name is rendered in an `IconSquare`, and an element in its place. */
+  /** An `IconName` is rendered in an `IconSquare`, and a `ReactElement` is rendered unchanged. */
   icon: IconName | ReactElement;
   title: string;
   detail?: string;
